@@ -1,0 +1,27 @@
+// WatermelonDB ships these encoders without types.
+declare module '@nozbe/watermelondb/adapters/sqlite/encodeQuery' {
+  import type { SerializedQuery } from '@nozbe/watermelondb/Query';
+
+  export default function encodeQuery(
+    query: SerializedQuery,
+    count?: boolean,
+  ): [string, (string | number | null)[]];
+}
+
+declare module '@nozbe/watermelondb/adapters/sqlite/encodeBatch' {
+  import type { AppSchema } from '@nozbe/watermelondb';
+  import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
+
+  export default function encodeBatch(
+    operations: BatchOperation[],
+    schema: AppSchema,
+  ): [cache: number, table: string | null, sql: string, argLists: (string | number | null)[][]][];
+}
+
+declare module '@nozbe/watermelondb/adapters/sqlite/encodeSchema' {
+  import type { AppSchema } from '@nozbe/watermelondb';
+  import type { MigrationStep } from '@nozbe/watermelondb/Schema/migrations';
+
+  export function encodeSchema(schema: AppSchema): string;
+  export function encodeMigrationSteps(steps: MigrationStep[]): string;
+}

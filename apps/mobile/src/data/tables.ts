@@ -1,0 +1,20 @@
+import type { Table } from '@health/domain/entities/definition';
+import { entities } from '@health/domain/entities/registry';
+import { activityTables } from './activities/tables';
+import { deviceTables } from './devices/tables';
+import { foodTables } from './food/tables';
+import { transferTables } from './transfer/tables';
+import { wearableTables } from './wearables/tables';
+import { rollups } from './rollups/rollupTable';
+import { systemTables } from './store/systemTables';
+
+export const allTables: readonly Table[] = [
+  ...entities,
+  ...systemTables,
+  rollups,
+  ...deviceTables,
+  ...wearableTables,
+  ...activityTables,
+  ...foodTables,
+  ...transferTables,
+];

@@ -1,0 +1,60 @@
+import { measurements } from '@health/domain/readings/measurement';
+import {
+  type MeasuredValues,
+  type Reading,
+  recordIdsOf,
+  toMeasurements,
+} from '@health/domain/readings/reading';
+import type { Moment } from '@health/domain/time/moment';
+import type { AccountContext } from '../account/context';
+import type { Undo } from '../account/undoableDeletes';
+
+export interface ReadingEntry {
+  /** In an edit, a type given as `undefined` is removed and a type left out is kept. */
+  values: MeasuredValues;
+  moment: Moment;
+  note?: string;
+}
+
+export interface ReadingsService {
+  add(entry: ReadingEntry): Promise<void>;
+  edit(reading: Reading, entry: ReadingEntry): Promise<void>;
+  remove(reading: Reading): Promise<Undo>;
+}
+
+export function startReadings({ store, deletes, ports }: AccountContext): ReadingsService {
+  return {
+    add: ({ values, moment, note }) =>
+      store.write((transaction) => {
+        const details = {
+          takenAt: moment.at,
+          utcOffsetMin: moment.utcOffsetMin,
+          source: 'manual',
+          note,
+        } as const;
+        transaction.save(measurements, toMeasurements(ports.randomId(), values, details));
+      }),
+
+    edit: ({ id, kind, values: oldValues, parts, twins = [], ...oldDetails }, { values, moment, note }) =>
+      store.write((transaction) => {
+        const dateOnly = moment.at === oldDetails.takenAt ? oldDetails.dateOnly : undefined;
+        const changes = { takenAt: moment.at, utcOffsetMin: moment.utcOffsetMin, dateOnly, note, pairId: id };
+        const cleared = parts.filter(({ type }) => type in values && values[type] === undefined);
+        const kept = parts
+          .filter((part) => !cleared.includes(part))
+          .map((part) => ({ ...part, value: values[part.type] ?? part.value }));
+        // Fresh ids, because a value that was cleared earlier has left a tombstone.
+        const added = toMeasurements(ports.randomId(), values, oldDetails).filter(
+          ({ type }) => !parts.some((part) => part.type === type),
+        );
+        transaction.save(
+          measurements,
+          [...kept, ...added].map((part) => ({ ...part, ...changes })),
+        );
+        // A hidden imported copy would come back once the reading no longer matches it.
+        transaction.remove(measurements, [...cleared.map((part) => part.id), ...twins.flatMap(recordIdsOf)]);
+      }),
+
+    remove: (reading) => deletes.remove(measurements, recordIdsOf(reading)),
+  };
+}

@@ -1,0 +1,5 @@
+import type { AuthService } from '@health/sync/auth/authService';
+
+export interface SyncPorts {
+  auth: AuthService;
+}

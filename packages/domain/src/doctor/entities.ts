@@ -1,0 +1,3 @@
+import type { Entity } from '../entities/definition';
+
+export const doctorEntities: Entity[] = [];
