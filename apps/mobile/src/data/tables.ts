@@ -3,10 +3,10 @@ import { entities } from '@health/domain/entities/registry';
 import { activityTables } from './activities/tables';
 import { deviceTables } from './devices/tables';
 import { foodTables } from './food/tables';
-import { transferTables } from './transfer/tables';
-import { wearableTables } from './wearables/tables';
 import { rollups } from './rollups/rollupTable';
 import { systemTables } from './store/systemTables';
+import { transferTables } from './transfer/tables';
+import { wearableTables } from './wearables/tables';
 
 export const allTables: readonly Table[] = [
   ...entities,

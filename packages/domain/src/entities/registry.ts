@@ -3,10 +3,10 @@ import { deviceEntities } from '../devices/entities';
 import { doctorEntities } from '../doctor/entities';
 import { foodEntities } from '../food/entities';
 import { goalEntities } from '../goals/entities';
-import { transferEntities } from '../transfer/entities';
-import { wearableEntities } from '../wearables/entities';
 import { profiles } from '../profile/profile';
 import { measurements } from '../readings/measurement';
+import { transferEntities } from '../transfer/entities';
+import { wearableEntities } from '../wearables/entities';
 import type { Entity } from './definition';
 
 /** Everything that is synced, served over REST and backed up. */

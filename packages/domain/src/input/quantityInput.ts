@@ -1,9 +1,11 @@
-import { mixed, type Schema } from 'yup';
+import type { Schema } from 'yup';
+import type { Formats } from '../format/formats';
 import type { QuantityFormats } from '../format/quantityFormats';
-import type { Bounds } from '../metrics/catalogue';
+import { type Bounds, type MetricId, metrics } from '../metrics/catalogue';
 import { roundTo } from '../metrics/rounding';
 import { fail, type Result, succeed } from '../result';
 import { type DisplayUnit, splitForDisplay } from '../units/displayUnits';
+import { fieldInput } from './fieldInput';
 import { meaningsOfNumber } from './typedNumber';
 
 /** The contents of a number field. */
@@ -79,21 +81,21 @@ export function readQuantity(
 }
 
 /** A form field that turns a `TypedQuantity` into the number to store, or `undefined` when left empty. */
-export function optionalQuantityInput(
+export const optionalQuantityInput = (
   rule: QuantityRule,
   formats: QuantityFormats,
-): Schema<number | undefined> {
-  return mixed<number>()
-    .transform((typed: TypedQuantity) => {
-      const result = readQuantity(typed, rule, formats);
-      return result.ok ? result.value : NaN;
-    })
-    .test((value, { originalValue, createError }) => {
-      if (!Number.isNaN(value)) return true;
-      const result = readQuantity(originalValue as TypedQuantity, rule, formats);
-      return result.ok || createError({ message: () => result.failure });
-    });
-}
+): Schema<number | undefined> => fieldInput((typed: TypedQuantity) => readQuantity(typed, rule, formats));
 
 export const quantityInput = (rule: QuantityRule, formats: QuantityFormats): Schema<number> =>
-  optionalQuantityInput(rule, formats).required(`${rule.label} is needed`) as Schema<number>;
+  fieldInput((typed: TypedQuantity): Result<number, string> => {
+    const result = readQuantity(typed, rule, formats);
+    if (!result.ok) return result;
+    return result.value === undefined ? fail(`${rule.label} is needed`) : succeed(result.value);
+  });
+
+export const metricRule = (metric: MetricId, formats: Formats): QuantityRule => ({
+  label: metrics[metric].label,
+  unit: formats.units.of(metric),
+  bounds: metrics[metric].bounds,
+  whole: metrics[metric].decimals === 0,
+});

@@ -1,3 +1,4 @@
+import { dietActivityEnabled } from '../profile/eligibility';
 import type { Person } from '../profile/person';
 import { bmiOf, weightKgAtBmi } from './bmi';
 import { type MetricId, metrics, partnerOf } from './catalogue';
@@ -11,6 +12,10 @@ export interface Verdict {
 }
 
 export type MetricValues = Partial<Record<MetricId, number>>;
+
+/** Whether the metric's graphs, goals and advice are for this person. */
+export const isMetricAdvisable = (metric: MetricId, person: Person): boolean =>
+  !metrics[metric].dietActivity || dietActivityEnabled(person);
 
 /** The bands of a metric in its stored unit. Weight has those of BMI at the person's height. */
 export function rangesOf(metric: MetricId, person: Person): Ranges | undefined {

@@ -5,13 +5,13 @@ export const readingMetrics = {
   systolic: ['systolic', 'diastolic', 'pulse'],
   weight: [
     'weight',
+    'bmi',
     'bodyFatPct',
     'musclePct',
     'skeletalMusclePct',
     'totalMusclePct',
     'waterPct',
     'boneKg',
-    'bmi',
   ],
   tempC: ['tempC'],
 } as const satisfies Partial<Record<MetricId, readonly MetricId[]>>;

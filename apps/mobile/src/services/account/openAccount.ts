@@ -17,20 +17,13 @@ import type { SyncPorts } from '../sync/ports';
 import { type SyncService, startSync } from '../sync/startSync';
 import type { TransferPorts } from '../transfer/ports';
 import { type TransferService, startTransfer } from '../transfer/startTransfer';
-import type { WearablePorts } from '../wearables/ports';
 import { type WearablesService, startWearables } from '../wearables/startWearables';
 import { type AccountContext, openAccountContext } from './context';
 import type { CorePorts } from './corePorts';
 
 /** Everything that a root hands to the app. */
-export type AppPorts = CorePorts &
-  SyncPorts &
-  NotificationPorts &
-  DevicePorts &
-  WearablePorts &
-  ActivityPorts &
-  DoctorPorts &
-  TransferPorts;
+export interface AppPorts
+  extends CorePorts, SyncPorts, NotificationPorts, DevicePorts, ActivityPorts, DoctorPorts, TransferPorts {}
 
 export interface Account extends AccountContext<AppPorts> {
   profile: ProfileService;

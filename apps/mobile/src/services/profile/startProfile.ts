@@ -1,15 +1,11 @@
 import { PROFILE_ID, profiles, type UserProfile } from '@health/domain/profile/profile';
+import type { ProfileAnswers } from '@health/domain/profile/profileForm';
 import { getProfile } from '../../data/profile/profileQueries';
 import type { AccountContext } from '../account/context';
 
-export type OnboardingAnswers = Omit<
-  UserProfile,
-  'id' | 'disclaimerAcceptedAt' | 'backgroundSync' | 'backgroundGps'
->;
-
 export interface ProfileService {
   /** Records that the disclaimer was accepted just now. */
-  create(answers: OnboardingAnswers): Promise<void>;
+  create(answers: ProfileAnswers): Promise<void>;
   update(changes: Partial<UserProfile>): Promise<void>;
 }
 

@@ -1,7 +1,7 @@
-import { ALL_DAYS } from '@health/domain/time/localDay';
-import { currentMoment } from '@health/domain/time/moment';
 import { measurements } from '@health/domain/readings/measurement';
 import { toMeasurements } from '@health/domain/readings/reading';
+import { ALL_DAYS } from '@health/domain/time/localDay';
+import { currentMoment } from '@health/domain/time/moment';
 import { expect, test } from 'vitest';
 import { openTestContext, testPorts } from '../../../../../test/support/testPhone';
 import { listReadings } from '../../data/readings/readingQueries';
@@ -44,7 +44,7 @@ test('moving a reading to another month corrects both months', async () => {
   await readings.add({ values: { systolic: 130, diastolic: 80 }, moment });
   await rollups('month');
   await readings.edit((await pressures())[0], {
-    values: {},
+    values: { systolic: 130, diastolic: 80 },
     moment: { ...moment, at: Date.parse('2026-05-02T08:00Z') },
   });
 
@@ -54,11 +54,11 @@ test('moving a reading to another month corrects both months', async () => {
 test('a pulse can be cleared and typed again', async () => {
   const { readings, moment, pressures } = await openPhone();
   await readings.add({ values: { systolic: 130, diastolic: 80, pulse: 60 }, moment });
-  await readings.edit((await pressures())[0], { values: { pulse: undefined }, moment });
+  await readings.edit((await pressures())[0], { values: { systolic: 130, diastolic: 80 }, moment });
   expect((await pressures())[0].values).toEqual({ systolic: 130, diastolic: 80 });
 
   await readings.edit((await pressures())[0], {
-    values: { pulse: 72 },
+    values: { systolic: 130, diastolic: 80, pulse: 72 },
     moment,
     note: `it's "<b>" \u{1F600}`,
   });
@@ -99,7 +99,11 @@ test('a resent reading neither overwrites an edit nor returns after a delete', a
   );
   const resend = () => store.write((transaction) => transaction.save(measurements, sent, 'automatic'));
   await resend();
-  await readings.edit((await pressures())[0], { values: {}, moment, note: 'after coffee' });
+  await readings.edit((await pressures())[0], {
+    values: { systolic: 130, diastolic: 80 },
+    moment,
+    note: 'after coffee',
+  });
   await resend();
   expect(await pressures()).toMatchObject([{ note: 'after coffee' }]);
 

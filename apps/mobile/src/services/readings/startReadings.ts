@@ -1,20 +1,8 @@
 import { measurements } from '@health/domain/readings/measurement';
-import {
-  type MeasuredValues,
-  type Reading,
-  recordIdsOf,
-  toMeasurements,
-} from '@health/domain/readings/reading';
-import type { Moment } from '@health/domain/time/moment';
+import { type Reading, recordIdsOf, toMeasurements } from '@health/domain/readings/reading';
+import { type ReadingEntry, typedValuesOf } from '@health/domain/readings/readingForm';
 import type { AccountContext } from '../account/context';
 import type { Undo } from '../account/undoableDeletes';
-
-export interface ReadingEntry {
-  /** In an edit, a type given as `undefined` is removed and a type left out is kept. */
-  values: MeasuredValues;
-  moment: Moment;
-  note?: string;
-}
 
 export interface ReadingsService {
   add(entry: ReadingEntry): Promise<void>;
@@ -39,7 +27,9 @@ export function startReadings({ store, deletes, ports }: AccountContext): Readin
       store.write((transaction) => {
         const dateOnly = moment.at === oldDetails.takenAt ? oldDetails.dateOnly : undefined;
         const changes = { takenAt: moment.at, utcOffsetMin: moment.utcOffsetMin, dateOnly, note, pairId: id };
-        const cleared = parts.filter(({ type }) => type in values && values[type] === undefined);
+        const cleared = parts.filter(
+          ({ type }) => typedValuesOf[kind].includes(type) && values[type] === undefined,
+        );
         const kept = parts
           .filter((part) => !cleared.includes(part))
           .map((part) => ({ ...part, value: values[part.type] ?? part.value }));

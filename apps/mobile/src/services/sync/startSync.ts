@@ -1,8 +1,11 @@
 import type { AccountContext } from '../account/context';
 import type { SyncPorts } from './ports';
 
-export type SyncService = object;
+export interface SyncService {
+  /** Never rejects, and gives up soon if the server is silent. */
+  syncNow(): Promise<void>;
+}
 
 export function startSync(_context: AccountContext<SyncPorts>): SyncService {
-  return {};
+  return { syncNow: () => Promise.resolve() };
 }

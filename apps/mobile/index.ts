@@ -1,0 +1,21 @@
+import { startApp } from './src/app/startApp';
+import { activityPorts } from './src/platform/activities/activityPorts';
+import { corePorts } from './src/platform/core/corePorts';
+import { devicePorts } from './src/platform/devices/devicePorts';
+import { doctorPorts } from './src/platform/doctor/doctorPorts';
+import { notificationPorts } from './src/platform/notifications/notificationPorts';
+import { syncPorts } from './src/platform/sync/syncPorts';
+import { transferPorts } from './src/platform/transfer/transferPorts';
+
+// Ports are made before any view, because background tasks must be defined while the bundle loads.
+const core = corePorts();
+
+startApp({
+  ...core,
+  ...syncPorts(core),
+  ...devicePorts(core),
+  ...activityPorts(core),
+  ...notificationPorts(core),
+  ...doctorPorts(core),
+  ...transferPorts(core),
+});

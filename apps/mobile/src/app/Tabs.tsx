@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActivitiesScreen } from '../features/activities/ActivitiesScreen';
+import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { DevicesScreen } from '../features/devices/DevicesScreen';
+import { FoodScreen } from '../features/food/FoodScreen';
+import { NotificationTaps } from '../features/notifications/NotificationTaps';
+import type { TabRoutes } from '../features/shell/navigation';
+import { fonts } from '../ui/fonts';
+import { Icon, type IconName } from '../ui/Icon';
+import { useTheme } from '../ui/theme';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const TAB_BAR_HEIGHT = 60;
+
+const tabs: { name: keyof TabRoutes; icon: IconName; component: ComponentType }[] = [
+  { name: 'Dashboard', icon: 'heart-pulse', component: DashboardScreen },
+  { name: 'Activities', icon: 'run', component: ActivitiesScreen },
+  { name: 'Food', icon: 'silverware-fork-knife', component: FoodScreen },
+  { name: 'Devices', icon: 'bluetooth-connect', component: DevicesScreen },
+];
+
+export function Tabs(): ReactNode {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <NotificationTaps />
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18 },
+          tabBarAllowFontScaling: false,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        }}
+      >
+        {tabs.map(({ name, icon, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              tabBarIcon: ({ focused }) => (
+                <Icon name={icon} size={26} color={focused ? 'accent' : 'muted'} />
+              ),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+    </>
+  );
+}

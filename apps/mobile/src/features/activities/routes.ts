@@ -1,0 +1,1 @@
+export type ActivityRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type DeviceRoutes = { AddDevice: undefined };

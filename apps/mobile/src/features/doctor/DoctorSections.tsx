@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { MetricSectionProps } from '../metrics/sectionProps';
+
+export function DoctorSections(_props: MetricSectionProps): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type FoodRoutes = Record<never, never>;

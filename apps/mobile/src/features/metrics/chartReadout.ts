@@ -1,0 +1,72 @@
+import type { Formats } from '@health/domain/format/formats';
+import { type FigurePart, figureText } from '@health/domain/format/quantityFormats';
+import { type MetricId, metrics } from '@health/domain/metrics/catalogue';
+import { combineSummaries, meanOf, type Summary } from '@health/domain/metrics/rollup';
+import type { TimePoint } from '@health/domain/metrics/timeSeries';
+import { readingKindOf } from '@health/domain/readings/readingKind';
+import { DAY_MS } from '@health/domain/time/durations';
+import { dayOfWallTime } from '@health/domain/time/localDay';
+import type { MetricPeriod } from '../../data/metrics/metricPeriod';
+
+/** A chart, or the point under the finger, in words. */
+export interface Readout {
+  caption: string;
+  parts: FigurePart[];
+  spread?: string;
+}
+
+function describe(
+  metric: MetricId,
+  summaries: [MetricId, Summary | undefined][],
+  formats: Formats,
+): Omit<Readout, 'caption'> {
+  const figure = (pick: (summary: Summary) => number): FigurePart[] =>
+    formats.figure(
+      metric,
+      Object.fromEntries(summaries.map(([id, summary]) => [id, summary && pick(summary)])),
+    );
+  const [lowest, highest] = [figure(({ min }) => min), figure(({ max }) => max)].map(figureText);
+  return { parts: figure(meanOf), spread: lowest === highest ? undefined : `From ${lowest} to ${highest}` };
+}
+
+function whenOf({ from, spanMs }: TimePoint, formats: Formats): string {
+  const day = dayOfWallTime(from);
+  return spanMs < DAY_MS
+    ? `${formats.day(day, 'weekdayDayMonth')}, ${formats.wallTime(from, 'time')}`
+    : formats.dayRange({ from: day, until: dayOfWallTime(from + spanMs) });
+}
+
+export function readoutAt(
+  x: number | undefined,
+  metric: MetricId,
+  { series }: MetricPeriod,
+  formats: Formats,
+): Readout | undefined {
+  const found = series.map(({ metric: id, points }): [MetricId, TimePoint | undefined] => [
+    id,
+    points.find(({ from, spanMs }) => from + spanMs / 2 === x),
+  ]);
+  const point = found[0]?.[1];
+  return point && { caption: whenOf(point, formats), ...describe(metric, found, formats) };
+}
+
+export function readoutOfPeriod(
+  metric: MetricId,
+  { series, rollups }: MetricPeriod,
+  formats: Formats,
+): Readout | undefined {
+  const daily = metrics[metric].aggregation === 'daily';
+  // A day's points are its hours, and their mean is not the day's figure.
+  const summaries = series.map(({ metric: id, points }): [MetricId, Summary | undefined] => [
+    id,
+    combineSummaries(daily ? rollups : points),
+  ]);
+  const count = summaries[0]?.[1]?.count;
+  if (!count) return undefined;
+  const noun = daily ? 'day' : 'reading';
+  const counted = count === 1 ? `One ${noun}` : `Average of ${formats.number(count)} ${noun}s`;
+  return {
+    caption: daily || readingKindOf(metric) ? counted : 'Average',
+    ...describe(metric, summaries, formats),
+  };
+}

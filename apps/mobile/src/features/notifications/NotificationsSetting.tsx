@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function NotificationsSetting(): ReactNode {
+  return null;
+}

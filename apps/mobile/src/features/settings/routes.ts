@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  Profile: undefined;
+  Units: undefined;
+  Disclaimer: undefined;
+};

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { space } from './theme';
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <Stack style={{ marginTop: space.m }}>
+      <Row style={{ paddingLeft: space.xs }}>
+        <Text variant="heading" role="heading" aria-level={2} grow>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}

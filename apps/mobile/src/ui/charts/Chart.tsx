@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useFont } from '@shopify/react-native-skia';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { CartesianChart, useChartPressState } from 'victory-native';
+import { fontFiles } from '../fonts';
+import { useTheme } from '../theme';
+import { Bands, Cursor, Guides, type Plot, Series } from './chartLayers';
+import type { ChartModel } from './chartModel';
+import { yAxisOf } from './yAxisOf';
+
+interface Props {
+  /** Needs at least one point. */
+  model: ChartModel;
+  /** The chart in words, for screen readers. */
+  summary: string;
+  height?: number;
+  /** Hears the `x` under the finger, and `undefined` when it lifts. */
+  onScrub?: (x: number | undefined) => void;
+}
+
+const AXIS_FONT_SIZE = 12;
+const MAX_AXIS_FONT_SCALE = 1.3;
+
+function ChartCanvas({ model, onScrub }: Props): ReactNode {
+  const theme = useTheme();
+  const font = useFont(
+    fontFiles.Figtree,
+    AXIS_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE),
+  );
+  const { state } = useChartPressState({ x: 0, y: { y: 0 } });
+  const [cursor, setCursor] = useState<number>();
+  const data = useMemo(() => model.series[0]?.points.map(({ x, y }) => ({ x, y })) ?? [], [model]);
+  const yAxis = useMemo(() => yAxisOf(model), [model]);
+
+  function scrub(x: number | undefined): void {
+    setCursor(x);
+    onScrub?.(x);
+  }
+  useAnimatedReaction(
+    () => (state.isActive.value ? state.x.value.value : undefined),
+    (x, previous) => {
+      if (x !== (previous ?? undefined)) scheduleOnRN(scrub, x);
+    },
+  );
+
+  const axis = { font, labelColor: theme.colors.muted, lineColor: `${theme.colors.outline}55` };
+  return (
+    <CartesianChart
+      data={data}
+      xKey="x"
+      yKeys={['y']}
+      domain={{ x: model.xRange, y: yAxis.range }}
+      padding={{ top: 8 }}
+      chartPressState={state}
+      xAxis={{
+        ...axis,
+        lineWidth: 0,
+        labelOffset: 4,
+        tickValues: model.xTicks,
+        tickCount: model.xTicks.length,
+        formatXLabel: model.formatX,
+      }}
+      yAxis={[
+        {
+          ...axis,
+          labelOffset: 6,
+          tickValues: yAxis.ticks,
+          tickCount: yAxis.ticks.length,
+          formatYLabel: model.formatY,
+        },
+      ]}
+    >
+      {({ xScale, yScale, chartBounds }) => {
+        const plot: Plot = { x: xScale, y: yScale, bounds: chartBounds, theme, font };
+        return (
+          <>
+            <Bands plot={plot} model={model} />
+            <Series plot={plot} model={model} />
+            <Guides plot={plot} model={model} />
+            {cursor !== undefined && <Cursor plot={plot} at={cursor} />}
+          </>
+        );
+      }}
+    </CartesianChart>
+  );
+}
+
+/** A hidden screen gives up its canvas, because GPU contexts are few. */
+export function Chart(props: Props): ReactNode {
+  const focused = useIsFocused();
+  return (
+    <View accessible role="img" aria-label={props.summary} style={{ height: props.height ?? 220 }}>
+      {focused && <ChartCanvas {...props} />}
+    </View>
+  );
+}
