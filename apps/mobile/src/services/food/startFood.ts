@@ -1,7 +1,9 @@
+import { foodRollups } from '../../data/food/foodRollups';
 import type { AccountContext } from '../account/context';
 
 export type FoodService = object;
 
-export function startFood(_context: AccountContext): FoodService {
+export function startFood({ derivations }: AccountContext): FoodService {
+  derivations.add(foodRollups);
   return {};
 }
