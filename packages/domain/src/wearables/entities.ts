@@ -1,3 +1,5 @@
 import type { Entity } from '../entities/definition';
+import { sleepNights } from '../sleep/sleepNight';
+import { sampleChunks } from './sampleChunk';
 
-export const wearableEntities: Entity[] = [];
+export const wearableEntities: Entity[] = [sampleChunks, sleepNights];

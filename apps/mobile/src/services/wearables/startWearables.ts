@@ -1,8 +1,15 @@
 import type { AccountContext } from '../account/context';
 import type { DevicesService } from '../devices/startDevices';
 
-export type WearablesService = object;
+export interface WearablesService {
+  liveHeartRate: {
+    /** A mobx observable. */
+    readonly bpm: number | undefined;
+    /** Keeps a wearable connected, and stores its rates as samples, until the returned function is called. */
+    start(): () => void;
+  };
+}
 
 export function startWearables(_context: AccountContext, _devices: DevicesService): WearablesService {
-  return {};
+  return { liveHeartRate: { bpm: undefined, start: () => () => undefined } };
 }

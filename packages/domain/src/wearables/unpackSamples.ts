@@ -1,0 +1,30 @@
+import { groupBy } from '../lists';
+import { type Sample, sampleSources, startOfMinute, type Stream } from './sample';
+import { type SampleChunk, samplesIn } from './sampleChunk';
+import { stepsOfCounter } from './stepMinutes';
+
+const rankOf = ({ source }: SampleChunk): number => sampleSources.indexOf(source);
+
+/** The stored streams that `unpackSamples` draws on. */
+export const streamsBehind = (stream: Stream): Stream[] =>
+  stream === 'steps' ? ['steps', 'stepCounter'] : [stream];
+
+function fillGaps(winners: Sample[], others: Sample[]): Sample[] {
+  if (winners.length === 0) return others;
+  const taken = new Set(winners.map(({ at }) => startOfMinute(at)));
+  return winners.concat(others.filter(({ at }) => !taken.has(startOfMinute(at)))).sort((a, b) => a.at - b.at);
+}
+
+/** One stream across all sources, oldest first. Sources are never summed: each minute comes from one of them. */
+export function unpackSamples(chunks: readonly SampleChunk[], stream: Stream): Sample[] {
+  const stored = streamsBehind(stream);
+  const ranked = chunks
+    .filter((chunk) => stored.includes(chunk.stream))
+    .sort((a, b) => rankOf(a) - rankOf(b) || (a.sourceId + a.utcDay < b.sourceId + b.utcDay ? -1 : 1));
+  return [...groupBy(ranked, (chunk) => chunk.sourceId + chunk.stream).values()]
+    .map((own) => {
+      const samples = ([] as Sample[]).concat(...own.map(samplesIn));
+      return own[0].stream === 'stepCounter' ? stepsOfCounter(samples) : samples;
+    })
+    .reduce(fillGaps, []);
+}
