@@ -1,7 +1,14 @@
 import type { CorePorts } from '@health/mobile/src/services/account/corePorts';
 import type { DevicePorts } from '@health/mobile/src/services/devices/ports';
 import type { Kit } from '../root/kit';
+import { type SimulatedRadio, simulatedRadio } from './radio/simulatedRadio';
+import { simulatedBackgroundWork } from './simulatedBackgroundWork';
 
-export type DeviceKit = Kit<DevicePorts>;
+export interface DeviceKit extends Kit<DevicePorts> {
+  radio: SimulatedRadio;
+}
 
-export const deviceKit = (_core: CorePorts): Kit<DevicePorts> => ({ ports: {}, Panel: () => null });
+export function deviceKit(_core: CorePorts): DeviceKit {
+  const radio = simulatedRadio();
+  return { radio, ports: { radio, backgroundWork: simulatedBackgroundWork() }, Panel: () => null };
+}

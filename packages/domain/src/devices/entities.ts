@@ -1,3 +1,4 @@
 import type { Entity } from '../entities/definition';
+import { devices } from './device';
 
-export const deviceEntities: Entity[] = [];
+export const deviceEntities: Entity[] = [devices];

@@ -1,0 +1,85 @@
+import { BluetoothError } from '@health/bluetooth/gatt/failure';
+import { type LinkEnding, linkEnding } from '@health/bluetooth/gatt/linkEnding';
+import type { Advert, Radio, RadioState } from '@health/bluetooth/gatt/radio';
+import { type IObservableValue, observable, reaction } from 'mobx';
+import type { SimulatedPeripheral } from './peripheral';
+import { simulatedLink } from './simulatedLink';
+
+const ADVERT_INTERVAL_MS = 100;
+
+/** One phone's Bluetooth. Two radios that are given the same peripheral are two phones in one room. */
+export interface SimulatedRadio extends Radio {
+  add(peripheral: SimulatedPeripheral): void;
+  switchedOn: IObservableValue<boolean>;
+  permitted: IObservableValue<boolean>;
+  /** The pages of the system's settings that the app has opened. */
+  settingsOpened: string[];
+  /** Ends every link, as walking out of range does. */
+  dropLinks(): void;
+}
+
+/** A connected device stops advertising, to every phone. */
+const connected = new WeakSet<SimulatedPeripheral>();
+
+function advertOf(peripheral: SimulatedPeripheral): Advert | undefined {
+  const advert = connected.has(peripheral) ? undefined : peripheral.advert();
+  return advert && { ...advert, bleId: peripheral.bleId };
+}
+
+export function simulatedRadio(waitsBy: Radio['waitsBy'] = 'scanning'): SimulatedRadio {
+  const peripherals = new Map<string, SimulatedPeripheral>();
+  const endings = new Set<LinkEnding>();
+  const switchedOn = observable.box(true);
+  const permitted = observable.box(true);
+  const settingsOpened: string[] = [];
+
+  function state(): RadioState {
+    if (!permitted.get()) return 'denied';
+    return switchedOn.get() ? 'ready' : 'off';
+  }
+  reaction(state, () => endings.forEach((ending) => ending.end('radioOff')));
+
+  function occupy(peripheral: SimulatedPeripheral): LinkEnding {
+    const ending = linkEnding();
+    connected.add(peripheral);
+    endings.add(ending);
+    ending.onClose(() => {
+      connected.delete(peripheral);
+      endings.delete(ending);
+    });
+    return ending;
+  }
+
+  return {
+    waitsBy,
+    switchedOn,
+    permitted,
+    settingsOpened,
+    add: (peripheral) => void peripherals.set(peripheral.bleId, peripheral),
+    dropLinks: () => endings.forEach((ending) => ending.end('disconnected')),
+    watchState: (listener) => reaction(state, (next) => listener(next), { fireImmediately: true }),
+    requestPermission: () => Promise.resolve(),
+    openSettings: (page) => Promise.resolve(void settingsOpened.push(page)),
+
+    scan(services, onAdvert) {
+      const passes = (advert: Advert): boolean =>
+        services.length === 0 || services.some((service) => advert.services.includes(service));
+      const timer = setInterval(() => {
+        for (const advert of [...peripherals.values()].map(advertOf))
+          if (advert && state() === 'ready' && passes(advert)) onAdvert(advert);
+      }, ADVERT_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
+
+    async connect(bleId, { timeoutMs = Infinity, signal }) {
+      for (let waitedMs = 0; waitedMs < timeoutMs; waitedMs += ADVERT_INTERVAL_MS) {
+        if (signal.aborted) throw new BluetoothError('cancelled');
+        if (state() !== 'ready') throw new BluetoothError('radioOff');
+        const peripheral = peripherals.get(bleId);
+        if (peripheral && advertOf(peripheral)) return simulatedLink(peripheral, occupy(peripheral));
+        await new Promise((resolve) => setTimeout(resolve, ADVERT_INTERVAL_MS));
+      }
+      throw new BluetoothError('unreachable');
+    },
+  };
+}
