@@ -1,3 +1,5 @@
 import type { Entity } from '../entities/definition';
+import { guidanceSteps } from '../guidance/guidanceStep';
+import { goals } from './goal';
 
-export const goalEntities: Entity[] = [];
+export const goalEntities: Entity[] = [goals, guidanceSteps];

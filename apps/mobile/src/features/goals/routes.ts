@@ -1,1 +1,7 @@
-export type GoalRoutes = { Goals: undefined };
+import type { GoalMetricId } from '@health/domain/goals/goalMetrics';
+
+export type GoalRoutes = {
+  Goals: undefined;
+  /** Edits the goal named, or else sets a new one. Saving returns to the screen that opened it. */
+  GoalForm: { metric: GoalMetricId; goalId?: string };
+};

@@ -1,4 +1,5 @@
 import type { CorePorts } from '../../services/account/corePorts';
 import type { NotificationPorts } from '../../services/notifications/ports';
+import { expoNotifier } from './expoNotifier';
 
-export const notificationPorts = (_core: CorePorts): NotificationPorts => ({});
+export const notificationPorts = (_core: CorePorts): NotificationPorts => ({ notifier: expoNotifier() });

@@ -1,0 +1,3 @@
+import type { LocalTable } from '@health/domain/entities/definition';
+
+export const goalTables: LocalTable[] = [];

@@ -1,0 +1,51 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { BenchButton, BenchSection, BenchToggle } from '../root/controls';
+import type { BenchNotifier } from './benchNotifier';
+
+const MOST_LISTED = 8;
+
+const permissionWords = { undetermined: 'not asked yet', granted: 'allowed', denied: 'refused' };
+
+const timeFormat = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'short',
+  hour: '2-digit',
+  minute: '2-digit',
+});
+
+export const NotificationPanel = observer(function NotificationPanel({
+  notifier,
+}: {
+  notifier: BenchNotifier;
+}): ReactNode {
+  const { permission, scheduled, shown } = notifier.centre;
+  const [next] = scheduled;
+  return (
+    <BenchSection title="Notifications">
+      <p>
+        Permission: {permissionWords[permission]}. {scheduled.length} scheduled.
+      </p>
+      {shown.map(({ id, title, body }) => (
+        <BenchButton key={id} label={`${title}: ${body}`} onClick={() => notifier.tap(id)} />
+      ))}
+      {next && (
+        <>
+          <ul aria-label="Scheduled">
+            {scheduled.slice(0, MOST_LISTED).map(({ id, at, title }) => (
+              <li key={id}>
+                {timeFormat.format(at)} {title}
+              </li>
+            ))}
+          </ul>
+          <BenchButton
+            label="Preview the next one"
+            onClick={() => notifier.show({ ...next, id: crypto.randomUUID() })}
+          />
+        </>
+      )}
+      <BenchToggle label="Allow notifications when asked" state={notifier.allows} />
+      <BenchToggle label="Notifications fail" state={notifier.failing} />
+    </BenchSection>
+  );
+});
