@@ -42,22 +42,27 @@ export class Phone {
     for (const [name, value] of Object.entries(values)) await this.field(name).fill(String(value));
   }
 
+  private get backLink() {
+    return this.app.getByRole('link', { name: 'Go back' });
+  }
+
   async back() {
-    await this.app
-      .getByLabel(/^Go back$|, back$/)
-      .filter({ visible: true })
-      .click();
+    await this.backLink.click();
   }
 
   /** From any screen that has no unsaved form. */
   async openTab(name: 'Dashboard' | 'Activities' | 'Food' | 'Devices') {
     const tab = this.app.getByRole('tab', { name });
-    const backLink = this.app.getByLabel(/^Go back$|, back$/).filter({ visible: true });
-    for (;;) {
-      await tab.or(backLink).waitFor();
-      if (await tab.isVisible()) return tab.click();
-      await backLink.click();
-    }
+    // A screen can close between finding its link and clicking it, so a failed step starts over.
+    await expect(async () => {
+      for (;;) {
+        const control = await tab.or(this.backLink).elementHandle();
+        const isTab = (await control.getAttribute('role')) === 'tab';
+        await control.click();
+        if (isTab) return;
+        await control.waitForElementState('hidden');
+      }
+    }).toPass({ timeout: 60_000 });
   }
 
   async openSettings() {
