@@ -1,0 +1,100 @@
+import { isWeekend } from 'date-fns/isWeekend';
+import { sampleVariance } from 'simple-statistics';
+import { type PartOfDay, partOfDayOf } from '../doctor/partOfDay';
+import { groupBy, mean } from '../lists';
+import { dayTaken } from '../readings/measurement';
+import { groupIntoSittings } from '../readings/sitting';
+import { toCalendarDate } from '../time/calendar';
+import { daysBetween, isInRange } from '../time/localDay';
+import type { Average, Comparison, Sample } from './finding';
+import { type DayValue, type History, lastDays, onSameDays, valuesOf } from './history';
+import { type InsightInputs, type InsightMetric, pressureRangeOf } from './insightInputs';
+import { sampleOf, smallestDifference } from './sample';
+import { marginOf } from './statistics/criticalT';
+
+const RECENT_DAYS = 7;
+const BASELINE_DAYS = 28;
+const WEEKEND_WINDOW_DAYS = 56;
+const least = { recentDays: 3, baselineDays: 7, weekendDays: 4, weekdays: 8, daysWithBothParts: 3 };
+
+const weeklyMetrics = [
+  'systolic',
+  'weight',
+  'steps',
+  'asleepMin',
+  'restingHr',
+  'intakeKcal',
+  'activeMin',
+] as const;
+const weekendMetrics = ['systolic', 'steps', 'asleepMin', 'intakeKcal', 'sodiumMg'] as const;
+
+/** Gives nothing for a difference that is too large to call alike, yet within the usual scatter. */
+function compare(
+  kind: Comparison['kind'],
+  metric: InsightMetric,
+  subject: Sample,
+  reference: Sample,
+): Comparison | undefined {
+  const difference = (subject.mean[metric] ?? 0) - (reference.mean[metric] ?? 0);
+  const alike = Math.abs(difference) < smallestDifference[metric];
+  const varianceOfMean = ({ days }: Sample): number => sampleVariance(valuesOf(days)) / days.length;
+  const scatter = marginOf(
+    Math.sqrt(varianceOfMean(subject) + varianceOfMean(reference)),
+    Math.min(subject.days.length, reference.days.length) - 1,
+  );
+  return alike || Math.abs(difference) > scatter
+    ? { kind, metric, subject, reference, difference, alike }
+    : undefined;
+}
+
+/** The last week against the user's own baseline, or just its average until there is one. */
+export const findWeeklyChanges = (history: History): (Comparison | Average)[] =>
+  weeklyMetrics.flatMap((metric): (Comparison | Average)[] => {
+    const recent = lastDays(history[metric], RECENT_DAYS);
+    if (recent.length < least.recentDays) return [];
+    const subject = sampleOf(metric, recent, history.diastolic);
+    const baseline = lastDays(history[metric], RECENT_DAYS + BASELINE_DAYS).slice(0, -recent.length);
+    const change =
+      baseline.length >= least.baselineDays &&
+      compare('change', metric, subject, sampleOf(metric, baseline, history.diastolic));
+    return [change || { kind: 'average', metric, subject }];
+  });
+
+export const findWeekendHabits = (history: History): Comparison[] =>
+  weekendMetrics.flatMap((metric) => {
+    const groups = groupBy(lastDays(history[metric], WEEKEND_WINDOW_DAYS), ({ day }) =>
+      isWeekend(toCalendarDate(day)),
+    );
+    const [weekends, weekdays] = [groups.get(true) ?? [], groups.get(false) ?? []];
+    if (weekends.length < least.weekendDays || weekdays.length < least.weekdays) return [];
+    const comparison = compare(
+      'weekend',
+      metric,
+      sampleOf(metric, weekends, history.diastolic),
+      sampleOf(metric, weekdays, history.diastolic),
+    );
+    return comparison && !comparison.alike ? [comparison] : [];
+  });
+
+/** Only days with both count, so that a drift cannot pass for a difference. */
+export function findMorningsAgainstEvenings({ pressures, today }: InsightInputs): Comparison[] {
+  const range = pressureRangeOf(today);
+  const sittings = groupIntoSittings(pressures.filter((reading) => isInRange(dayTaken(reading), range)));
+  const byPart = groupBy(sittings, partOfDayOf);
+  const daysOf = (part: PartOfDay, metric: 'systolic' | 'diastolic'): DayValue[] =>
+    [...groupBy(byPart.get(part) ?? [], dayTaken)].flatMap(([day, ofDay]) => {
+      const values = ofDay.flatMap((sitting) => sitting.values[metric] ?? []);
+      return values.length > 0 ? [{ day, ago: daysBetween(day, today), value: mean(values) }] : [];
+    });
+
+  const allEvenings = daysOf('evening', 'systolic');
+  const mornings = onSameDays(daysOf('morning', 'systolic'), allEvenings);
+  if (mornings.length < least.daysWithBothParts) return [];
+  const comparison = compare(
+    'timeOfDay',
+    'systolic',
+    sampleOf('systolic', mornings, daysOf('morning', 'diastolic')),
+    sampleOf('systolic', onSameDays(allEvenings, mornings), daysOf('evening', 'diastolic')),
+  );
+  return comparison ? [comparison] : [];
+}
