@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const BRAND_BLUE = '#0B5CAB';
 const MARK = './assets/mark.png';
@@ -13,8 +14,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
-    // The full name is cut short under a home-screen icon.
-    infoPlist: { CFBundleDisplayName: 'Health Tracker' },
+    infoPlist: {
+      // The full name is cut short under a home-screen icon.
+      CFBundleDisplayName: 'Health Tracker',
+      // A development build loads its code from the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: appId,
@@ -43,8 +48,8 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           'Your location draws the route and measures the distance, only during an activity that you start.',
-        locationAlwaysAndWhenInUsePermission:
-          'Your location keeps the route going while the screen is off, only during an activity that you start.',
+        // A route starts while the app is open, so "Always" is never needed.
+        locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
@@ -61,4 +66,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Notifications are local, so the push entitlement that expo-notifications adds is taken out again.
+export default withEntitlementsPlist(config, (plist) => {
+  delete plist.modResults['aps-environment'];
+  return plist;
+});

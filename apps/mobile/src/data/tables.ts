@@ -3,6 +3,7 @@ import { entities } from '@health/domain/entities/registry';
 import { activityTables } from './activities/tables';
 import { deviceTables } from './devices/tables';
 import { foodTables } from './food/tables';
+import { goalTables } from './goals/tables';
 import { rollups } from './rollups/rollupTable';
 import { systemTables } from './store/systemTables';
 import { transferTables } from './transfer/tables';
@@ -16,5 +17,6 @@ export const allTables: readonly Table[] = [
   ...wearableTables,
   ...activityTables,
   ...foodTables,
+  ...goalTables,
   ...transferTables,
 ];

@@ -2,6 +2,7 @@ import { figureText } from '@health/domain/format/quantityFormats';
 import { titleOf } from '@health/domain/metrics/catalogue';
 import { isMetricAdvisable, judge } from '@health/domain/metrics/judge';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DashboardCard } from '../../data/metrics/dashboardCards';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -10,6 +11,8 @@ import { Figure } from '../../ui/Figure';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { CardGoal } from '../goals/CardGoal';
 import { AdviceNotice } from '../metrics/AdviceNotice';
 import { appearanceOf } from '../metrics/appearance';
@@ -33,33 +36,39 @@ export function MetricCard({ card }: { card: DashboardCard }): ReactNode {
   const age = ageOf(card, user);
   return (
     <>
-      <Card
-        label={spoken(titleOf(metric), figureText(parts), verdict?.label, age)}
-        onPress={() => navigation.navigate('MetricDetail', { metric })}
-      >
-        <Row wrap justify="space-between">
-          <Row style={{ flexShrink: 1 }}>
-            <Icon name={icon} color={color} />
-            <Text variant="strong" color={color}>
-              {titleOf(metric)}
-            </Text>
+      <Card>
+        <Touchable
+          style={styles.toCardEdges}
+          label={spoken(titleOf(metric), figureText(parts), verdict?.label, age)}
+          onPress={() => navigation.navigate('MetricDetail', { metric })}
+        >
+          <Row wrap justify="space-between">
+            <Row style={{ flexShrink: 1 }}>
+              <Icon name={icon} color={color} />
+              <Text variant="strong" color={color}>
+                {titleOf(metric)}
+              </Text>
+            </Row>
+            {verdict && <Badge {...verdict} />}
           </Row>
-          {verdict && <Badge {...verdict} />}
-        </Row>
-        <Row wrap justify="space-between">
-          <Stack gap="none" style={{ flexShrink: 1 }}>
-            {parts.length > 0 && <Figure parts={parts} />}
-            <Text variant="caption" color="muted">
-              {age}
-            </Text>
-          </Stack>
-          {trend.length > 1 && isMetricAdvisable(metric, user.person) && (
-            <Sparkline values={trend} color={color} />
-          )}
-        </Row>
+          <Row wrap justify="space-between">
+            <Stack gap="none" style={{ flexShrink: 1 }}>
+              {parts.length > 0 && <Figure parts={parts} />}
+              <Text variant="caption" color="muted">
+                {age}
+              </Text>
+            </Stack>
+            {trend.length > 1 && isMetricAdvisable(metric, user.person) && (
+              <Sparkline values={trend} color={color} />
+            )}
+          </Row>
+        </Touchable>
+        {/* Outside the button, whose label would hide it from screen readers. */}
         <CardGoal metric={metric} />
       </Card>
       {sitting && <AdviceNotice sitting={sitting} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ toCardEdges: { margin: -space.l, padding: space.l, gap: space.m } });

@@ -9,6 +9,7 @@ import type { MetricPeriod } from '../../data/metrics/metricPeriod';
 import type { ChartModel } from '../../ui/charts/chartModel';
 import type { OnboardedUser } from '../shell/contexts';
 import { appearanceOf } from './appearance';
+import { metricAxisOf } from './metricAxisOf';
 import { timeAxisOf } from './timeAxisOf';
 
 /** What other features draw over a metric's chart, in its stored unit. */
@@ -27,20 +28,10 @@ export function metricChartModel(
   overlays: ChartOverlays,
   { formats, person }: OnboardedUser,
 ): ChartModel {
-  const unit = formats.units.of(metric);
-  // Sleep is charted in hours. Stones are charted in pounds, so that ticks fall on whole ones.
-  const perStep = metrics[metric].quantity === 'duration' ? 60 : 1;
-  const toY = (stored: number): number => unit.fromStored(stored) / perStep;
-  const formatY = (y: number): string => {
-    const number = (value: number): string => formats.number(value, Number.isInteger(value) ? 0 : 1);
-    if (!unit.major) return number(y);
-    const { size, symbol } = unit.major;
-    return perStep > 1 ? `${number(y)} ${symbol}` : `${Math.floor(y / size)} ${symbol} ${number(y % size)}`;
-  };
+  const { toY, ...yAxis } = metricAxisOf(metric, formats);
   return {
     ...timeAxisOf(range, formats),
-    formatY,
-    minYSpan: unit.decimals > 0 || perStep > 1 ? 2 : 6,
+    ...yAxis,
     barSpan: metrics[metric].chart === 'bars' ? series[0]?.points[0]?.spanMs : undefined,
     series: series.map(({ metric: shown, points }) => ({
       color: appearanceOf[shown].color,

@@ -1,3 +1,4 @@
+import { sum } from '@health/domain/lists';
 import {
   DashPathEffect,
   Group,
@@ -29,6 +30,9 @@ interface LayerProps {
 }
 
 const MOST_DOTS = 62;
+const LABEL_GAP = 4;
+// Neighbouring markers take turns, so that their labels do not overprint.
+const MARKER_ROWS = 3;
 
 export function Bands({ plot: { y, bounds, theme }, model }: LayerProps): ReactNode {
   const edge = (value: number, open: number): number =>
@@ -88,6 +92,19 @@ function Trace({
   dots: boolean;
 }): ReactNode {
   const centres = series.points.map((point) => vec(x(point.x), y(point.y)));
+  if (series.scatter) {
+    return (
+      <Points
+        mode="points"
+        points={centres}
+        color={theme.colors[series.color]}
+        style="stroke"
+        strokeCap="round"
+        strokeWidth={6}
+        opacity={0.6}
+      />
+    );
+  }
   const spreads = series.points.flatMap(({ x: at, low, high }) =>
     low === undefined || high === undefined || low === high ? [] : [vec(x(at), y(low)), vec(x(at), y(high))],
   );
@@ -126,29 +143,32 @@ export function Guides({
   model: { levels = [], markers = [] },
 }: LayerProps): ReactNode {
   const lineHeight = font?.getSize() ?? 0;
+  const widthOf = (text: string): number => sum(font?.getGlyphWidths(font.getGlyphIDs(text)) ?? []);
   const guides = [
-    ...levels.map((level) => ({
-      label: level.label,
-      from: vec(bounds.left, y(level.y)),
-      to: vec(bounds.right, y(level.y)),
-    })),
-    ...markers.map((marker) => ({
-      label: marker.label,
-      from: vec(x(marker.x), bounds.top),
-      to: vec(x(marker.x), bounds.bottom),
-    })),
+    ...levels.map(({ y: value, label }) => {
+      const at = y(value);
+      const baseline =
+        at - bounds.top > lineHeight + LABEL_GAP ? at - LABEL_GAP : at + lineHeight + LABEL_GAP / 2;
+      return {
+        label,
+        from: vec(bounds.left, at),
+        to: vec(bounds.right, at),
+        start: vec(bounds.left + LABEL_GAP, baseline),
+      };
+    }),
+    ...markers.map(({ x: value, label }, i) => {
+      const [at, width] = [x(value), widthOf(label) + LABEL_GAP];
+      const left = at + width > bounds.right ? Math.max(bounds.left, at - width) : at + LABEL_GAP;
+      const baseline = bounds.top + (1 + (i % MARKER_ROWS)) * (lineHeight + LABEL_GAP / 2);
+      return { label, from: vec(at, bounds.top), to: vec(at, bounds.bottom), start: vec(left, baseline) };
+    }),
   ];
-  return guides.map(({ label, from, to }, i) => (
+  return guides.map(({ label, from, to, start }, i) => (
     <Group key={i} color={theme.colors.text}>
       <Line p1={from} p2={to} strokeWidth={1.25}>
         <DashPathEffect intervals={[5, 4]} />
       </Line>
-      <Text
-        text={label}
-        font={font}
-        x={from.x + 4}
-        y={from.y - bounds.top > lineHeight + 4 ? from.y - 4 : from.y + lineHeight + 2}
-      />
+      <Text text={label} font={font} x={start.x} y={start.y} />
     </Group>
   ));
 }

@@ -13,6 +13,8 @@ export interface ChartSeries {
   color: ColorName;
   /** Sorted by `x`. */
   points: readonly ChartPoint[];
+  /** Dots with no line between them. */
+  scatter?: true;
 }
 
 export interface ChartModel {
