@@ -12,6 +12,8 @@ import {
 import { type SampleChunk, uniteSamples } from './sampleChunk';
 import { encodeSamples, SAMPLE_CODEC_VERSION } from './sampleCodec';
 
+const LATEST_AT = Date.UTC(2199, 0, 1);
+
 /** Possible values only, as whole numbers at whole seconds, in order. */
 function tidy(stream: Stream, samples: readonly Sample[]): readonly Sample[] {
   const { min, max } = streamBounds[stream];
@@ -21,7 +23,7 @@ function tidy(stream: Stream, samples: readonly Sample[]): readonly Sample[] {
   for (const sample of samples) {
     const at = Math.floor(sample.at / SECOND_MS) * SECOND_MS;
     const value = Math.round(sample.value);
-    if (!(value >= min && value <= max && at >= 0)) continue;
+    if (!(value >= min && value <= max && at >= 0 && at < LATEST_AT)) continue;
     kept.push(at === sample.at && value === sample.value ? sample : { ...sample, at, value });
     ordered &&= at > lastAt;
     lastAt = at;

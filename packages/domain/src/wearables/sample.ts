@@ -1,3 +1,4 @@
+import type { Span } from '../activities/span';
 import { type Bounds, metrics } from '../metrics/catalogue';
 import { MINUTE_MS } from '../time/durations';
 import type { Moment } from '../time/moment';
@@ -5,12 +6,6 @@ import type { Moment } from '../time/moment';
 /** A whole number at a whole second. One that covers a stretch of time is dated by its start. */
 export interface Sample extends Moment {
   value: number;
-}
-
-/** Half-open, in milliseconds since 1970. */
-export interface TimeSpan {
-  startAt: number;
-  endAt: number;
 }
 
 /** A value outside its stream's bounds is impossible, and is not stored. */
@@ -35,7 +30,7 @@ export const streams = Object.keys(streamBounds) as Stream[];
 export type SamplesByStream = Partial<Record<Stream, readonly Sample[]>>;
 
 /** Where several sources saw the same minute, the first in this list wins it. */
-export const sampleSources = ['watch', 'band', 'heartRateStrap', 'import'] as const;
+export const sampleSources = ['heartRateStrap', 'watch', 'band', 'import'] as const;
 
 export interface SampleOrigin {
   source: (typeof sampleSources)[number];
@@ -43,19 +38,19 @@ export interface SampleOrigin {
   sourceId: string;
 }
 
+export const isPossible = (stream: Stream, value: number): boolean =>
+  value >= streamBounds[stream].min && value <= streamBounds[stream].max;
+
 export const startOfMinute = (at: number): number => Math.floor(at / MINUTE_MS) * MINUTE_MS;
 
 export const within = <Timed extends { at: number }>(
   items: readonly Timed[],
-  { startAt, endAt }: TimeSpan,
+  { startAt, endAt }: Span,
 ): Timed[] => items.filter(({ at }) => at >= startAt && at < endAt);
 
-export const overlap = (first: TimeSpan, second: TimeSpan): boolean =>
-  first.startAt < second.endAt && second.startAt < first.endAt;
-
 /** Joins spans that lie no more than `gapMs` apart. Earliest first. */
-export function joinSpans(spans: readonly TimeSpan[], gapMs = 0): TimeSpan[] {
-  const joined: TimeSpan[] = [];
+export function joinSpans(spans: readonly Span[], gapMs = 0): Span[] {
+  const joined: Span[] = [];
   for (const { startAt, endAt } of [...spans].sort((a, b) => a.startAt - b.startAt)) {
     const last = joined.at(-1);
     if (last && startAt - last.endAt <= gapMs) last.endAt = Math.max(last.endAt, endAt);

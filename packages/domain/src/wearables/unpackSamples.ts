@@ -1,6 +1,7 @@
 import { groupBy } from '../lists';
+import type { Measurement } from '../readings/measurement';
 import { type Sample, sampleSources, startOfMinute, type Stream } from './sample';
-import { type SampleChunk, samplesIn } from './sampleChunk';
+import { type SampleChunk, samplesIn, uniteSamples } from './sampleChunk';
 import { stepsOfCounter } from './stepMinutes';
 
 const rankOf = ({ source }: SampleChunk): number => sampleSources.indexOf(source);
@@ -11,6 +12,7 @@ export const streamsBehind = (stream: Stream): Stream[] =>
 
 function fillGaps(winners: Sample[], others: Sample[]): Sample[] {
   if (winners.length === 0) return others;
+  if (others.length === 0) return winners;
   const taken = new Set(winners.map(({ at }) => startOfMinute(at)));
   return winners.concat(others.filter(({ at }) => !taken.has(startOfMinute(at)))).sort((a, b) => a.at - b.at);
 }
@@ -27,4 +29,15 @@ export function unpackSamples(chunks: readonly SampleChunk[], stream: Stream): S
       return own[0].stream === 'stepCounter' ? stepsOfCounter(samples) : samples;
     })
     .reduce(fillGaps, []);
+}
+
+/** Single imported rates count in the minutes that no chunk covers. */
+export function unpackHeartRate(
+  chunks: readonly SampleChunk[],
+  measurements: readonly Measurement[],
+): Sample[] {
+  const singles = measurements.flatMap(({ type, takenAt, utcOffsetMin, value }) =>
+    type === 'hr' ? { at: takenAt, utcOffsetMin, value } : [],
+  );
+  return fillGaps(unpackSamples(chunks, 'hr'), uniteSamples(singles));
 }

@@ -1,5 +1,6 @@
 import type { AccountContext } from '../account/context';
 import type { DevicesService } from '../devices/startDevices';
+import { keepRollupsCurrent } from './keepRollupsCurrent';
 
 export interface WearablesService {
   liveHeartRate: {
@@ -10,6 +11,7 @@ export interface WearablesService {
   };
 }
 
-export function startWearables(_context: AccountContext, _devices: DevicesService): WearablesService {
+export function startWearables(context: AccountContext, _devices: DevicesService): WearablesService {
+  keepRollupsCurrent(context);
   return { liveHeartRate: { bpm: undefined, start: () => () => undefined } };
 }

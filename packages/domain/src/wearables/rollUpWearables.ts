@@ -1,0 +1,130 @@
+import { type ActivitySession, daysTouched, momentEnded } from '../activities/activitySession';
+import { dayActivity } from '../energy/dayActivity';
+import { heartRateParts } from '../heart/heartRateParts';
+import { recoveryAfter } from '../heart/recovery';
+import { restingHeartRate } from '../heart/restingRate';
+import { groupBy } from '../lists';
+import type { MetricId } from '../metrics/catalogue';
+import { dayRollup, type Rollup, rollupOf } from '../metrics/rollup';
+import type { UserProfile } from '../profile/profile';
+import { dayTaken, type Measurement, type MeasurementType } from '../readings/measurement';
+import { MINUTE_MS } from '../time/durations';
+import { type LocalDay, localDayOf } from '../time/localDay';
+import { bodyOn, shareElapsed, wholeDayRestingKcal } from './dayEnergy';
+import type { SampleChunk } from './sampleChunk';
+import { unpackHeartRate, unpackSamples } from './unpackSamples';
+import { byLocalDay, touchesDay } from './wornDays';
+import { type WornMinute, wornMinutesOf } from './wornMinutes';
+
+export const wearableMetrics: readonly MetricId[] = [
+  'steps',
+  'activeMin',
+  'activeKcal',
+  'totalKcal',
+  'hr',
+  'restingHr',
+  'hrRecovery',
+];
+
+export const wearableMeasurementTypes: readonly MeasurementType[] = [
+  'steps',
+  'hr',
+  'restingHr',
+  'hrRecovery',
+  'weight',
+];
+
+/** The synced records behind some days. Surplus ones are ignored. */
+export interface WearableRecords {
+  profile: UserProfile | undefined;
+  /** Those of `dayStreams`, from the UTC day before the first day to the one after the last. */
+  chunks: readonly SampleChunk[];
+  /** From the day before the first. */
+  sessions: readonly ActivitySession[];
+  /** Those of `wearableMeasurementTypes` on the days, and the last weight before them. */
+  measurements: readonly Measurement[];
+}
+
+export interface WearableDay {
+  day: LocalDay;
+  rollups: Rollup[];
+  /** Set where the day has steps or a session. Its figure is null until there is a profile. */
+  restingBurn?: { wholeDayKcal: number | null; partial: boolean };
+}
+
+interface DayInputs {
+  chunks: readonly SampleChunk[];
+  minutes: readonly WornMinute[];
+  sessions: readonly ActivitySession[];
+  imported(type: MeasurementType): number[];
+}
+
+const HR_PART_MS = 10 * MINUTE_MS;
+
+/** A daily total cannot be split into minutes, so it counts only on a day when no wearable counted steps. */
+function stepsOf({ chunks, minutes, imported }: DayInputs, counted: boolean): number[] {
+  const sampled = minutes.reduce((total, { steps }) => total + steps, 0);
+  const worn = sampled > 0 && chunks.some(({ source, stream }) => source !== 'import' && stream !== 'hr');
+  const figures = [...(counted ? [sampled] : []), ...(worn ? [] : imported('steps'))];
+  return figures.length > 0 ? [Math.max(...figures)] : [];
+}
+
+/** Only a watch measures all day, and knows that the wearer was still. */
+function restingHrOf({ chunks, minutes, sessions, imported }: DayInputs): number[] {
+  const atRest = ({ at }: WornMinute): boolean =>
+    sessions.every(({ startAt, endAt }) => at < startAt || at >= endAt);
+  const measured = chunks.some(({ source }) => source === 'watch')
+    ? restingHeartRate(minutes.filter(atRest))
+    : undefined;
+  return measured === undefined ? imported('restingHr').slice(-1) : [measured];
+}
+
+/** The figures of `wearableMetrics`, the same on phone and server. A day in progress gets its resting burn so far. */
+export function rollUpWearables(
+  days: readonly LocalDay[],
+  records: WearableRecords,
+  nowAt: number,
+): WearableDay[] {
+  const chunks = records.chunks.filter((chunk) => days.some((day) => touchesDay(chunk, day)));
+  const heartRate = unpackHeartRate(chunks, records.measurements);
+  const [stepsOn, heartRateOn] = [byLocalDay(unpackSamples(chunks, 'steps')), byLocalDay(heartRate)];
+  const measured = groupBy(
+    [...records.measurements].sort((a, b) => a.takenAt - b.takenAt),
+    dayTaken,
+  );
+
+  return days.map((day) => {
+    const sessions = records.sessions.filter((session) => daysTouched(session).includes(day));
+    const inputs: DayInputs = {
+      sessions,
+      chunks: chunks.filter((chunk) => touchesDay(chunk, day)),
+      minutes: wornMinutesOf(stepsOn(day), heartRateOn(day)),
+      imported: (wanted) =>
+        measured.get(day)?.flatMap(({ type, value }) => (type === wanted ? value : [])) ?? [],
+    };
+    const recoveries = sessions
+      .filter((session) => localDayOf(momentEnded(session)) === day)
+      .sort((a, b) => a.endAt - b.endAt)
+      .flatMap(({ endAt }) => recoveryAfter(heartRateOn(day), endAt) ?? []);
+    const rollups = [
+      ...dayRollup('steps', day, stepsOf(inputs, stepsOn(day).length > 0)),
+      ...rollupOf('hr', 'day', day, heartRateParts(heartRateOn(day), HR_PART_MS)),
+      ...dayRollup('restingHr', day, restingHrOf(inputs)),
+      ...dayRollup('hrRecovery', day, recoveries.length > 0 ? recoveries : inputs.imported('hrRecovery')),
+    ];
+
+    const seen = stepsOn(day).at(-1) ?? sessions[0];
+    if (!seen) return { day, rollups };
+    if (!records.profile) return { day, rollups, restingBurn: { wholeDayKcal: null, partial: false } };
+    const body = bodyOn(day, records.profile, records.measurements);
+    const { activeKcal, activeMin } = dayActivity(day, inputs.minutes, sessions, body);
+    const wholeDayKcal = wholeDayRestingKcal(body);
+    const share = shareElapsed(day, { at: nowAt, utcOffsetMin: seen.utcOffsetMin });
+    rollups.push(
+      ...dayRollup('activeMin', day, [activeMin]),
+      ...dayRollup('activeKcal', day, [Math.round(activeKcal)]),
+      ...dayRollup('totalKcal', day, [Math.round(activeKcal) + Math.round(wholeDayKcal * share)]),
+    );
+    return { day, rollups, restingBurn: { wholeDayKcal, partial: share < 1 } };
+  });
+}
