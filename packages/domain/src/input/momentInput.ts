@@ -3,8 +3,9 @@ import { fail, type Result, succeed } from '../result';
 import type { Clock } from '../time/clock';
 import { MINUTE_MS } from '../time/durations';
 import { isLocalDay, localDayOf } from '../time/localDay';
-import { type Moment, momentOfWallTime, wallTimeOf } from '../time/moment';
+import { minuteOfDay, type Moment, momentOfWallTime } from '../time/moment';
 import { fieldInput } from './fieldInput';
+import { toTypedTime } from './timeInput';
 
 /** The contents of a date and time field, and the moment that it started from. */
 export interface TypedMoment {
@@ -15,7 +16,7 @@ export interface TypedMoment {
 
 export const toTypedMoment = (original: Moment): TypedMoment => ({
   day: localDayOf(original),
-  time: new Date(wallTimeOf(original)).toISOString().slice(11, 16),
+  time: toTypedTime(minuteOfDay(original)),
   original,
 });
 
