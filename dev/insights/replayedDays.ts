@@ -3,6 +3,7 @@ import { historyOf } from '@health/domain/insights/history';
 import { findLinks } from '@health/domain/insights/links';
 import { dayRollup, type Rollup } from '@health/domain/metrics/rollup';
 import type { Person } from '@health/domain/profile/person';
+import { sleepEfficiencyPct } from '@health/domain/sleep/sleepNight';
 import type { LocalDay } from '@health/domain/time/localDay';
 
 const fields = ['steps', 'activeMin', 'totalKcal', 'asleepMin', 'inBedMin', 'restingHr'] as const;
@@ -25,7 +26,7 @@ export const toRollups = (days: readonly ReplayedDay[]): Rollup[] =>
     ...dayRollup(
       'efficiencyPct',
       day.date,
-      day.asleepMin && day.inBedMin ? [(100 * day.asleepMin) / day.inBedMin] : [],
+      day.asleepMin && day.inBedMin ? [sleepEfficiencyPct(day.asleepMin, day.inBedMin)] : [],
     ),
   ]);
 

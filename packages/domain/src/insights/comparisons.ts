@@ -1,6 +1,6 @@
 import { isWeekend } from 'date-fns/isWeekend';
 import { sampleVariance } from 'simple-statistics';
-import { type PartOfDay, partOfDayOf } from '../doctor/partOfDay';
+import { type PartOfDay, slotOf } from '../doctor/partOfDay';
 import { groupBy, mean } from '../lists';
 import { dayTaken } from '../readings/measurement';
 import { groupIntoSittings } from '../readings/sitting';
@@ -80,9 +80,13 @@ export const findWeekendHabits = (history: History): Comparison[] =>
 export function findMorningsAgainstEvenings({ pressures, today }: InsightInputs): Comparison[] {
   const range = pressureRangeOf(today);
   const sittings = groupIntoSittings(pressures.filter((reading) => isInRange(dayTaken(reading), range)));
-  const byPart = groupBy(sittings, partOfDayOf);
+  const slotted = sittings.flatMap((sitting) => {
+    const slot = slotOf(sitting);
+    return slot ? [{ ...slot, values: sitting.values }] : [];
+  });
+  const byPart = groupBy(slotted, ({ part }) => part);
   const daysOf = (part: PartOfDay, metric: 'systolic' | 'diastolic'): DayValue[] =>
-    [...groupBy(byPart.get(part) ?? [], dayTaken)].flatMap(([day, ofDay]) => {
+    [...groupBy(byPart.get(part) ?? [], ({ day }) => day)].flatMap(([day, ofDay]) => {
       const values = ofDay.flatMap((sitting) => sitting.values[metric] ?? []);
       return values.length > 0 ? [{ day, ago: daysBetween(day, today), value: mean(values) }] : [];
     });

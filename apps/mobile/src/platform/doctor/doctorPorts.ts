@@ -1,4 +1,18 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Vibration } from 'react-native';
 import type { CorePorts } from '../../services/account/corePorts';
 import type { DoctorPorts } from '../../services/doctor/ports';
+import { expoReportPrinter } from './expoReportPrinter';
 
-export const doctorPorts = (_core: CorePorts): DoctorPorts => ({});
+const AWAKE_TAG = 'rest-timer';
+
+export const doctorPorts = ({ reportError }: CorePorts): DoctorPorts => ({
+  reportPrinter: expoReportPrinter,
+  restAids: {
+    keepScreenOn() {
+      activateKeepAwakeAsync(AWAKE_TAG).catch(reportError);
+      return () => void deactivateKeepAwake(AWAKE_TAG).catch(reportError);
+    },
+    vibrate: () => Vibration.vibrate(),
+  },
+});

@@ -1,0 +1,19 @@
+import type { Formats } from '../format/formats';
+import { MINUTE_MS } from '../time/durations';
+import { partMinutes, type PartOfDay } from './partOfDay';
+import { leastForResult, type WeekProgress } from './weekProgress';
+
+export const partLabels = { morning: 'Mornings', evening: 'Evenings' } as const;
+
+export const counted = (count: number, noun: string, formats: Formats): string =>
+  `${formats.number(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export const describeShortfall = (progress: WeekProgress, formats: Formats): string =>
+  `A result needs ${leastForResult.readings} readings after day 1, and ${leastForResult.days} days with readings. ` +
+  `This week has ${counted(progress.counted, 'reading', formats)} after day 1, and ${counted(progress.daysMeasured, 'day', formats)}.`;
+
+export function describeHours(part: PartOfDay, formats: Formats): string {
+  const time = (minute: number): string => formats.wallTime(minute * MINUTE_MS, 'time');
+  const { from, until } = partMinutes[part];
+  return part === 'morning' ? `between ${time(from)} and ${time(until)}` : `from ${time(from)} on`;
+}

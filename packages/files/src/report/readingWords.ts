@@ -1,0 +1,23 @@
+import type { Formats } from '@health/domain/format/formats';
+import type { MetricValues } from '@health/domain/metrics/judge';
+import type { Reading } from '@health/domain/readings/reading';
+import type { Report } from './report';
+
+/** Without its unit, which the heading gives. */
+export const pressureText = (values: MetricValues, formats: Formats): string =>
+  formats.figure('systolic', values)[0]?.number ?? '';
+
+export const pulseText = ({ pulse }: MetricValues, formats: Formats): string =>
+  pulse === undefined ? '–' : formats.number(pulse);
+
+/** A doctor weighs a typed number, or one from a wrist cuff, differently. */
+export function sourceText({ source, deviceId = '' }: Reading, { deviceTypes }: Report): string {
+  if (source !== 'device') return source === 'manual' ? 'Typed' : 'Imported';
+  const type = deviceTypes.get(deviceId);
+  if (type === 'bpWrist') return 'Wrist cuff';
+  return type === 'bpUpperArm' ? 'Arm cuff' : 'Cuff';
+}
+
+/** The only way that a note reaches the page. */
+export const noteText = ({ note }: Reading, { choices }: Report): string | undefined =>
+  choices.notes ? note : undefined;
