@@ -1,6 +1,6 @@
 import { boolean, object, type ObjectSchema, string } from 'yup';
 import { choiceField } from '../entities/fields';
-import { addDays, type DayRange, type LocalDay } from '../time/localDay';
+import { addDays, type DayRange, daysEnding, type LocalDay } from '../time/localDay';
 import { dayInput } from './dayInput';
 
 export const papers = ['A4', 'Letter'] as const;
@@ -19,6 +19,7 @@ export interface ReportChoices {
   paper: Paper;
 }
 
+const USUAL_DAYS = 30;
 const MAX_NAME_LENGTH = 80;
 const LETTER_REGIONS = /-(US|CA|MX|PH|PR|CL|CO)\b/;
 
@@ -30,17 +31,24 @@ export const rangeOfReport = ({
   until: addDays(lastDay, 1),
 });
 
-/** Notes can be private, so they start switched off. */
-export const initialReportChoices = ({ from, until }: DayRange, locale: string): ReportChoices => ({
-  firstDay: from,
-  lastDay: addDays(until, -1),
-  name: '',
-  markers: true,
-  notes: false,
-  weight: false,
-  temperature: false,
-  paper: LETTER_REGIONS.test(locale) ? 'Letter' : 'A4',
-});
+/** The period stops at today. Notes can be private, so they start switched off. */
+export function initialReportChoices(
+  range: DayRange | undefined,
+  today: LocalDay,
+  locale: string,
+): ReportChoices {
+  const { from, until } = range ?? daysEnding(today, USUAL_DAYS);
+  return {
+    firstDay: from,
+    lastDay: until > today ? today : addDays(until, -1),
+    name: '',
+    markers: true,
+    notes: false,
+    weight: false,
+    temperature: false,
+    paper: LETTER_REGIONS.test(locale) ? 'Letter' : 'A4',
+  };
+}
 
 export const reportFormSchema = (today: LocalDay): ObjectSchema<ReportChoices> =>
   object({

@@ -1,6 +1,7 @@
 import type { Reading } from '../readings/reading';
 import { groupIntoSittings } from '../readings/sitting';
-import { daysIn, type LocalDay } from '../time/localDay';
+import { MINUTE_MS } from '../time/durations';
+import { daysIn } from '../time/localDay';
 import { daysOfHomeWeek, type HomeWeek } from './homeWeek';
 import { isSameSlot, type PartOfDay, partsOfDay, type Slot, slotOf } from './partOfDay';
 import { type Average, averageOf, hasBothPressures } from './pressureAverage';
@@ -8,6 +9,7 @@ import { type Average, averageOf, hasBothPressures } from './pressureAverage';
 // The schedule and the least that counts: J Clin Hypertens 2018;20:1116, table 3.
 export const READINGS_PER_SLOT = 2;
 export const leastForResult = { days: 4, readings: 12 };
+export const restBeforeMs = { first: 5 * MINUTE_MS, second: MINUTE_MS };
 
 export interface FilledSlot extends Slot {
   /** The first two, so that measuring until the number pleases changes nothing. */
@@ -62,6 +64,3 @@ export function progressOf(week: HomeWeek, pressures: readonly Reading[]): WeekP
     result: enough ? { overall, morning, evening } : undefined,
   };
 }
-
-export const isOver = ({ week, slots }: WeekProgress, today: LocalDay): boolean =>
-  today >= daysOfHomeWeek(week).until || slots.slice(-1).every(isFull);

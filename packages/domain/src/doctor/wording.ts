@@ -1,4 +1,5 @@
 import type { Formats } from '../format/formats';
+import type { MetricValues } from '../metrics/judge';
 import { MINUTE_MS } from '../time/durations';
 import { partMinutes, type PartOfDay } from './partOfDay';
 import { leastForResult, type WeekProgress } from './weekProgress';
@@ -17,3 +18,7 @@ export function describeHours(part: PartOfDay, formats: Formats): string {
   const { from, until } = partMinutes[part];
   return part === 'morning' ? `between ${time(from)} and ${time(until)}` : `from ${time(from)} on`;
 }
+
+/** Without its unit, for where a heading gives that. */
+export const pressureText = (values: MetricValues, formats: Formats): string =>
+  formats.figure('systolic', values)[0]?.number ?? '';

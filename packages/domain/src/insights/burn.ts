@@ -10,8 +10,9 @@ import { fitSlope } from './statistics/slope';
 
 export const burnNeeds = { windowDays: 28, loggedDays: 20, weighInsEachFortnight: 4 };
 
-/** 32.2 MJ, a rule of thumb that runs high for lean people: Hall, Int J Obes 2008;32:573. */
+/** 32.2 MJ, a rule of thumb that runs high for lean people. */
 export const KCAL_PER_KG = 7700;
+export const KCAL_PER_KG_SOURCE = 'Hall, Int J Obes, 2008';
 /** Our own allowance for that rule being wrong for one person. */
 const KCAL_PER_KG_DOUBT = 0.25;
 const WIDEST_MARGIN_KCAL = 600;

@@ -2,9 +2,8 @@ import { daysOfHomeWeek } from '@health/domain/doctor/homeWeek';
 import { partsOfDay } from '@health/domain/doctor/partOfDay';
 import { type Average, homeThresholdsFor, reaches } from '@health/domain/doctor/pressureAverage';
 import type { WeekProgress, WeekResult } from '@health/domain/doctor/weekProgress';
-import { counted, describeShortfall, partLabels } from '@health/domain/doctor/wording';
+import { counted, describeShortfall, partLabels, pressureText } from '@health/domain/doctor/wording';
 import { type Content, markup, type Markup, table } from './markup';
-import { pressureText } from './readingWords';
 import type { Report } from './report';
 
 function resultBox(result: WeekResult, { person, formats }: Report): Markup {

@@ -1,10 +1,11 @@
 import { rangeOfReport } from '@health/domain/doctor/reportForm';
+import { pressureText } from '@health/domain/doctor/wording';
 import { groupBy, slicesOf } from '@health/domain/lists';
 import { cuffFlagLabels, dayTaken, momentTaken } from '@health/domain/readings/measurement';
 import type { Reading } from '@health/domain/readings/reading';
 import type { Sitting } from '@health/domain/readings/sitting';
 import { type Content, headRow, markup, type Markup, row } from './markup';
-import { noteText, pressureText, pulseText, sourceText } from './readingWords';
+import { noteText, pulseText, sourceText } from './readingWords';
 import type { Report } from './report';
 
 const headings = ['Date', 'Time', 'Average', 'Readings (pulse)', 'Source', 'Cuff flags and notes'];

@@ -6,14 +6,14 @@ import {
   summarisePressures,
 } from '@health/domain/doctor/pressureSummary';
 import { rangeOfReport } from '@health/domain/doctor/reportForm';
-import { counted, partLabels } from '@health/domain/doctor/wording';
+import { counted, partLabels, pressureText } from '@health/domain/doctor/wording';
 import { groupBy } from '@health/domain/lists';
 import type { Summary } from '@health/domain/metrics/rollup';
 import { cuffFlagLabels } from '@health/domain/readings/measurement';
 import type { Sitting } from '@health/domain/readings/sitting';
 import { type Content, markup, type Markup, table } from './markup';
 import { grainOf, plotPoints } from './plotPoints';
-import { pressureText, pulseText, sourceText } from './readingWords';
+import { pulseText, sourceText } from './readingWords';
 import type { Report } from './report';
 import { reportChart } from './reportChart';
 

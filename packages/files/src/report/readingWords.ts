@@ -3,10 +3,6 @@ import type { MetricValues } from '@health/domain/metrics/judge';
 import type { Reading } from '@health/domain/readings/reading';
 import type { Report } from './report';
 
-/** Without its unit, which the heading gives. */
-export const pressureText = (values: MetricValues, formats: Formats): string =>
-  formats.figure('systolic', values)[0]?.number ?? '';
-
 export const pulseText = ({ pulse }: MetricValues, formats: Formats): string =>
   pulse === undefined ? '–' : formats.number(pulse);
 

@@ -1,13 +1,12 @@
 import { homeThresholdsFor } from '@health/domain/doctor/pressureAverage';
 import { rangeOfReport } from '@health/domain/doctor/reportForm';
-import { describeHours } from '@health/domain/doctor/wording';
+import { describeHours, pressureText } from '@health/domain/doctor/wording';
 import { groupIntoSittings } from '@health/domain/readings/sitting';
 import { earlierWeeksSection, homeWeekSection } from './homeWeekSection';
 import { type Content, markup, type Markup } from './markup';
 import { otherReadingsSection } from './otherReadings';
 import { pressureLog } from './pressureLog';
 import { averagesSection, chartSection, markersSection } from './pressureOverview';
-import { pressureText } from './readingWords';
 import type { Report, ReportDocument } from './report';
 import { reportStyle } from './reportStyle';
 

@@ -40,11 +40,7 @@ export async function listChartMarkers(
   }));
 }
 
-export async function getAverage(
-  reader: Reader,
-  metric: MetricId,
-  range: DayRange,
-): Promise<Average | undefined> {
+async function getAverage(reader: Reader, metric: MetricId, range: DayRange): Promise<Average | undefined> {
   const summaryOf = async (id: MetricId): Promise<Summary | undefined> =>
     combineSummaries(await listRollups(reader, id, 'day', range));
   const partner = partnerOf(metric);

@@ -1,1 +1,6 @@
-export type InsightRoutes = Record<never, never>;
+import type { Finding } from '@health/domain/insights/finding';
+
+export type InsightRoutes = {
+  Insights: undefined;
+  Insight: { finding: Finding };
+};

@@ -1,4 +1,9 @@
 import type { ScreensFor } from '../shell/navigation';
+import { EvidenceScreen } from './EvidenceScreen';
+import { InsightsScreen } from './InsightsScreen';
 import type { InsightRoutes } from './routes';
 
-export const insightScreens: ScreensFor<InsightRoutes> = {};
+export const insightScreens: ScreensFor<InsightRoutes> = {
+  Insights: { title: 'All insights', component: InsightsScreen },
+  Insight: { title: 'The evidence', component: EvidenceScreen },
+};

@@ -1,0 +1,103 @@
+import { metrics } from '@health/domain/metrics/catalogue';
+import { isSameSlot, type Slot, slotAt } from '@health/domain/doctor/partOfDay';
+import { isFull, restBeforeMs } from '@health/domain/doctor/weekProgress';
+import { describeHours } from '@health/domain/doctor/wording';
+import { toSitting } from '@health/domain/readings/sitting';
+import { SECOND_MS } from '@health/domain/time/durations';
+import { type ReactNode, useState } from 'react';
+import { listPairedDeviceTypes } from '../../data/devices/deviceQueries';
+import { getWeekProgress } from '../../data/doctor/homeWeekQueries';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListGroup } from '../../ui/ListGroup';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/screen/Screen';
+import { Spinner } from '../../ui/Spinner';
+import { DeviceBanners } from '../devices/DeviceBanners';
+import { AdviceNotice } from '../metrics/AdviceNotice';
+import { SittingRow } from '../metrics/HistoryRows';
+import { useUser } from '../shell/contexts';
+import { type ScreenProps, useAppNavigation, useTitle } from '../shell/navigation';
+import { useLive } from '../shell/useLive';
+import { PostureTips } from './PostureTips';
+import { RestTimer } from './RestTimer';
+import { useNow } from './useNow';
+
+const restTitles = { first: 'Sit quietly for five minutes', second: 'Wait a minute, then measure again' };
+
+function NextReading({ which, slot }: { which: 'first' | 'second'; slot: Slot }): ReactNode {
+  const navigation = useAppNavigation();
+  const { formats } = useUser();
+  const [rested, setRested] = useState(false);
+  const hasCuff = useLive(listPairedDeviceTypes).value?.some((type) =>
+    metrics.systolic.devices.includes(type),
+  );
+  const now = useNow(10 * SECOND_MS);
+
+  // A second reading joins its sitting even after the hours end.
+  if (which === 'first' && !isSameSlot(slotAt(now), slot)) {
+    const hours = describeHours(slot.part, formats);
+    return (
+      <Notice
+        title={`The ${slot.part} is over`}
+        message={`Its readings are taken ${hours}. One that you take now is saved, but does not count towards it.`}
+      />
+    );
+  }
+  if (!rested)
+    return (
+      <RestTimer title={restTitles[which]} durationMs={restBeforeMs[which]} onEnd={() => setRested(true)} />
+    );
+  return (
+    <Card>
+      <EmptyState
+        icon="heart-pulse"
+        color="heart"
+        title={`Take the ${which} reading`}
+        message={
+          hasCuff
+            ? 'Start your cuff. The reading will appear here by itself.'
+            : 'Start your cuff, then type in what it shows.'
+        }
+      >
+        <Button
+          label="Type it in"
+          variant={hasCuff ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('ReadingForm', { kind: 'systolic' })}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+/** Follows what is stored, so a reading moves it on whether it came from the cuff or by hand. */
+export function SittingScreen({ route, navigation }: ScreenProps<'HomeSitting'>): ReactNode {
+  const { weekId, slot } = route.params;
+  const { loaded, value: progress } = useLive(getWeekProgress, weekId);
+  useTitle(`This ${slot.part}`);
+  if (!loaded) return <Spinner />;
+
+  const filled = progress?.slots.find((other) => isSameSlot(other, slot)) ?? { ...slot, readings: [] };
+  const [first, ...rest] = filled.readings;
+  const sitting = first && toSitting([first, ...rest]);
+  const done = isFull(filled);
+  const which = first ? 'second' : 'first';
+  return (
+    <Screen footer={done && <Button label="Done" onPress={() => navigation.goBack()} />}>
+      {sitting && <AdviceNotice sitting={sitting} />}
+      <DeviceBanners />
+      {done ? (
+        <Notice kind="success" title="Both readings are in" message={`That is all for this ${slot.part}.`} />
+      ) : (
+        <NextReading key={which} which={which} slot={slot} />
+      )}
+      {sitting && (
+        <ListGroup>
+          <SittingRow metric="systolic" sitting={sitting} />
+        </ListGroup>
+      )}
+      {!done && <PostureTips />}
+    </Screen>
+  );
+}

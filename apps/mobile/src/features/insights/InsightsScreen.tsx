@@ -1,0 +1,77 @@
+import { burnNeeds } from '@health/domain/insights/burn';
+import type { Finding } from '@health/domain/insights/finding';
+import { groupBy } from '@health/domain/lists';
+import { dietActivityEnabled } from '@health/domain/profile/eligibility';
+import type { ReactNode } from 'react';
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/screen/Screen';
+import { Section } from '../../ui/Section';
+import { Spinner } from '../../ui/Spinner';
+import { Text } from '../../ui/Text';
+import { useUser } from '../shell/contexts';
+import { InsightRows } from './InsightRows';
+import { useFindings } from './useFindings';
+
+const groupOf = {
+  link: 'links',
+  burn: 'burn',
+  change: 'week',
+  average: 'week',
+  weekend: 'patterns',
+  timeOfDay: 'patterns',
+  streak: 'streaks',
+} as const satisfies Record<Finding['kind'], string>;
+
+function Group({
+  title,
+  findings,
+  empty,
+}: {
+  title: string;
+  findings?: Finding[];
+  empty?: string;
+}): ReactNode {
+  if (!findings && !empty) return null;
+  return (
+    <Section title={title}>
+      {findings ? (
+        <InsightRows findings={findings} />
+      ) : (
+        <Card>
+          <Text color="muted">{empty}</Text>
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+export function InsightsScreen(): ReactNode {
+  const { person } = useUser();
+  const findings = useFindings();
+  if (!findings) return <Spinner />;
+
+  const groups = groupBy(findings, ({ kind }) => groupOf[kind]);
+  return (
+    <Screen>
+      <Group
+        title="What goes together"
+        findings={groups.get('links')}
+        empty="No link stands out from chance so far. Finding one takes at least four weeks of two things recorded on the same days."
+      />
+      {dietActivityEnabled(person) && (
+        <Group
+          title="Your daily burn"
+          findings={groups.get('burn')}
+          empty={`For an estimate, log everything you eat on ${burnNeeds.loggedDays} days out of ${burnNeeds.windowDays}, and weigh yourself at least twice a week.`}
+        />
+      )}
+      <Group
+        title="The past week"
+        findings={groups.get('week')}
+        empty="Averages appear after three days of readings."
+      />
+      <Group title="Your patterns" findings={groups.get('patterns')} />
+      <Group title="Streaks" findings={groups.get('streaks')} />
+    </Screen>
+  );
+}
