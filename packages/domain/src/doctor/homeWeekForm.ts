@@ -16,8 +16,8 @@ const usualMinute: Record<PartOfDay, number> = { morning: 7 * 60, evening: 19 * 
 export interface HomeWeekAnswers<Time = number> {
   startDay: LocalDay;
   remind: boolean;
-  morningMinute: Time;
-  eveningMinute: Time;
+  morningMinute?: Time;
+  eveningMinute?: Time;
 }
 
 /** A new week starts tomorrow once this morning has gone. */
@@ -38,10 +38,7 @@ function reminderInput(part: PartOfDay, formats: Formats): Schema<number> {
   });
 }
 
-export function homeWeekFormSchema(
-  today: LocalDay,
-  formats: Formats,
-): ObjectSchema<HomeWeekAnswers<number | undefined>> {
+export function homeWeekFormSchema(today: LocalDay, formats: Formats): ObjectSchema<HomeWeekAnswers> {
   const reminder = (part: PartOfDay): Schema =>
     reminderInput(part, formats).when('remind', {
       is: false,

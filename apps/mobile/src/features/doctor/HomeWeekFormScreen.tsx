@@ -23,11 +23,7 @@ export function HomeWeekFormScreen({ route, navigation }: ScreenProps<'HomeWeekF
   const form = useValidatedForm(homeWeekFormSchema(today, formats), initial);
   const reminding = useWatch({ control: form.control, name: 'remind' });
 
-  async function save({
-    startDay,
-    morningMinute,
-    eveningMinute,
-  }: HomeWeekAnswers<number | undefined>): Promise<void> {
+  async function save({ startDay, morningMinute, eveningMinute }: HomeWeekAnswers): Promise<void> {
     const weekId = await doctor.saveWeek({ ...week, startDay, morningMinute, eveningMinute });
     navigation.popTo('HomeWeek', { weekId });
   }
