@@ -1,23 +1,18 @@
 import type { BackgroundWork } from '@health/mobile/src/services/devices/ports';
 import { action, observable } from 'mobx';
 
-type Run = () => Promise<void>;
+interface State {
+  /** The periodic task, which the system runs when it sees fit. */
+  task: (() => Promise<void>) | undefined;
+  listening: boolean;
+}
 
 export interface SimulatedBackgroundWork extends BackgroundWork {
-  readonly started: boolean;
-  /** Runs the periodic task, as the system does when it sees fit. */
-  runTask(): Promise<void>;
+  state: Readonly<State>;
 }
 
 export function simulatedBackgroundWork(): SimulatedBackgroundWork {
-  const task = observable.box<Run | undefined>(undefined, { deep: false });
-  const setTask = action((run?: Run) => Promise.resolve(task.set(run)));
-  return {
-    get started() {
-      return task.get() !== undefined;
-    },
-    start: setTask,
-    stop: () => setTask(),
-    runTask: async () => task.get()?.(),
-  };
+  const state = observable<State>({ task: undefined, listening: false }, {}, { deep: false });
+  const change = action((changes: Partial<State>) => Promise.resolve(void Object.assign(state, changes)));
+  return { state, schedule: (task) => change({ task }), keepListening: (listening) => change({ listening }) };
 }

@@ -1,6 +1,7 @@
 import { BluetoothError } from '@health/bluetooth/gatt/failure';
 import { type LinkEnding, linkEnding } from '@health/bluetooth/gatt/linkEnding';
 import type { Advert, Radio, RadioState } from '@health/bluetooth/gatt/radio';
+import { pause } from '@health/bluetooth/gatt/waiting';
 import { type IObservableValue, observable, reaction } from 'mobx';
 import type { SimulatedPeripheral } from './peripheral';
 import { simulatedLink } from './simulatedLink';
@@ -77,9 +78,9 @@ export function simulatedRadio(waitsBy: Radio['waitsBy'] = 'scanning'): Simulate
         if (state() !== 'ready') throw new BluetoothError('radioOff');
         const peripheral = peripherals.get(bleId);
         if (peripheral && advertOf(peripheral)) return simulatedLink(peripheral, occupy(peripheral));
-        await new Promise((resolve) => setTimeout(resolve, ADVERT_INTERVAL_MS));
+        await pause(ADVERT_INTERVAL_MS);
       }
-      throw new BluetoothError('unreachable');
+      throw new BluetoothError('timedOut');
     },
   };
 }

@@ -16,6 +16,8 @@ export const decodeHeartRate = (bytes: Uint8Array): Decoded<HeartRate> =>
     const bpm = hasBit(flags, 0) ? reader.u16() : reader.u8();
     const energyKj = hasBit(flags, 3) ? reader.u16() : undefined;
     const rrMs: number[] = [];
-    while (hasBit(flags, 4) && reader.remaining >= 2) rrMs.push((reader.u16() * 1000) / 1024);
+    // The flag announces at least one interval.
+    while (hasBit(flags, 4) && (rrMs.length === 0 || reader.remaining >= 2))
+      rrMs.push((reader.u16() * 1000) / 1024);
     return { bpm, contact: hasBit(flags, 2) ? hasBit(flags, 1) : undefined, energyKj, rrMs };
   });

@@ -12,6 +12,8 @@ export type FailureReason =
   | 'unsupported'
   | 'consentRefused'
   | 'slotsFull'
+  /** The phone could not store what arrived, or the app went wrong. */
+  | 'notSaved'
   | 'cancelled';
 
 export interface DeviceFailure {
@@ -40,5 +42,12 @@ export const failedWith = (error: unknown, ...reasons: FailureReason[]): error i
 export const optional = <Value>(step: Promise<Value>): Promise<Value | undefined> =>
   step.catch((error: unknown) => {
     if (error instanceof BluetoothError) return undefined;
+    throw error;
+  });
+
+/** For a step that a device may decline. A dropped link or a missing bond still fails. */
+export const unlessRefused = <Value>(step: Promise<Value>): Promise<Value | undefined> =>
+  step.catch((error: unknown) => {
+    if (failedWith(error, 'refused')) return undefined;
     throw error;
   });

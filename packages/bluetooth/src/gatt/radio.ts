@@ -9,8 +9,12 @@ export type RadioState =
   | 'unasked'
   | 'denied'
   | 'off'
+  /** Android 11 and earlier scan only while Location is switched on. */
+  | 'locationOff'
   | 'unsupported'
   | 'ready';
+
+export type SettingsPage = 'bluetooth' | 'location' | 'permissions';
 
 export interface Advert {
   /** Differs from phone to phone, so it is never synced. */
@@ -48,7 +52,7 @@ export interface Radio {
   /** Reports the present state too. */
   watchState(listener: (state: RadioState) => void): Stop;
   requestPermission(): Promise<void>;
-  openSettings(page: 'bluetooth' | 'permissions'): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
   /** One scan at a time. With no services it hears every device. */
   scan(services: readonly Uuid[], onAdvert: (advert: Advert) => void): Stop;
   connect(bleId: string, options: ConnectOptions): Promise<Link>;

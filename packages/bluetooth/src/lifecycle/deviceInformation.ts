@@ -1,6 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { decodeBattery } from '../codecs/battery';
-import { failedWith, optional } from '../gatt/failure';
+import { optional, unlessRefused } from '../gatt/failure';
 import type { Link } from '../gatt/radio';
 import { type Attribute, attributes } from '../gatt/uuids';
 import type { Identity } from './driver';
@@ -12,12 +12,8 @@ const asText = (bytes: Uint8Array): string => new TextDecoder().decode(bytes).re
 
 /** A dropped link still fails: passing over a serial number would give the device a second identity. */
 async function readIfOffered(link: Link, attribute: Attribute): Promise<Uint8Array> {
-  try {
-    if (link.has(attribute)) return await link.read(attribute);
-  } catch (error) {
-    if (!failedWith(error, 'refused')) throw error;
-  }
-  return new Uint8Array();
+  const bytes = link.has(attribute) ? await unlessRefused(link.read(attribute)) : undefined;
+  return bytes ?? new Uint8Array();
 }
 
 /** From the Device Information service. A device with no number of its own goes by its name. */

@@ -27,18 +27,22 @@ export interface PairingMessage {
   passkey?: string;
 }
 
-/** The user's side of pairing. If they leave, a question rejects as `cancelled`. */
+/** The user's side of pairing. A question rejects if they leave or the link ends. */
 export interface PairingDialog {
   /** `choices` maps each answer to its button's label. The first is the main one. */
   ask<Answer extends string>(question: PairingMessage, choices: Record<Answer, string>): Promise<Answer>;
   askNumber(question: PairingMessage, field: { label: string; min: number; max: number }): Promise<number>;
   /** Stays on screen while the driver carries on. */
   show(message: PairingMessage): void;
+  /** Tells the user what to do next, on the page that confirms the pairing. */
+  showOnceDone?(nextStep: string): void;
 }
 
 export interface SyncReport {
   batteryPct?: number;
   firmware?: string;
+  /** Replaces the driver's usual rest, this once. */
+  restMs?: number;
 }
 
 /** A driver's side of one link. The lifecycle calls one method at a time, and closes the link itself. */

@@ -1,0 +1,98 @@
+import { deviceTypeLabels } from '@health/domain/devices/deviceType';
+import { SECOND_MS } from '@health/domain/time/durations';
+import { BluetoothError, failedWith, type FailureReason, optional } from '../gatt/failure';
+import type { Link } from '../gatt/radio';
+import { attributes } from '../gatt/uuids';
+import { within } from '../gatt/waiting';
+import { readIdentity } from '../lifecycle/deviceInformation';
+import type { DeviceSession } from '../lifecycle/driver';
+import { channels } from '../packets/rawPacket';
+import { type Handshake, prepareHandshake } from './handshake';
+import type { MeasuringHost } from './host';
+import { modelNamed } from './models';
+import { typesByChannel } from './recognise';
+
+/** As long as the system leaves its pairing request open. */
+const BONDING_WAIT_MS = 35 * SECOND_MS;
+
+/** One connection to a cuff, scale or thermometer. `restAfter` is told how many new readings it brought. */
+export function measuringSession(
+  link: Link,
+  host: MeasuringHost,
+  advertisedName: string | undefined,
+  restAfter: (deviceId: string, newReadings: number) => number,
+): DeviceSession {
+  const model = modelNamed(advertisedName);
+  const types = channels.flatMap((channel) => (link.has(attributes[channel]) ? typesByChannel[channel] : []));
+  let paired: Handshake | undefined;
+  let endedBy: FailureReason | undefined;
+  link.onClose((reason) => (endedBy = reason));
+
+  /** Many devices hang up as soon as they have sent everything, even in mid-handshake. That is success. */
+  async function attempt({ reception }: Handshake, steps: Promise<void>): Promise<void> {
+    try {
+      await steps;
+    } catch (error) {
+      if (reception.count > 0 && failedWith(error, 'disconnected')) return;
+      await link.close();
+      await reception.finished();
+      throw error;
+    }
+  }
+
+  /** A device with nothing to write to proves the pairing by sending a reading, or by tolerating the subscription. */
+  async function awaitProof({ reception, accepted }: Handshake): Promise<void> {
+    // Operations are answered in order, so after this read a refused subscription has ended the link.
+    if (link.has(attributes.modelNumber)) await optional(link.read(attributes.modelNumber));
+    if (!accepted && reception.count === 0)
+      await optional(
+        within(link, BONDING_WAIT_MS, new Promise<void>((resolve) => reception.onPacket(resolve))),
+      );
+    const proven = reception.count > 0 || (accepted && endedBy === 'disconnected');
+    if (endedBy && !proven) throw new BluetoothError(endedBy);
+  }
+
+  return {
+    async identify() {
+      if (model.unsupported || types.length === 0) throw new BluetoothError('unsupported');
+      return readIdentity(link, advertisedName);
+    },
+
+    async pair(device, dialog) {
+      if (!types.includes(device.type))
+        throw new BluetoothError(
+          'unsupported',
+          `You chose “${deviceTypeLabels[device.type]}”, but this is another kind of device. Go back and choose its kind.`,
+        );
+      const handshake = prepareHandshake(link, host, device.id, model);
+      await attempt(handshake, handshake.run(model.pairingSteps ?? model.steps, dialog));
+      if (!handshake.accepted && handshake.reception.count === 0)
+        dialog.show({
+          title: 'Take a measurement now',
+          message: 'Pairing finishes when the reading arrives.',
+        });
+      await attempt(handshake, awaitProof(handshake));
+      paired = handshake;
+    },
+
+    async sync(device, onProgress) {
+      const handshake = paired ?? prepareHandshake(link, host, device.id, model);
+      const { reception } = handshake;
+      reception.onPacket(
+        () =>
+          handshake.expectedPackets && onProgress(Math.min(1, reception.count / handshake.expectedPackets)),
+      );
+      if (!paired) {
+        // Not while pairing: a button woke the device then, so even its last reading may be old.
+        reception.expectLiveReadings();
+        await attempt(handshake, handshake.run(model.steps));
+      } else if (model.pairingSteps) await link.close();
+
+      reception.closeWhenQuiet();
+      const newReadings = await reception.finished();
+      if (endedBy !== 'disconnected' && reception.count === 0)
+        throw new BluetoothError(endedBy ?? 'disconnected');
+      return { batteryPct: handshake.batteryPct, restMs: restAfter(device.id, newReadings) };
+    },
+  };
+}
