@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { activityKit } from '../activities/kit';
 import { deviceKit } from '../devices/kit';
 import { doctorKit } from '../doctor/kit';
+import { InsightPanel } from '../insights/InsightPanel';
 import { notificationKit } from '../notifications/kit';
 import { SamplePanel } from '../sample/SamplePanel';
 import { syncKit } from '../sync/kit';
@@ -37,6 +38,7 @@ export function startDevApp(): void {
   const panels = [
     sync.Panel,
     SamplePanel,
+    InsightPanel,
     ...[devices, wearables, activities, notifications, doctor, transfer].map(({ Panel }) => Panel),
   ];
   createRoot(document.getElementById('bench') as HTMLElement).render(

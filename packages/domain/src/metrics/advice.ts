@@ -10,7 +10,7 @@ export interface Advice {
   source: string;
 }
 
-const EMERGENCY_SIGNS =
+export const EMERGENCY_SIGNS =
   'Call the emergency number without waiting if you also have a sudden severe headache, trouble breathing or speaking, severe chest, back or belly pain, numbness, weakness or changed vision.';
 
 const advice = {

@@ -48,6 +48,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <GpsSetting />
         </ListGroup>
       </Section>
+      <Section title="For your doctor">
+        <ListGroup>
+          <ListRow
+            icon="calendar-heart"
+            title="Home blood pressure week"
+            onPress={() => navigation.navigate('HomeWeek')}
+          />
+          <ListRow
+            icon="file-document-outline"
+            title="Report"
+            onPress={() => navigation.navigate('Report')}
+          />
+        </ListGroup>
+      </Section>
       <DataSettings />
       <Section title="About">
         <ListGroup>

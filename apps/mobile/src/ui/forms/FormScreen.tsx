@@ -9,6 +9,8 @@ import type { Form } from './useValidatedForm';
 interface Props<Typed extends FieldValues, Valid> {
   form: Form<Typed, Valid>;
   submitLabel?: string;
+  /** While false there is nothing to save, and the button is left out. */
+  canSubmit?: boolean;
   /** Saves and then navigates. If it throws, the user is told and the form stays as typed. */
   onSubmit: (values: Valid) => Promise<unknown>;
   remove?: { label: string; run: () => Promise<unknown> };
@@ -19,6 +21,7 @@ interface Props<Typed extends FieldValues, Valid> {
 export function FormScreen<Typed extends FieldValues, Valid>({
   form,
   submitLabel = 'Save',
+  canSubmit = true,
   onSubmit,
   remove,
   children,
@@ -45,7 +48,9 @@ export function FormScreen<Typed extends FieldValues, Valid>({
   }
 
   return (
-    <Screen footer={<Button label={submitLabel} onPress={() => finish(form.handleSubmit(onSubmit))} />}>
+    <Screen
+      footer={canSubmit && <Button label={submitLabel} onPress={() => finish(form.handleSubmit(onSubmit))} />}
+    >
       {children}
       {remove && (
         <Button
