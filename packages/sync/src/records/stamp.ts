@@ -14,6 +14,9 @@ export interface StampParts {
 }
 
 const TIME_DIGITS = 9;
+const CLOCK_TOLERANCE_MS = 5000;
+
+export const STAMP_PATTERN = /^[01][0-9a-z]{9}[\w-]{1,16}$/;
 
 export const formatStamp = ({ author, at, node }: StampParts): Stamp =>
   `${author === 'user' ? 1 : 0}${at.toString(36).padStart(TIME_DIGITS, '0')}${node}`;
@@ -27,3 +30,14 @@ export const parseStamp = (stamp: Stamp): StampParts => ({
 /** A write is stamped later than the version it replaces, however wrong the phone's clock is. */
 export const stampAfter = (previous: Stamp | undefined, parts: StampParts): Stamp =>
   formatStamp({ ...parts, at: Math.max(parts.at, previous === undefined ? 0 : parseStamp(previous).at + 1) });
+
+/**
+ * A stamp from the future would beat every edit until then, so the server stores none.
+ * This gives the stamp to use in its place, or nothing where the stamp is sound.
+ */
+export function correctedStamp(stamp: Stamp, held: Stamp | undefined, now: number): Stamp | undefined {
+  const parts = parseStamp(stamp);
+  if (parts.at <= now + CLOCK_TOLERANCE_MS) return undefined;
+  const corrected = stampAfter(held, { ...parts, at: now });
+  return corrected < stamp ? corrected : undefined;
+}

@@ -4,7 +4,7 @@ import type { Stamp } from '@health/sync/records/stamp';
 import { ID_IS_LISTED } from './reader';
 import { indexedColumnsOf } from './schema';
 import type { SqlStatement } from './sql';
-import { staleDay, staleDays } from './systemTables';
+import { staleDay, staleDays, syncQueue, tombstones, unreadRecords } from './systemTables';
 
 /** The SQL of one commit. Rows travel as one JSON argument, so a thousand cost one call to the native side. */
 export class Batch {
@@ -35,6 +35,24 @@ export class Batch {
       `update "${table.name}" set _status = ${hidden ? `'deleted'` : 'null'} where ${ID_IS_LISTED}`,
       ids,
     );
+  }
+
+  /** Done inside SQLite, because ten years of records would not fit in a phone's memory. */
+  queueAll(entities: readonly Table[], queuedAt: number): void {
+    const sources = [
+      ...entities.map(({ name }) => `select '${name}', id, 'upsert' from "${name}"`),
+      `select body ->> 'entity', body ->> 'recordId', 'delete' from "${tombstones.name}"`,
+      `select entity, body ->> '$.record.id', iif(body ->> '$.record.data' is null, 'delete', 'upsert')
+        from "${unreadRecords.name}"`,
+    ];
+    const sql = `with held (entity, recordId, op) as (${sources.join(' union all ')}),
+        item as (select *, entity || '/' || recordId as id, cast(? as integer) as queuedAt from held)
+      replace into "${syncQueue.name}" (id, queuedAt, body)
+      select id, queuedAt,
+        json_object('id', id, 'entity', entity, 'recordId', recordId, 'op', op, 'attempts', 0, 'queuedAt', queuedAt)
+      from item`;
+    this.statements.push([sql, [queuedAt]]);
+    this.changedTables.add(syncQueue.name);
   }
 
   markStale(source: Table, days: readonly LocalDay[]): void {

@@ -5,7 +5,7 @@ import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { stepsForMigration } from '@nozbe/watermelondb/Schema/migrations/stepsForMigration';
 import type { SerialSql } from './serialSql';
 
-export type OpenFailure = 'newerVersion' | 'noMigration';
+export type OpenFailure = 'newerVersion' | 'noMigration' | 'storageFull';
 
 /** Where WatermelonDB's own adapters would wipe the file, this refuses to open it. */
 export async function migrate(

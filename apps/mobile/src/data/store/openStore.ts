@@ -1,10 +1,10 @@
 import type { Table } from '@health/domain/entities/definition';
-import { type Result, succeed } from '@health/domain/result';
-import { Database, Model } from '@nozbe/watermelondb';
+import { fail, type Result, succeed } from '@health/domain/result';
+import { type AppSchema, Database, Model } from '@nozbe/watermelondb';
 import { migrate, type OpenFailure } from './migrate';
 import { createReader } from './reader';
 import { migrations, toAppSchema } from './schema';
-import { serialSql } from './serialSql';
+import { type SerialSql, serialSql } from './serialSql';
 import type { Databases } from './sql';
 import type { Store } from './store';
 import { beginTransaction } from './transaction';
@@ -23,17 +23,34 @@ const modelClassOf = ({ name }: Table): typeof Model =>
     static override table = name;
   };
 
-export async function openStore(options: StoreOptions): Promise<Result<Store, OpenFailure>> {
-  const connection = await options.databases.open(options.name);
-  await connection.exec('pragma journal_mode = wal; pragma synchronous = full');
-  const sql = serialSql(connection);
-  const schema = toAppSchema(options.tables);
-  const migrated = await migrate(sql, schema, migrations);
-  if (!migrated.ok) {
+const isStorageFull = (error: unknown): boolean => /disk is full|no space left/i.test(String(error));
+
+async function connect(
+  { databases, name }: StoreOptions,
+  schema: AppSchema,
+): Promise<Result<SerialSql, OpenFailure>> {
+  let sql: SerialSql | undefined;
+  try {
+    const connection = await databases.open(name);
+    sql = serialSql(connection);
+    await connection.exec('pragma journal_mode = wal; pragma synchronous = full');
+    const migrated = await migrate(sql, schema, migrations);
+    if (migrated.ok) return succeed(sql);
     await sql.close();
     return migrated;
+  } catch (error) {
+    await Promise.allSettled([sql?.close()]);
+    if (isStorageFull(error)) return fail('storageFull');
+    throw error;
   }
+}
 
+export async function openStore(options: StoreOptions): Promise<Result<Store, OpenFailure>> {
+  const schema = toAppSchema(options.tables);
+  const connected = await connect(options, schema);
+  if (!connected.ok) return connected;
+
+  const sql = connected.value;
   const database = new Database({
     adapter: watermelonAdapter(sql, schema, options.name),
     modelClasses: options.tables.map(modelClassOf),
@@ -41,14 +58,15 @@ export async function openStore(options: StoreOptions): Promise<Result<Store, Op
   const reader = createReader(database);
   const listeners = new Set<(changed: ReadonlySet<string>) => void>();
   const node = options.randomId().slice(-6);
-  let lastWriteAt = 0;
+  let queuedAt = 0;
 
   return succeed<Store>({
     ...reader,
     write: (work) =>
       database.write(async () => {
-        lastWriteAt = Math.max(options.now(), lastWriteAt + 1);
-        const { transaction, prepare } = beginTransaction(reader, { at: lastWriteAt, node });
+        const phoneTime = options.now();
+        queuedAt = Math.max(phoneTime, queuedAt + 1);
+        const { transaction, prepare } = beginTransaction(reader, { phoneTime, node, queuedAt });
         const value = await work(transaction);
         const { statements, changedTables } = await prepare();
         if (statements.length > 0) {

@@ -1,9 +1,9 @@
 import type { Identified, Table } from '@health/domain/entities/definition';
-import type { SyncRecord } from '@health/sync/records/record';
+import { recordKey, type SyncRecord } from '@health/sync/records/record';
 import { type Database, Q } from '@nozbe/watermelondb';
 import type { Clause } from '@nozbe/watermelondb/QueryDescription';
 import type { Reader } from './store';
-import { recordKey, tombstones } from './systemTables';
+import { tombstones } from './systemTables';
 
 interface Row {
   id: string;

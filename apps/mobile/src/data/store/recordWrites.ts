@@ -1,8 +1,8 @@
 import type { Entity } from '@health/domain/entities/definition';
-import type { SyncRecord } from '@health/sync/records/record';
+import { recordKey, type SyncRecord } from '@health/sync/records/record';
 import type { Batch } from './batch';
 import type { Reader } from './store';
-import { recordKey, syncQueue, type SyncQueueItem, type Tombstone, tombstones } from './systemTables';
+import { syncQueue, type SyncQueueItem, type Tombstone, tombstones } from './systemTables';
 
 export interface RecordWrite {
   id: string;

@@ -1,3 +1,4 @@
+import { takeTurns } from '@health/sync/takeTurns';
 import type { SqlConnection, SqlRow, SqlStatement } from './sql';
 
 export interface SerialSql {
@@ -9,12 +10,7 @@ export interface SerialSql {
 
 /** Runs one thing at a time, so that a read never sees half of a transaction. */
 export function serialSql(connection: SqlConnection): SerialSql {
-  let previous: Promise<unknown> = Promise.resolve();
-  function inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
-    const result = previous.then(work);
-    previous = Promise.allSettled([result]);
-    return result;
-  }
+  const inTurn = takeTurns();
   return {
     all: (statement) => inTurn(() => connection.all(statement)),
     transaction: (steps) =>

@@ -24,6 +24,10 @@ export interface Transaction extends Reader {
   remove(entity: Entity, ids: readonly string[]): void;
   /** Merges versions that came from the server, without queueing them again. */
   receive(entity: Entity, records: readonly SyncRecord[]): void;
+  /** Replaces a version whose stamp the server found to be in the future. */
+  restamp(entity: Entity, record: SyncRecord): void;
+  /** Queues all that the phone holds, for a server that has lost some of it. */
+  queueAll(entities: readonly Entity[]): void;
   /** A hidden record is left out of every query and derived value on this phone. */
   setHidden(entity: Entity, ids: readonly string[], hidden: boolean): void;
   put<Value extends Identified>(table: LocalTable<Value>, values: readonly Value[]): void;

@@ -1,8 +1,8 @@
 import type { LocalTable, Table } from '@health/domain/entities/definition';
 import type { LocalDay } from '@health/domain/time/localDay';
+import type { SyncRecord } from '@health/sync/records/record';
 import type { Stamp } from '@health/sync/records/stamp';
-
-export const recordKey = (entity: string, recordId: string): string => `${entity}/${recordId}`;
+import type { Cursor, Refusal } from '@health/sync/remote/remoteStore';
 
 export interface SyncQueueItem {
   id: string;
@@ -19,6 +19,33 @@ export const syncQueue: LocalTable<SyncQueueItem> = {
   columnsOf: ({ queuedAt }) => ({ queuedAt }),
   indexes: [['queuedAt']],
 };
+
+export type RefusedItem = SyncQueueItem & Omit<Refusal, 'index'>;
+
+/** Queue items that the server would not take, set aside so that they block nothing. */
+export const refusals: LocalTable<RefusedItem> = { name: 'refusals' };
+
+/** Records from a newer app, kept as they came until this one can read them. */
+export const unreadRecords: LocalTable<{ id: string; record: SyncRecord }> = {
+  name: 'unreadRecords',
+  columnsOf: ({ record }) => ({ entity: record.entity }),
+  indexes: [['entity']],
+};
+
+export interface SyncState {
+  id: string;
+  cursor?: Cursor;
+  /** By the server's clock. */
+  lastContactAt?: number;
+  /** How far the phone's clock was ahead of the server's at the last contact. */
+  clockErrorMs: number;
+  /** With `remaining`, the progress of a pull that takes several pages. */
+  received: number;
+  remaining: number;
+  caughtUpOnce: boolean;
+}
+
+export const syncStates: LocalTable<SyncState> = { name: 'syncState' };
 
 export interface Tombstone {
   id: string;
@@ -55,4 +82,13 @@ export const heldDeletes: LocalTable<HeldDelete> = { name: 'heldDeletes' };
 
 export const localValues: LocalTable<{ id: string; value: unknown }> = { name: 'localValues' };
 
-export const systemTables: Table[] = [syncQueue, tombstones, staleDays, heldDeletes, localValues];
+export const systemTables: Table[] = [
+  syncQueue,
+  refusals,
+  unreadRecords,
+  syncStates,
+  tombstones,
+  staleDays,
+  heldDeletes,
+  localValues,
+];

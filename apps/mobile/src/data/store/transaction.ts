@@ -1,20 +1,28 @@
 import type { Entity, Identified, LocalTable } from '@health/domain/entities/definition';
 import { mergeRecords, sameData } from '@health/sync/records/merge';
 import type { SyncRecord } from '@health/sync/records/record';
-import { type Author, stampAfter, type StampParts } from '@health/sync/records/stamp';
+import { type Author, stampAfter } from '@health/sync/records/stamp';
 import { Batch } from './batch';
 import { type LocalWrites, prepareLocalWrites } from './localWrites';
 import { prepareRecordWrites, type RecordWrite } from './recordWrites';
 import type { Reader, Transaction } from './store';
+import { correctedTime, getSyncState } from './syncState';
+
+interface Writer {
+  phoneTime: number;
+  node: string;
+  queuedAt: number;
+}
 
 /** Collects a transaction's changes; `prepare` then turns them into one batch. */
 export function beginTransaction(
   reader: Reader,
-  writer: Omit<StampParts, 'author'>,
+  writer: Writer,
 ): { transaction: Transaction; prepare: () => Promise<Batch> } {
   const recordWrites = new Map<Entity, RecordWrite[]>();
   const localWrites = new Map<LocalTable, LocalWrites>();
   const lastSteps: ((batch: Batch) => void | Promise<void>)[] = [];
+  const clock = { at: 0, node: writer.node };
 
   function addRecordWrites(entity: Entity, writes: readonly RecordWrite[]): void {
     if (writes.length === 0) return;
@@ -29,7 +37,7 @@ export function beginTransaction(
 
   function edit(entity: Entity, id: string, data: Identified | null, author: Author): RecordWrite {
     const apply = (held: SyncRecord | undefined): SyncRecord => {
-      const record = { entity: entity.name, id, data, stamp: stampAfter(held?.stamp, { ...writer, author }) };
+      const record = { entity: entity.name, id, data, stamp: stampAfter(held?.stamp, { ...clock, author }) };
       return held && author === 'automatic' && sameData(held, record)
         ? held
         : mergeRecords(held, record, entity);
@@ -68,6 +76,11 @@ export function beginTransaction(
           local: false,
         })),
       ),
+    restamp: (entity, record) =>
+      addRecordWrites(entity, [{ id: record.id, apply: () => record, local: false }]),
+    queueAll(entities) {
+      lastSteps.push((batch) => batch.queueAll(entities, writer.queuedAt));
+    },
     setHidden(entity, ids, hidden) {
       lastSteps.push(async (batch) => {
         batch.setHidden(entity, ids, hidden);
@@ -86,9 +99,10 @@ export function beginTransaction(
 
   async function prepare(): Promise<Batch> {
     const batch = new Batch();
+    if (recordWrites.size > 0) clock.at = correctedTime(await getSyncState(reader), writer.phoneTime);
     for (const [table, writes] of localWrites) await prepareLocalWrites(batch, reader, table, writes);
     for (const [entity, writes] of recordWrites)
-      await prepareRecordWrites(batch, reader, entity, writes, writer.at);
+      await prepareRecordWrites(batch, reader, entity, writes, writer.queuedAt);
     for (const step of lastSteps) await step(batch);
     return batch;
   }

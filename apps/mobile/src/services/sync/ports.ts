@@ -1,5 +1,3 @@
-import type { AuthService } from '@health/sync/auth/authService';
+import type { Backend } from '@health/sync/backend';
 
-export interface SyncPorts {
-  auth: AuthService;
-}
+export type SyncPorts = Backend;

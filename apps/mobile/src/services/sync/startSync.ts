@@ -1,11 +1,108 @@
+import { createEngine, type EngineStatus } from '@health/sync/engine/engine';
+import { exchange } from '@health/sync/engine/exchange';
+import { MAX_BATCH_RECORDS } from '@health/sync/remote/remoteStore';
+import { Q } from '@nozbe/watermelondb';
+import { action, observable, reaction, when } from 'mobx';
+import type { Transaction } from '../../data/store/store';
+import { getSyncState } from '../../data/store/syncState';
+import { refusals, syncQueue, syncStates } from '../../data/store/systemTables';
+import { storeReplica } from '../../data/sync/storeReplica';
+import { adoptUnreadRecords } from '../../data/sync/unreadRecords';
 import type { AccountContext } from '../account/context';
 import type { SyncPorts } from './ports';
 
 export interface SyncService {
-  /** Never rejects, and gives up soon if the server is silent. */
-  syncNow(): Promise<void>;
+  /** Observable. */
+  readonly status: EngineStatus;
+  /** Never rejects, and stops waiting soon if the server is silent. */
+  syncNow(patienceMs?: number): Promise<void>;
+  retryRefused(): Promise<void>;
+  /** The account was made just now, so there is no history to wait for. */
+  markAccountNew(): Promise<void>;
 }
 
-export function startSync(_context: AccountContext<SyncPorts>): SyncService {
-  return { syncNow: () => Promise.resolve() };
+const PATIENCE_MS = 8000;
+
+/** Gives the last id that it moved. */
+async function requeueRefused(transaction: Transaction, after: string): Promise<string | undefined> {
+  const refused = await transaction.list(
+    refusals,
+    Q.where('id', Q.gt(after)),
+    Q.sortBy('id'),
+    Q.take(MAX_BATCH_RECORDS),
+  );
+  transaction.drop(
+    refusals,
+    refused.map(({ id }) => id),
+  );
+  transaction.put(
+    syncQueue,
+    refused.map(({ reason, message, ...item }) => ({ ...item, attempts: 0 })),
+  );
+  return refused.at(-1)?.id;
+}
+
+export function startSync({ uid, store, ports, onClose }: AccountContext<SyncPorts>): SyncService {
+  const replica = storeReplica(store, () => ports.clock.now());
+  const remote = ports.remoteStoreOf(uid);
+  const status = observable.box<EngineStatus>({ syncing: false }, { deep: false });
+  const engine = createEngine({
+    round: (signal) => exchange(replica, remote, signal),
+    isOnline: () => ports.online.get(),
+    shouldPoll: () => ports.inForeground.get(),
+    onStatus: action((next: EngineStatus) => status.set(next)),
+    reportError: ports.reportError,
+  });
+
+  async function syncNow(patienceMs = PATIENCE_MS): Promise<void> {
+    engine.syncNow();
+    let seen: EngineStatus | undefined;
+    while (status.get().syncing && status.get() !== seen) {
+      seen = status.get();
+      await Promise.allSettled([when(() => status.get() !== seen, { timeout: patienceMs })]);
+    }
+  }
+
+  async function requeueAllRefused(after = ''): Promise<void> {
+    const last = await store.write((transaction) => requeueRefused(transaction, after));
+    if (last) await requeueAllRefused(last);
+  }
+
+  const stopWatching = [
+    store.subscribe((changed) => {
+      if (!changed.has(syncQueue.name)) return;
+      replica.hasWaiting().then((waiting) => waiting && engine.nudge(), ports.reportError);
+    }),
+    reaction(
+      () => ports.online.get(),
+      (online) => (online ? engine.syncNow() : engine.interrupt()),
+    ),
+    reaction(
+      () => ports.inForeground.get(),
+      (inForeground) => inForeground && engine.syncNow(),
+    ),
+  ];
+
+  // Either the app or the server may have been updated since the last start.
+  const reconsidered = adoptUnreadRecords(store)
+    .then(() => requeueAllRefused())
+    .catch(ports.reportError);
+  engine.syncNow();
+
+  onClose(async () => {
+    stopWatching.forEach((stop) => stop());
+    await Promise.all([engine.stop(), reconsidered]);
+  });
+
+  return {
+    get status() {
+      return status.get();
+    },
+    syncNow,
+    retryRefused: () => requeueAllRefused().then(() => syncNow()),
+    markAccountNew: () =>
+      store.write(async (transaction) =>
+        transaction.put(syncStates, [{ ...(await getSyncState(transaction)), caughtUpOnce: true }]),
+      ),
+  };
 }

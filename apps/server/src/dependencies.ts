@@ -1,0 +1,12 @@
+import type { Mailer } from './accounts/mailer';
+import type { Database } from './db/database';
+import type { Limits } from './limits';
+
+/** What a root hands to the server. */
+export interface Dependencies {
+  database: Database;
+  limits: Limits;
+  now: () => number;
+  /** Without one, password reset is unavailable. */
+  mailer?: Mailer;
+}

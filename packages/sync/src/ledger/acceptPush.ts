@@ -1,0 +1,98 @@
+import type { Entity, Identified } from '@health/domain/entities/definition';
+import { fail, type Result, succeed } from '@health/domain/result';
+import { type mergeRecords, sameData } from '../records/merge';
+import { isReadable, recordKey, type SyncRecord } from '../records/record';
+import { correctedStamp } from '../records/stamp';
+import type { Push, PushReply, Refusal } from '../remote/remoteStore';
+import { positionOf, progressAt } from './cursor';
+import { type Entry, type Head, type Ledger, recencyOf } from './ledger';
+
+export interface WriteRules {
+  entities: ReadonlyMap<string, Entity>;
+  merge: typeof mergeRecords;
+  /** Says how a value breaks its entity's schema, if it does. */
+  problemOf(entity: Entity, value: Identified): string | undefined;
+  now(): number;
+  randomMark(): string;
+}
+
+interface Written extends Pick<PushReply, 'refused' | 'early'> {
+  head: Head;
+  /** The sender already holds everything that was stored. */
+  storedAsSent: boolean;
+}
+
+const DAMAGED = 'Its packed data cannot be read';
+
+function checkedMerge(
+  entity: Entity,
+  held: SyncRecord | undefined,
+  record: SyncRecord,
+  rules: WriteRules,
+): Result<SyncRecord, string> {
+  if (record.data) {
+    const problem = rules.problemOf(entity, record.data);
+    if (problem) return fail(problem);
+    if (record.data.id !== record.id) return fail('id must be the id of the record');
+    if (!isReadable(entity, record.data)) return fail(DAMAGED);
+  }
+  try {
+    const kept = rules.merge(held, record, entity);
+    const united = kept !== record && kept !== held && kept.data;
+    const problem = united && rules.problemOf(entity, united);
+    return problem ? fail(problem) : succeed(kept);
+  } catch {
+    return fail(DAMAGED);
+  }
+}
+
+/** The server's one write path. The ledger must be locked, so that its counter rises in the order of commits. */
+export async function writeRecords(
+  ledger: Ledger,
+  records: readonly SyncRecord[],
+  rules: WriteRules,
+): Promise<Written> {
+  const before = new Map((await ledger.find(records)).map((held) => [recordKey(held.entity, held.id), held]));
+  const changed = new Map<string, Entry>();
+  const written: Written = { refused: [], early: [], head: ledger.head, storedAsSent: true };
+  const now = rules.now();
+  let { seq } = ledger.head;
+
+  records.forEach((record, index) => {
+    const entity = rules.entities.get(record.entity);
+    if (!entity) {
+      const message = 'This server does not know that kind of record';
+      return void written.refused.push({ index, reason: 'unknownEntity', message });
+    }
+    const key = recordKey(record.entity, record.id);
+    const held = changed.get(key) ?? before.get(key);
+    const merged = checkedMerge(entity, held, record, rules);
+    if (!merged.ok) return void written.refused.push({ index, reason: 'invalid', message: merged.failure });
+    if (merged.value === held) return;
+
+    const { id, stamp, data } = merged.value;
+    const corrected = data && correctedStamp(record.stamp, held?.stamp, now);
+    if (corrected) return void written.early.push({ index, stamp: corrected });
+    written.storedAsSent &&= sameData(merged.value, record);
+    changed.set(key, { entity: entity.name, id, stamp, data, seq: ++seq, recency: recencyOf(entity, data) });
+  });
+
+  if (changed.size === 0) return written;
+  const head = { seq, mark: rules.randomMark() };
+  await ledger.append([...changed.values()], head);
+  return { ...written, head };
+}
+
+export async function acceptPush(
+  ledger: Ledger,
+  { records, cursor }: Push,
+  rules: WriteRules,
+): Promise<Result<PushReply, 'historyChanged'>> {
+  const position = await positionOf(ledger, cursor);
+  if (!position.ok) return position;
+  const wasCurrent = position.value.seq === ledger.head.seq;
+  const { head, storedAsSent, refused, early } = await writeRecords(ledger, records, rules);
+  // A phone that had seen everything need not download what it has just sent.
+  const seq = wasCurrent && storedAsSent ? head.seq : position.value.seq;
+  return succeed({ refused, early, ...progressAt(head, { ...position.value, seq }, rules.now()) });
+}
