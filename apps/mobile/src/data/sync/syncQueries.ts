@@ -26,6 +26,12 @@ export async function listRefused(reader: Reader): Promise<(RefusedItem & { day?
   );
 }
 
+/** Gives nothing unless a pull of several pages is under way. */
+export async function getPullFraction(reader: Reader): Promise<number | undefined> {
+  const { received, remaining } = await getSyncState(reader);
+  return received > 0 ? received / (received + remaining) : undefined;
+}
+
 /** False on a new phone until all of the account's history has arrived. */
 export const hasWholeHistory = async (reader: Reader): Promise<boolean> =>
   (await getSyncState(reader)).caughtUpOnce;

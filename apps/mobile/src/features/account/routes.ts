@@ -1,1 +1,6 @@
-export type AccountRoutes = Record<never, never>;
+export type AccountRoutes = {
+  SyncStatus: undefined;
+  Phones: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,4 +1,13 @@
 import type { ScreensFor } from '../shell/navigation';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { PhonesScreen } from './PhonesScreen';
 import type { AccountRoutes } from './routes';
+import { SyncStatusScreen } from './SyncStatusScreen';
 
-export const accountScreens: ScreensFor<AccountRoutes> = {};
+export const accountScreens: ScreensFor<AccountRoutes> = {
+  SyncStatus: { title: 'Sync', component: SyncStatusScreen },
+  Phones: { title: 'Signed-in phones', component: PhonesScreen },
+  ChangePassword: { title: 'Change password', component: ChangePasswordScreen },
+  DeleteAccount: { title: 'Delete account', component: DeleteAccountScreen },
+};

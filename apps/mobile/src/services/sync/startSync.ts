@@ -7,6 +7,7 @@ import type { Transaction } from '../../data/store/store';
 import { getSyncState } from '../../data/store/syncState';
 import { refusals, syncQueue, syncStates } from '../../data/store/systemTables';
 import { storeReplica } from '../../data/sync/storeReplica';
+import { countRefused, countWaiting } from '../../data/sync/syncQueries';
 import { adoptUnreadRecords } from '../../data/sync/unreadRecords';
 import type { AccountContext } from '../account/context';
 import type { SyncPorts } from './ports';
@@ -15,13 +16,16 @@ export interface SyncService {
   /** Observable. */
   readonly status: EngineStatus;
   /** Never rejects, and stops waiting soon if the server is silent. */
-  syncNow(patienceMs?: number): Promise<void>;
+  syncNow(): Promise<void>;
   retryRefused(): Promise<void>;
+  /** Tries briefly, before signing out. Gives how many changes are still on this phone alone. */
+  sendLastChanges(): Promise<number>;
   /** The account was made just now, so there is no history to wait for. */
   markAccountNew(): Promise<void>;
 }
 
 const PATIENCE_MS = 8000;
+const SIGN_OUT_PATIENCE_MS = 3000;
 
 /** Gives the last id that it moved. */
 async function requeueRefused(transaction: Transaction, after: string): Promise<string | undefined> {
@@ -42,7 +46,7 @@ async function requeueRefused(transaction: Transaction, after: string): Promise<
   return refused.at(-1)?.id;
 }
 
-export function startSync({ uid, store, ports, onClose }: AccountContext<SyncPorts>): SyncService {
+export function startSync({ uid, store, deletes, ports, onClose }: AccountContext<SyncPorts>): SyncService {
   const replica = storeReplica(store, () => ports.clock.now());
   const remote = ports.remoteStoreOf(uid);
   const status = observable.box<EngineStatus>({ syncing: false }, { deep: false });
@@ -54,12 +58,12 @@ export function startSync({ uid, store, ports, onClose }: AccountContext<SyncPor
     reportError: ports.reportError,
   });
 
-  async function syncNow(patienceMs = PATIENCE_MS): Promise<void> {
+  async function syncNow(): Promise<void> {
     engine.syncNow();
     let seen: EngineStatus | undefined;
     while (status.get().syncing && status.get() !== seen) {
       seen = status.get();
-      await Promise.allSettled([when(() => status.get() !== seen, { timeout: patienceMs })]);
+      await Promise.allSettled([when(() => status.get() !== seen, { timeout: PATIENCE_MS })]);
     }
   }
 
@@ -100,6 +104,14 @@ export function startSync({ uid, store, ports, onClose }: AccountContext<SyncPor
     },
     syncNow,
     retryRefused: () => requeueAllRefused().then(() => syncNow()),
+    async sendLastChanges() {
+      await deletes.commitAll();
+      if (await replica.hasWaiting()) {
+        engine.syncNow();
+        await Promise.allSettled([when(() => !status.get().syncing, { timeout: SIGN_OUT_PATIENCE_MS })]);
+      }
+      return (await countWaiting(store)) + (await countRefused(store));
+    },
     markAccountNew: () =>
       store.write(async (transaction) =>
         transaction.put(syncStates, [{ ...(await getSyncState(transaction)), caughtUpOnce: true }]),
