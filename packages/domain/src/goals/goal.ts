@@ -2,16 +2,15 @@ import { array, type InferType, object } from 'yup';
 import type { Entity } from '../entities/definition';
 import { boundedField, choiceField, dayField, idField, instantField } from '../entities/fields';
 import type { LocalDay } from '../time/localDay';
-import { directions, goalMetricIds } from './goalMetrics';
+import { directions, goalMetricIds, goalMetrics } from './goalMetrics';
 
 export const goalPeriods = ['daily', 'weekly', 'byDate'] as const;
 
 export type GoalPeriod = (typeof goalPeriods)[number];
 
-export const MAX_TARGET = 1e9;
 export const MAX_EARLIER_TARGETS = 2000;
 
-const amountField = boundedField(0, MAX_TARGET);
+const amountField = boundedField(0, 1e9);
 
 const schema = object({
   id: idField.required(),
@@ -43,6 +42,8 @@ export type Goal = InferType<typeof schema>;
 
 export type Target = Pick<Goal, 'target' | 'partnerTarget'>;
 
+export type Aim = Target & Pick<Goal, 'metric' | 'direction' | 'startValue'>;
+
 export const goals: Entity<Goal> = {
   name: 'goals',
   schema,
@@ -57,3 +58,14 @@ export function targetOn(goal: Goal, day: LocalDay): Target | undefined {
   const { target, partnerTarget } = earlierTargets.find(({ until }) => day < until) ?? goal;
   return target === undefined ? undefined : { target, partnerTarget };
 }
+
+/** Whether higher values lie towards the target. */
+export function aimsHigher({ metric, direction, target, startValue = 0 }: Aim): boolean {
+  if (direction !== 'reach') return direction === 'atLeast';
+  const allowed = goalMetrics[metric].directions;
+  return allowed.includes('atLeast') && (!allowed.includes('atMost') || target > startValue);
+}
+
+/** Whether the target is a total for the whole period. */
+export const addsUp = ({ metric, direction }: Pick<Goal, 'metric' | 'direction'>): boolean =>
+  direction !== 'reach' && goalMetrics[metric].judgedOn === 'total';

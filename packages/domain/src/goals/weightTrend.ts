@@ -16,23 +16,29 @@ const shareByAge = Array.from({ length: TREND_MEMORY_DAYS }, (_, ageDays) => DAI
 
 const dayNumberOf = ({ day }: DayValue): number => midnightOf(day) / DAY_MS;
 
+function smoothedAt(index: number, days: readonly DayValue[], dayNumbers: readonly number[]): number {
+  let total = 0;
+  let shares = 0;
+  for (let i = Math.max(0, index + 1 - TREND_MEMORY_DAYS); i <= index; i++) {
+    const share = shareByAge[(dayNumbers[index] ?? 0) - (dayNumbers[i] ?? 0)] ?? 0;
+    total += share * (days[i]?.value ?? 0);
+    shares += share;
+  }
+  return total / shares;
+}
+
 /**
  * The smoothed value on each day given, oldest first: a mean in which a weigh-in counts a tenth less
  * for each day of its age. Age is in days and not in readings, so gaps need no filling.
  */
 export function weightTrend(days: readonly DayValue[]): DayValue[] {
-  const points = days.map((point) => ({ ...point, x: dayNumberOf(point) }));
-  return points.map(({ day, x }, i) => {
-    let total = 0;
-    let shares = 0;
-    for (const earlier of points.slice(Math.max(0, i + 1 - TREND_MEMORY_DAYS), i + 1)) {
-      const share = shareByAge[x - earlier.x] ?? 0;
-      total += share * earlier.value;
-      shares += share;
-    }
-    return { day, value: total / shares };
-  });
+  const dayNumbers = days.map(dayNumberOf);
+  return days.map(({ day }, i) => ({ day, value: smoothedAt(i, days, dayNumbers) }));
 }
+
+/** The last value of `weightTrend`, for one or more days. */
+export const latestTrend = (days: readonly DayValue[]): number =>
+  smoothedAt(days.length - 1, days, days.map(dayNumberOf));
 
 export interface Slope {
   perDay: number;

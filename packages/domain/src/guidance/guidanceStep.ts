@@ -28,6 +28,8 @@ const rankOf = ({ revision, state, snoozeUntil = '', text }: GuidanceStep): stri
 export const guidanceSteps: Entity<GuidanceStep> = {
   name: 'guidanceSteps',
   schema,
+  columnsOf: ({ goalId }) => ({ goalId }),
+  indexes: [['goalId']],
   merge: (first, second) => ({
     ...(rankOf(second) > rankOf(first) ? second : first),
     reachedIn: (second.reachedIn ?? '') > (first.reachedIn ?? '') ? second.reachedIn : first.reachedIn,

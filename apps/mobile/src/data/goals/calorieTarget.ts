@@ -1,11 +1,10 @@
 import { type Goal, goals, targetOn } from '@health/domain/goals/goal';
 import { canHaveGoal } from '@health/domain/goals/goalMetrics';
 import { daysPerPeriod } from '@health/domain/goals/periods';
-import { personOn } from '@health/domain/profile/person';
 import type { LocalDay } from '@health/domain/time/localDay';
 import { Q } from '@nozbe/watermelondb';
-import { getProfile } from '../profile/profileQueries';
 import type { Reader } from '../store/store';
+import { getPersonOn } from './goalQueries';
 
 export interface CalorieTarget extends Pick<Goal, 'direction'> {
   goalId: string;
@@ -14,8 +13,8 @@ export interface CalorieTarget extends Pick<Goal, 'direction'> {
 
 /** The calorie goal as it stood on that day. A daily goal comes first; a longer one gives its share of a day. */
 export async function getCalorieTargetOn(reader: Reader, day: LocalDay): Promise<CalorieTarget | undefined> {
-  const profile = await getProfile(reader);
-  if (!profile || !canHaveGoal('intakeKcal', personOn(profile, day))) return undefined;
+  const person = await getPersonOn(reader, day);
+  if (!person || !canHaveGoal('intakeKcal', person)) return undefined;
   const all = await reader.list(goals, Q.where('metric', 'intakeKcal'));
   return all
     .sort((a, b) => daysPerPeriod(a) - daysPerPeriod(b) || b.createdAt - a.createdAt)

@@ -3,15 +3,17 @@ import type {
   NotificationKind,
   PlannedNotification,
 } from '@health/domain/notifications/notification';
+import { staleSyncNotices } from '@health/domain/notifications/staleSync';
 import { currentDay, type LocalDay } from '@health/domain/time/localDay';
-import { action, observable, reaction } from 'mobx';
-import { mutedKinds } from '../../data/notifications/mutedKinds';
-import { observe } from '../../data/store/observe';
+import { action, observable } from 'mobx';
+import { listPairedDevices } from '../../data/devices/deviceQueries';
+import { askedPermission, mutedKinds } from '../../data/notifications/notificationValues';
 import type { Reader } from '../../data/store/store';
 import type { AccountContext } from '../account/context';
 import type { PhoneState } from '../account/corePorts';
 import type { NotificationPermission, NotificationPorts, ScheduledNotification } from './ports';
 import { pruneSchedule, toScheduled } from './schedule';
+import { startStandingJob } from './standingJob';
 
 /** Every notification of one kind that is still wanted. Those whose time has passed are not shown. */
 export type NotificationPlan = (reader: Reader, today: LocalDay) => Promise<PlannedNotification[]>;
@@ -24,26 +26,26 @@ export interface NotificationsService {
   refresh(): Promise<void>;
   show(kind: NotificationKind, message: Message): Promise<void>;
   /** Scheduling asks by itself. This is for a notification that may first be due with the app closed. */
-  askPermission(): Promise<void>;
+  askPermissionOnce(): Promise<void>;
+  /** At the user's wish: asks again, or opens the phone's settings where it will no longer ask. */
+  allow(): Promise<void>;
   setEnabled(kind: NotificationKind, enabled: boolean): Promise<void>;
 }
 
 /** The phone's failures are silent, because whatever a notification says is also in the app. */
-const ignore = (): void => undefined;
+const ignore = (): undefined => undefined;
 
 export function startNotifications(context: AccountContext<NotificationPorts>): NotificationsService {
-  const { store, today } = context;
-  const { notifier, clock, inForeground, randomId, reportError } = context.ports;
-  const plans = new Map<NotificationKind, NotificationPlan>();
+  const { store } = context;
+  const { notifier, clock, inForeground, randomId } = context.ports;
+  const plans = new Map<NotificationKind, NotificationPlan>([
+    ['sync_stale', async (reader) => staleSyncNotices(await listPairedDevices(reader))],
+  ]);
   const permission = observable.box<NotificationPermission>();
   const setPermission = action((value: NotificationPermission) => permission.set(value));
-  const state = { closed: false, asked: false, generation: 0 };
-  let stopWatching = ignore;
-  let queue = Promise.resolve();
-
-  const inTurn = (work: () => Promise<void>): Promise<void> => (queue = queue.then(work).catch(ignore));
 
   async function listWanted(reader: Reader): Promise<ScheduledNotification[]> {
+    // Not through `reader`, which would then watch every local value.
     const muted = await mutedKinds.get(store);
     const lists = [...plans]
       .filter(([kind]) => !muted.includes(kind))
@@ -53,61 +55,47 @@ export function startNotifications(context: AccountContext<NotificationPorts>): 
     return (await Promise.all(lists)).flat();
   }
 
-  async function reconcile(reader: Reader, generation: number): Promise<void> {
-    if (state.closed || generation !== state.generation) return;
-    const wanted = await listWanted(reader).catch(reportError);
-    if (!wanted) return;
+  async function schedule(wanted: readonly ScheduledNotification[]): Promise<void> {
     const missing = await pruneSchedule(notifier, wanted, clock.now());
     setPermission(await notifier.getPermission());
     if (permission.get() === 'granted')
       await Promise.allSettled(missing.map((due) => notifier.schedule(due)));
     // Not awaited: the question can stay on screen for as long as the user likes.
-    else if (missing.length > 0 && !state.asked && inForeground.get()) void askPermission();
+    else if (missing.length > 0 && inForeground.get()) askOnce().catch(ignore);
   }
 
-  function refresh(): Promise<void> {
-    if (state.closed) return queue;
-    const generation = ++state.generation;
-    stopWatching();
-    stopWatching = observe(store, (reader) => inTurn(() => reconcile(reader, generation)), {
-      next: ignore,
-      error: reportError,
+  async function askOnce(): Promise<void> {
+    if ((await notifier.getPermission()) !== 'undetermined') return;
+    const askedBefore = await store.write(async (transaction) => {
+      const asked = await askedPermission.get(transaction);
+      if (!asked) askedPermission.set(transaction, true);
+      return asked;
     });
-    return queue;
+    if (!askedBefore) await notifier.requestPermission().then(refresh);
   }
 
-  async function askPermission(): Promise<void> {
-    state.asked = true;
-    if ((await notifier.getPermission().catch(ignore)) !== 'undetermined') return;
-    await notifier.requestPermission().catch(ignore);
-    await refresh();
-  }
-
-  context.onClose(() => {
-    state.closed = true;
-    stopWatching();
-    return inTurn(() => notifier.clear());
-  });
-  context.onClose(
-    reaction(
-      () => [today.get(), inForeground.get()],
-      () => void refresh(),
-    ),
+  context.onClose(() => notifier.clear().catch(ignore));
+  const refresh = startStandingJob(context, async (reader) =>
+    schedule(await listWanted(reader)).catch(ignore),
   );
 
   return {
     permission,
     refresh,
-    askPermission,
+    askPermissionOnce: () => askOnce().catch(ignore),
+    allow: () =>
+      (permission.get() === 'denied' ? notifier.openSettings() : notifier.requestPermission()).then(
+        refresh,
+        ignore,
+      ),
     keepScheduled(kind, plan) {
       plans.set(kind, plan);
       void refresh();
     },
-    show: (kind, message) =>
-      inTurn(async () => {
-        if (state.closed || (await mutedKinds.get(store)).includes(kind)) return;
-        await notifier.show({ ...message, kind, id: randomId() });
-      }),
+    async show(kind, message) {
+      if ((await mutedKinds.get(store)).includes(kind)) return;
+      await notifier.show({ ...message, kind, id: randomId() }).catch(ignore);
+    },
     async setEnabled(kind, enabled) {
       await store.write(async (transaction) => {
         const others = (await mutedKinds.get(transaction)).filter((muted) => muted !== kind);

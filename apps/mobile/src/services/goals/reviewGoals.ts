@@ -1,0 +1,53 @@
+import { achievedMessage, nudgesFor, remindersFor } from '@health/domain/notifications/goalMessages';
+import { addDays, currentDay } from '@health/domain/time/localDay';
+import { Q } from '@nozbe/watermelondb';
+import { getPersonOn, getStatus, listGoals } from '../../data/goals/goalQueries';
+import { updateCheckpoint } from '../../data/goals/tallies';
+import { listOpenPlans } from '../../data/guidance/guidanceQueries';
+import { lastAnnounced } from '../../data/notifications/notificationValues';
+import type { Reader } from '../../data/store/store';
+import { staleDays } from '../../data/store/systemTables';
+import type { AccountContext } from '../account/context';
+import { advanceGuidance } from '../guidance/startGuidance';
+import type { NotificationPlan, NotificationsService } from '../notifications/startNotifications';
+
+/** Acts on each goal that has been met since the last review. */
+export async function reviewGoals(
+  reader: Reader,
+  { store, ports }: AccountContext,
+  notifications: NotificationsService,
+): Promise<void> {
+  const today = currentDay(ports.clock);
+  const person = await getPersonOn(reader, today);
+  const active = person ? await listGoals(reader, person) : [];
+  // Half-derived days could make a budget look met. Clearing the last one starts another review.
+  if (!person || active.length === 0 || (await reader.list(staleDays, Q.take(1))).length > 0) return;
+
+  for (const goal of active) {
+    await updateCheckpoint(store, goal, today);
+    const status = await getStatus(reader, goal, today);
+    const { since, day } = status.lastAchieved ?? {};
+    if (!since || !day) continue;
+    const isNews = await store.write(async (transaction) => {
+      await advanceGuidance(transaction, person, status);
+      const announced = lastAnnounced(goal.id);
+      if (day < addDays(today, -1) || since <= (await announced.get(transaction))) return false;
+      announced.set(transaction, since);
+      return true;
+    });
+    if (isNews) await notifications.show('goal_achieved', achievedMessage(goal));
+  }
+}
+
+export const planReminders: NotificationPlan = async (reader, today) => {
+  const person = await getPersonOn(reader, today);
+  const reminders = (person ? await listGoals(reader, person) : [])
+    .filter(({ reminderMinute }) => reminderMinute !== undefined)
+    .map(async (goal) => remindersFor(await getStatus(reader, goal, today), today));
+  return (await Promise.all(reminders)).flat();
+};
+
+export const planNudges: NotificationPlan = async (reader, today) => {
+  const person = await getPersonOn(reader, today);
+  return person ? nudgesFor(await listOpenPlans(reader, person, today), today) : [];
+};
