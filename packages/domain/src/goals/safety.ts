@@ -2,16 +2,21 @@ import type { Formats } from '../format/formats';
 import { guidanceSources } from '../guidance/sources';
 import { judgeValue, rangesOf } from '../metrics/judge';
 import type { Band } from '../metrics/ranges';
+import { roundTo } from '../metrics/rounding';
 import { sources } from '../metrics/sources';
 import type { Person } from '../profile/person';
 import { addDays, type LocalDay } from '../time/localDay';
 import { aimsHigher, type Goal } from './goal';
 import type { GoalMetricId } from './goalMetrics';
+import type { Pace } from './pace';
 import { daysSharingTarget } from './periods';
 import type { GoalEntry } from './revisions';
 
 /** NICE. It is advice on losing weight; with no cited rate for gaining, the same limit applies. */
 export const MOST_KG_A_WEEK = 1;
+
+export const isLosingTooFast = ({ perWeek, clear }: Pace): boolean =>
+  clear && roundTo(perWeek, 1) < -MOST_KG_A_WEEK;
 
 /** The low ends of the ranges in the 2013 AHA/ACC/TOS obesity guideline. */
 export const intakeFloorKcal = ({ sex }: Pick<Person, 'sex'>): number => (sex === 'male' ? 1500 : 1200);

@@ -1,5 +1,27 @@
+import { snoozedUntil } from '@health/domain/guidance/guidance';
+import { titleOf } from '@health/domain/metrics/catalogue';
 import type { ReactNode } from 'react';
+import { listOpenPlans } from '../../data/guidance/guidanceQueries';
+import { ListGroup } from '../../ui/ListGroup';
+import { Section } from '../../ui/Section';
+import { GuidanceRow } from '../guidance/GuidanceRow';
+import { StepAdvice } from '../guidance/StepAdvice';
+import { useUser } from '../shell/contexts';
+import { useLive } from '../shell/useLive';
 
+/** The waiting step of the newest goal that has one. */
 export function CurrentStepCard(): ReactNode {
-  return null;
+  const { person, today } = useUser();
+  const plans = useLive(listOpenPlans, person, today).value;
+  const guidance = plans?.find(({ current }) => current && !snoozedUntil(current, today));
+  if (!guidance?.current) return null;
+  return (
+    <Section title="Your next step">
+      <ListGroup>
+        <GuidanceRow guidance={guidance} topic={`${titleOf(guidance.goal.metric)} goal`}>
+          <StepAdvice guidance={guidance} step={guidance.current} variant="caption" />
+        </GuidanceRow>
+      </ListGroup>
+    </Section>
+  );
 }

@@ -1,1 +1,1 @@
-export type NotificationRoutes = Record<never, never>;
+export type NotificationRoutes = { Notifications: undefined };

@@ -1,0 +1,132 @@
+import type { Goal } from '@health/domain/goals/goal';
+import { isOngoing } from '@health/domain/goals/goalStatus';
+import type { Outcome, PeriodResult } from '@health/domain/goals/judgePeriod';
+import type { Verdict } from '@health/domain/metrics/judge';
+import { readingKindOf } from '@health/domain/readings/readingKind';
+import { MINUTE_MS } from '@health/domain/time/durations';
+import { type ReactNode, useState } from 'react';
+import { getGoalDetail } from '../../data/goals/goalDetail';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { ListScreen } from '../../ui/screen/ListScreen';
+import { Section } from '../../ui/Section';
+import { GuidanceRow } from '../guidance/GuidanceRow';
+import { ReminderBlockedNotice } from '../notifications/PermissionNotice';
+import { useAccount, useUser } from '../shell/contexts';
+import type { ScreenProps } from '../shell/navigation';
+import { useLive } from '../shell/useLive';
+import { useOfferUndo } from '../shell/useOfferUndo';
+import { GoalGone } from './GoalGone';
+import { GoalStanding } from './GoalStanding';
+import { amountText, targetText } from './wording';
+
+const PAGE_SIZE = 14;
+
+const verdicts: Record<Outcome, Verdict> = {
+  met: { label: 'Met', tone: 'normal' },
+  missed: { label: 'Not met', tone: 'neutral' },
+  open: { label: 'Under way', tone: 'low' },
+  tooLittleData: { label: 'Not judged', tone: 'neutral' },
+  paused: { label: 'Archived', tone: 'neutral' },
+};
+
+function PeriodRow({ goal, result }: { goal: Goal; result: PeriodResult }): ReactNode {
+  const { today, formats } = useUser();
+  const { range, outcome, target, amount } = result;
+  const against = target ? `, target ${targetText(goal.metric, target, formats)}` : '';
+  const figures = amount && `${amountText(goal.metric, amount, formats)}${against}`;
+  return (
+    <ListRow
+      title={goal.period === 'daily' ? formats.relativeDay(range.from, today) : formats.dayRange(range)}
+      subtitle={amount && outcome === 'tooLittleData' ? 'Too few readings' : (figures ?? 'Nothing recorded')}
+      trailing={<Badge {...verdicts[outcome]} />}
+    />
+  );
+}
+
+export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'>): ReactNode {
+  const { goalId } = route.params;
+  const { goals } = useAccount();
+  const { person, today, formats } = useUser();
+  const offerUndo = useOfferUndo();
+  const [periodCount, setPeriodCount] = useState(PAGE_SIZE);
+  const { loaded, value: detail } = useLive(getGoalDetail, person, goalId, today, periodCount);
+  if (!detail) return <GoalGone loaded={loaded} />;
+
+  const { status, guidance, past } = detail;
+  const { goal } = status;
+  const { metric, reminderMinute } = goal;
+  const active = goal.state === 'active';
+  const ongoing = active && isOngoing(status);
+  const kind = readingKindOf(metric);
+  const edit = (): void => navigation.navigate('GoalForm', { metric, goalId });
+
+  async function archive(): Promise<void> {
+    await goals.archive(goalId);
+    offerUndo('Goal archived', () => goals.restore(goalId));
+    navigation.goBack();
+  }
+
+  async function remove(): Promise<void> {
+    navigation.goBack();
+    offerUndo('Goal deleted', await goals.remove(goalId));
+  }
+
+  const header = (
+    <>
+      <GoalStanding status={status} />
+      {ongoing && reminderMinute !== undefined && <ReminderBlockedNotice />}
+      <ListGroup>
+        {ongoing && guidance && <GuidanceRow guidance={guidance} />}
+        {ongoing && kind && (
+          <ListRow
+            icon="plus"
+            title="Add a reading"
+            onPress={() => navigation.navigate('ReadingForm', { kind })}
+          />
+        )}
+        <ListRow
+          icon="chart-line"
+          title="See the chart"
+          onPress={() => navigation.navigate('MetricDetail', { metric })}
+        />
+        {ongoing && (
+          <ListRow
+            icon="bell-outline"
+            title="Reminder"
+            value={
+              reminderMinute === undefined ? 'Off' : formats.wallTime(reminderMinute * MINUTE_MS, 'time')
+            }
+            onPress={edit}
+          />
+        )}
+      </ListGroup>
+      <Row wrap>
+        {active && (
+          <Button label="Archive" icon="archive-outline" variant="secondary" grow onPress={archive} />
+        )}
+        <Button label="Delete" icon="trash-can-outline" variant="danger" grow onPress={remove} />
+      </Row>
+      {past.length > 0 && <Section title={goal.period === 'daily' ? 'Past days' : 'Past weeks'} />}
+    </>
+  );
+
+  return (
+    <ListScreen
+      header={header}
+      items={past.map((result) => ({ id: result.range.from, result }))}
+      renderItem={({ result }) => <PeriodRow goal={goal} result={result} />}
+      onEndReached={() => past.length >= periodCount && setPeriodCount(periodCount + PAGE_SIZE)}
+      footer={
+        active ? (
+          <Button label="Edit goal" icon="pencil-outline" onPress={edit} />
+        ) : (
+          <Button label="Restore goal" icon="restore" onPress={() => goals.restore(goalId)} />
+        )
+      }
+    />
+  );
+}
