@@ -1,7 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 import { metricRule, readQuantity } from '../input/quantityInput';
 import { metrics, partnerOf } from '../metrics/catalogue';
-import { readTypedTime } from '../notifications/timeOfDay';
+import { readTime } from '../input/timeInput';
 import { fail, type Result, succeed } from '../result';
 import { daysBetween, isLocalDay } from '../time/localDay';
 import type { GoalMetricId } from './goalMetrics';
@@ -105,7 +105,7 @@ export function readGoalForm(typed: TypedGoal, setting: GoalFormSetting): Result
   if (wrongDate) return fail({ field: 'dueDate', message: wrongDate });
   const amounts = readAmounts(typed, timing, setting);
   if (!amounts.ok) return amounts;
-  const reminder = typed.remind ? readTypedTime(typed.reminderTime) : succeed(undefined);
+  const reminder = typed.remind ? readTime(typed.reminderTime) : succeed(undefined);
   if (!reminder.ok) return fail({ field: 'reminderTime', message: reminder.failure });
 
   const { target = 0, partnerTarget, startValue, partnerStartValue } = amounts.value;
