@@ -138,7 +138,7 @@ test('every suggestion is accepted by the form and by the stored schema', () => 
   const property = fc.property(person, usual, (traits, usual) => {
     for (const { metric, ...choices } of shapes) {
       const setting = { ...base, metric, usual, person: { ...man, ...traits } };
-      const typed = { ...toTypedGoal(setting), ...choices };
+      const typed = { ...toTypedGoal(setting), ...choices, dueDate: '2026-12-10' };
       const suggestion = suggestionFor(timingOf(typed, setting), setting);
       if (!suggestion) continue;
       for (const name of ['target', 'partnerTarget'])
