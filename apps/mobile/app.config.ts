@@ -5,6 +5,13 @@ const BRAND_BLUE = '#0B5CAB';
 const MARK = './assets/mark.png';
 const appId = String(process.env.APP_ID ?? 'app.connectedhealthtracker');
 
+if (
+  process.env.NODE_ENV === 'production' &&
+  !String(process.env.EXPO_PUBLIC_SERVER_URL).startsWith('https://')
+) {
+  throw new Error('A release build needs EXPO_PUBLIC_SERVER_URL set to an https:// address.');
+}
+
 const config: ExpoConfig = {
   name: 'Connected Health Tracker',
   slug: 'connected-health-tracker',

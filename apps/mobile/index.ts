@@ -12,7 +12,7 @@ const core = corePorts();
 
 startApp({
   ...core,
-  ...syncPorts(core),
+  ...syncPorts(),
   ...devicePorts(core),
   ...activityPorts(core),
   ...notificationPorts(core),

@@ -10,6 +10,7 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle';
+import { SignOutButton } from '../account/SignOutButton';
 import { Disclaimer, SleepNotice } from '../profile/Disclaimer';
 import { ProfileFields, useProfileForm } from '../profile/ProfileFields';
 import { useAccount } from '../shell/contexts';
@@ -30,6 +31,7 @@ export function Onboarding({ onFinish }: { onFinish: () => void }): ReactNode {
       <Screen key="about" footer={<Button label="Continue" onPress={about.form.handleSubmit(setAnswers)} />}>
         <ScreenTitle title="About you" subtitle="Step 1 of 2. Recommended ranges depend on these." />
         <ProfileFields {...about} firstTime />
+        <SignOutButton variant="quiet" />
       </Screen>
     );
   }
