@@ -23,6 +23,8 @@ export const streamBounds = {
   tiltDecideg: { min: 0, max: 1800 },
 } satisfies Record<string, Bounds>;
 
+export const MOVEMENT_EPOCH_S = 30;
+
 export type Stream = keyof typeof streamBounds;
 
 export const streams = Object.keys(streamBounds) as Stream[];

@@ -1,4 +1,4 @@
-import { type Measurement, measurements } from '@health/domain/readings/measurement';
+import { dayTaken, type Measurement, measurements } from '@health/domain/readings/measurement';
 import { addDays, type DayRange, daysIn, type LocalDay, midnightOf } from '@health/domain/time/localDay';
 import type { Stream } from '@health/domain/wearables/sample';
 import type { SampleChunk } from '@health/domain/wearables/sampleChunk';
@@ -11,18 +11,17 @@ import { listMeasurementsOn } from '../readings/readingQueries';
 import type { Reader } from '../store/store';
 import { listChunks } from './sampleQueries';
 
-// The index orders by day only, so this must cover all of one day's weigh-ins.
-const MOST_WEIGH_INS_A_DAY = 20;
-
-/** From records, because weight rollups may be catching up in the same turn. */
-export const listWeightsBefore = (reader: Reader, day: LocalDay): Promise<Measurement[]> =>
-  reader.list(
+/** Those of the last day with a weigh-in. From records, because weight rollups may be catching up in the same turn. */
+export async function listWeightsBefore(reader: Reader, day: LocalDay): Promise<Measurement[]> {
+  const [latest] = await reader.list(
     measurements,
     Q.where('metric', 'weight'),
     Q.where('day', Q.lt(day)),
     Q.sortBy('day', Q.desc),
-    Q.take(MOST_WEIGH_INS_A_DAY),
+    Q.take(1),
   );
+  return latest ? listMeasurementsOn(reader, ['weight'], [dayTaken(latest)]) : [];
+}
 
 /** A local day reaches into the UTC days on either side. */
 export const listChunksAround = (
