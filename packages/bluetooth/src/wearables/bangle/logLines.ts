@@ -27,12 +27,13 @@ export type Dating = (watchAt: number, watchOffsetMin: number) => Moment | undef
 /** Takes the watch's clock as it was before this sync set it. */
 export function datingFor(watch: { nowS: number; clockSetS: number }, clock: Clock): Dating {
   const watchNow = watch.nowS * SECOND_MS;
-  const lostMs = watchNow < EARLIEST_SET_CLOCK ? startOfMinute(clock.now() - watchNow) : 0;
   const latestAt = clock.now() + DAY_MS;
+  const plausible = (at: number): boolean => at >= EARLIEST_SET_CLOCK && at <= latestAt;
+  const errorMs = plausible(watchNow) ? 0 : startOfMinute(clock.now() - watchNow + MINUTE_MS / 2);
   const offsetWhenSet = clock.utcOffsetMinAt(watch.clockSetS * SECOND_MS);
   return (watchAt, watchOffsetMin) => {
-    const at = watchAt <= watchNow ? watchAt + lostMs : watchAt;
-    if (!(at >= EARLIEST_SET_CLOCK && at <= latestAt)) return undefined;
+    const at = plausible(watchAt) || watchAt > watchNow ? watchAt : watchAt + errorMs;
+    if (!plausible(at)) return undefined;
     // The watch knows nothing of summer time. The phone does, unless it has since moved to another zone.
     return { at, utcOffsetMin: watchOffsetMin === offsetWhenSet ? clock.utcOffsetMinAt(at) : watchOffsetMin };
   };
