@@ -25,11 +25,11 @@ export interface SleepOfDay {
   naps: Sleep[];
 }
 
-const LONGEST_NAP_MS = 3 * HOUR_MS;
+export const LONGEST_NAP_MS = 3 * HOUR_MS;
 const LONGEST_BREAK_MS = 3 * HOUR_MS;
 const END_OF_MORNING_MIN = 10 * 60;
 
-const isTimed = (record: SleepNight): record is SleepNight & Span =>
+export const isTimed = (record: SleepNight): record is SleepNight & Span =>
   record.startAt !== undefined && record.endAt !== undefined;
 
 const endOf = ({ endAt, utcOffsetMin = 0 }: SleepNight & Span): Moment => ({ at: endAt, utcOffsetMin });

@@ -35,10 +35,12 @@ export const samplesIn = ({ version, samples, utcDay }: SampleChunk): Sample[] =
   version === SAMPLE_CODEC_VERSION ? decodeSamples(samples, midnightOf(utcDay)) : [];
 
 /** In order, one a second. The greater value wins a second, whichever came first. */
-export const uniteSamples = (samples: readonly Sample[]): Sample[] =>
-  [...samples]
+export function uniteSamples(samples: readonly Sample[]): Sample[] {
+  if (samples.every(({ at }, i) => i === 0 || at > (samples[i - 1]?.at ?? 0))) return samples.slice();
+  return [...samples]
     .sort((a, b) => a.at - b.at || b.value - a.value || b.utcOffsetMin - a.utcOffsetMin)
-    .filter(({ at }, i, sorted) => at !== sorted[i - 1]?.at);
+    .filter(({ at }, i, sorted) => i === 0 || at !== sorted[i - 1]?.at);
+}
 
 function mergeChunks(first: SampleChunk, second: SampleChunk): SampleChunk {
   if (first.version !== second.version) return first.version > second.version ? first : second;

@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@health/domain/time/durations';
 import { currentMoment } from '@health/domain/time/moment';
+import { isPossible } from '@health/domain/wearables/sample';
 import { BluetoothError, failedWith } from '../../gatt/failure';
 import type { Link } from '../../gatt/radio';
 import type { Identity, PairingDialog } from '../../lifecycle/driver';
@@ -65,7 +66,7 @@ function openBangle(
 ): WearableSource {
   let onRate: RateListener | undefined;
   const watch = openWatchConsole(link, ({ bpm, news }) => {
-    if (typeof bpm === 'number') onRate?.(bpm);
+    if (bpm !== undefined && isPossible('hr', bpm)) onRate?.(bpm);
     if (news) requestSync();
   });
 
