@@ -5,7 +5,7 @@ import { zoneFloorsPct } from '../heart/zones';
 import { DAY_MS, SECOND_MS } from '../time/durations';
 import { type LocalDay, localDayOf } from '../time/localDay';
 import type { Moment } from '../time/moment';
-import { type Span, spansOutside } from './span';
+import { lengthMs, overlapMs, spansOutside, type Span } from './span';
 
 export const activityKinds = ['walk', 'run', 'cycle'] as const;
 
@@ -37,16 +37,18 @@ const schema = object({
   pauses: array(object(spanFields).required()).max(MAX_PAUSES),
   /** Leaves out pauses. */
   durationS: secondsField.required(),
-  /** Includes the resting burn of that time. */
-  kcal: boundedField(0, 1_000_000).required(),
-  /** The weight behind `kcal`, kept so that every phone works out the same figure. */
+  /** Includes the resting burn of that time. Only an imported session may lack it. */
+  kcal: boundedField(0, 1_000_000),
+  /** The weight and maximum rate behind the figures, kept so that every phone works out the same ones. */
   weightKg: boundedField(0, 1_000_000),
+  maxHr: boundedField(0, 300),
   distanceM: boundedField(0, 10_000_000),
   /** Leaves out pauses and stops. Only a route gives it. */
   movingS: secondsField,
   steps: boundedField(0, 1_000_000),
   avgHr: boundedField(0, 300),
   zoneSeconds: array(secondsField.required()).min(zoneFloorsPct.length).max(zoneFloorsPct.length).required(),
+  importId: idField,
 });
 
 /** Its route is a record of its own with the same id, so that lists and totals never read one. */
@@ -67,6 +69,15 @@ export const daysTouched = (session: Placed): LocalDay[] => [
 /** The stretches between its pauses. */
 export const activeSpansOf = (session: Span & { pauses?: readonly Span[] }): Span[] =>
   spansOutside(session, session.pauses ?? []);
+
+/** An import of a workout that the app also recorded stays out of sight. */
+export function withoutImportedTwins(sessions: readonly ActivitySession[]): ActivitySession[] {
+  const recorded = sessions.filter(({ importId }) => !importId);
+  return sessions.filter(
+    (session) =>
+      !session.importId || recorded.every((own) => overlapMs(own, session) <= lengthMs(session) / 2),
+  );
+}
 
 export const activitySessions: Entity<ActivitySession> = {
   name: 'activitySessions',

@@ -42,3 +42,6 @@ const byCadence: Curve = [
 ];
 
 export const metAtCadence = (stepsPerMin: number): number => metOn(byCadence, stepsPerMin);
+
+/** The lowest effort in the study behind `rateAtHeartRate`. */
+export const EXERCISE_MAX_HR_PCT = 57;
