@@ -86,8 +86,8 @@ function whyNothingIsLeftToReach(terms: Terms, setting: GoalFormSetting): string
 
 function refusalOf(terms: Terms, setting: GoalFormSetting): Refusal | undefined {
   const { goal, activeGoals, person, usual, today, formats } = setting;
-  const twin =
-    recurs(terms) && activeGoals.some((other) => other.id !== goal?.id && haveSameShape(other, terms));
+  const newShape = recurs(terms) && !(goal && haveSameShape(goal, terms));
+  const twin = newShape && activeGoals.some((other) => haveSameShape(other, terms));
   const checks: [Refusal['field'], string | false | undefined][] = [
     ['period', twin && 'You already have this kind of goal. Edit that one, or choose another period'],
     ['target', terms.target <= (terms.partnerTarget ?? 0) && 'Systolic must exceed diastolic'],

@@ -87,13 +87,8 @@ const systolic: Suggest = ({ person, usual: { systolic: top = 130, diastolic: bo
       'where a home average counts as high in Europe and Canada',
       guidanceSources.homePressure,
     );
-  return top >= 120 || bottom >= 80
-    ? under(
-        top >= 130 || bottom >= 80 ? 130 : 120,
-        80,
-        'where the next range down begins',
-        sources.bloodPressure,
-      )
+  return top >= 130 || bottom >= 80
+    ? under(130, 80, 'where the high range begins', sources.bloodPressure)
     : under(120, 80, 'the top of the normal range', sources.bloodPressure);
 };
 

@@ -1,7 +1,6 @@
 import type { Goal } from '../goals/goal';
 import type { GoalMetricId } from '../goals/goalMetrics';
 import type { Baseline } from '../goals/suggestion';
-import type { Person } from '../profile/person';
 
 /** What a step's advice is fitted to. */
 export interface Facts extends Baseline {

@@ -2,8 +2,10 @@ import { snoozedUntil } from '@health/domain/guidance/guidance';
 import { titleOf } from '@health/domain/metrics/catalogue';
 import type { ReactNode } from 'react';
 import { listOpenPlans } from '../../data/guidance/guidanceQueries';
+import { Card } from '../../ui/Card';
 import { ListGroup } from '../../ui/ListGroup';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
 import { GuidanceRow } from '../guidance/GuidanceRow';
 import { StepAdvice } from '../guidance/StepAdvice';
 import { useUser } from '../shell/contexts';
@@ -18,9 +20,13 @@ export function CurrentStepCard(): ReactNode {
   return (
     <Section title="Your next step">
       <ListGroup>
-        <GuidanceRow guidance={guidance} topic={`${titleOf(guidance.goal.metric)} goal`}>
-          <StepAdvice guidance={guidance} step={guidance.current} variant="caption" />
-        </GuidanceRow>
+        <GuidanceRow guidance={guidance} topic={`${titleOf(guidance.goal.metric)} goal`} />
+        <Card>
+          <StepAdvice guidance={guidance} step={guidance.current} />
+          <Text variant="caption" color="muted">
+            {guidance.current.caution}
+          </Text>
+        </Card>
       </ListGroup>
     </Section>
   );

@@ -29,7 +29,7 @@ const verdicts: Record<Outcome, Verdict> = {
   met: { label: 'Met', tone: 'normal' },
   missed: { label: 'Not met', tone: 'neutral' },
   open: { label: 'Under way', tone: 'low' },
-  tooLittleData: { label: 'Not judged', tone: 'neutral' },
+  tooLittleData: { label: 'No data', tone: 'neutral' },
   paused: { label: 'Archived', tone: 'neutral' },
 };
 

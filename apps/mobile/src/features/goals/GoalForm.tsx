@@ -2,7 +2,13 @@ import { addsUp, type GoalPeriod } from '@health/domain/goals/goal';
 import { amountFieldsOf, goalFormSchema } from '@health/domain/goals/goalForm';
 import { goalMetrics } from '@health/domain/goals/goalMetrics';
 import type { GoalEntry } from '@health/domain/goals/revisions';
-import { type GoalFormSetting, type Timing, timingOf, toTypedGoal } from '@health/domain/goals/typedGoal';
+import {
+  type AmountField,
+  type GoalFormSetting,
+  type Timing,
+  timingOf,
+  toTypedGoal,
+} from '@health/domain/goals/typedGoal';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, noOrYes } from '../../ui/forms/ChoiceField';
@@ -60,6 +66,19 @@ export function GoalForm({
     navigation.goBack();
   }
 
+  const amountFields = (names: AmountField[]): ReactNode =>
+    amountFieldsOf(metric, direction)
+      .filter(([name]) => names.includes(name))
+      .map(([name, label]) => (
+        <QuantityField
+          key={name}
+          form={form}
+          name={name}
+          label={label}
+          unit={formats.units.of(metric)}
+          hint={name === 'target' ? targetHint(timing) : undefined}
+        />
+      ));
   const dueDateField = timing.dueDate !== undefined && (
     <DateOrTimeField form={form} name="dueDate" mode="date" label="Due date" />
   );
@@ -76,23 +95,15 @@ export function GoalForm({
           {dueDateField}
         </>
       )}
-      {amountFieldsOf(metric, direction).map(([name, label]) => (
-        <QuantityField
-          key={name}
-          form={form}
-          name={name}
-          label={label}
-          unit={formats.units.of(metric)}
-          hint={name === 'target' ? targetHint(timing) : undefined}
-        />
-      ))}
+      {amountFields(['target', 'partnerTarget'])}
+      <SuggestedTarget form={form} timing={timing} setting={setting} />
       {direction === 'reach' && (
         <>
+          {amountFields(['startValue', 'partnerStartValue'])}
           <ChoiceField form={form} name="hasDueDate" label="By a certain date" choices={noOrYes} />
           {dueDateField}
         </>
       )}
-      <SuggestedTarget form={form} timing={timing} setting={setting} />
       <ChoiceField
         form={form}
         name="remind"

@@ -14,8 +14,8 @@ export function GoalGone({ loaded }: { loaded: boolean }): ReactNode {
       {loaded ? (
         <EmptyState
           icon="flag-off-outline"
-          title="This goal is no longer active"
-          message="Your other goals are unchanged."
+          title="This is no longer available"
+          message="The goal may have been archived or deleted, or may no longer suit your profile."
         >
           <DietActivityNotice />
           <Button label="See your goals" onPress={() => navigation.popTo('Goals')} />

@@ -47,7 +47,8 @@ export function SuggestedTarget({ form, timing, setting }: Props): ReactNode {
 
   return (
     <Card>
-      <Text variant="caption">{[describeUsual(setting), suggestion?.reason].join(' ').trim()}</Text>
+      <Text variant="label">{describeUsual(setting)}</Text>
+      {suggestion && <Text variant="caption">{suggestion.reason}</Text>}
       {suggestion && (
         <Button
           label={`Use ${targetText(metric, suggestion, formats)}`}

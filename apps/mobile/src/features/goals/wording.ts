@@ -63,9 +63,9 @@ export function describeProgress(status: GoalStatus, formats: Formats): string {
   const when = { daily: 'today', weekly: 'this week', byDate: 'lately' }[period];
   if (!current.amount) return `Nothing recorded ${when}`;
   const amount = amountText(metric, current.amount, formats);
-  if (direction === 'reach')
-    return `Your ${levelNoun(metric)} is ${amount}, ${Math.floor(100 * fraction)}% of the way`;
-  if ('recent' in current.amount) return `Your ${levelNoun(metric)} is ${amount}`;
+  const level = goalMetrics[metric].judgedOn === 'trend' ? 'Trend' : 'Averaging';
+  if (direction === 'reach') return `${level} ${amount}, ${Math.floor(100 * fraction)}% of the way`;
+  if ('recent' in current.amount) return `${level} ${amount}`;
   if (period !== 'daily') return `${amount} on average so far`;
   return `${amount} ${periodNoun(goal) === 'night' ? 'last night' : 'today'}`;
 }

@@ -7,14 +7,9 @@ import { useAppNavigation } from '../shell/navigation';
 interface Props {
   guidance: Guidance;
   topic?: string;
-  children?: ReactNode;
 }
 
-export function GuidanceRow({
-  guidance: { goal, steps, current },
-  topic = 'Guidance',
-  children,
-}: Props): ReactNode {
+export function GuidanceRow({ guidance: { goal, steps, current }, topic = 'Guidance' }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { today } = useUser();
   const place = current ? `step ${steps.indexOf(current) + 1} of ${steps.length}` : 'finished';
@@ -24,8 +19,6 @@ export function GuidanceRow({
       title={current?.title ?? 'Every step is done'}
       subtitle={`${topic}, ${place}${current && snoozedUntil(current, today) ? ', snoozed' : ''}`}
       onPress={() => navigation.navigate('Guidance', { goalId: goal.id })}
-    >
-      {children}
-    </ListRow>
+    />
   );
 }

@@ -7,9 +7,17 @@ import { listOpenPlans } from '../../data/guidance/guidanceQueries';
 import { lastAnnounced } from '../../data/notifications/notificationValues';
 import type { Reader } from '../../data/store/store';
 import { staleDays } from '../../data/store/systemTables';
+import { getPullFraction } from '../../data/sync/syncQueries';
 import type { AccountContext } from '../account/context';
 import { advanceGuidance } from '../guidance/startGuidance';
 import type { NotificationPlan, NotificationsService } from '../notifications/startNotifications';
+
+/** Half a day's meals could make a budget look met. The end of the wait starts another review. */
+async function isDataArriving(watching: Reader, store: Reader): Promise<boolean> {
+  if ((await watching.list(staleDays, Q.take(1))).length > 0) return true;
+  // The sync state changes at every poll, so it is watched only during a long pull.
+  return (await getPullFraction(store)) !== undefined && (await getPullFraction(watching)) !== undefined;
+}
 
 /** Acts on each goal that has been met since the last review. */
 export async function reviewGoals(
@@ -20,8 +28,7 @@ export async function reviewGoals(
   const today = currentDay(ports.clock);
   const person = await getPersonOn(reader, today);
   const active = person ? await listGoals(reader, person) : [];
-  // Half-derived days could make a budget look met. Clearing the last one starts another review.
-  if (!person || active.length === 0 || (await reader.list(staleDays, Q.take(1))).length > 0) return;
+  if (!person || active.length === 0 || (await isDataArriving(reader, store))) return;
 
   for (const goal of active) {
     await updateCheckpoint(store, goal, today);

@@ -1,4 +1,5 @@
 import { intakeFloorKcal, MOST_KG_A_WEEK, normalBandOf } from '../../goals/safety';
+import { roundTo } from '../../metrics/rounding';
 import type { Plan } from '../plan';
 import { guidanceSources } from '../sources';
 import { briskWeek, fibre, protein, strength } from './sharedSteps';
@@ -10,7 +11,7 @@ export const loseWeight: Plan = {
     {
       title: 'Give yourself enough time',
       advice: ({ goal, usual, formats }) => {
-        const weeks = Math.ceil((usual.weight - goal.target) / MOST_KG_A_WEEK);
+        const weeks = Math.ceil(roundTo(usual.weight - goal.target, 1) / MOST_KG_A_WEEK);
         const time =
           weeks > 0
             ? ` With ${formats.difference('weight', usual.weight - goal.target)} to go, allow ${weeks} to ${2 * weeks} weeks or more.`
