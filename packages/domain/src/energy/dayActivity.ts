@@ -14,7 +14,7 @@ interface DayActivity {
   activeMin: number;
 }
 
-function activeKcalOf(session: ActivitySession, body: Body): number {
+export function activeKcalOf(session: ActivitySession, body: Body): number {
   const kcal = session.kcal ?? sessionKcal(session, [], body);
   return Math.max(0, kcal - (restingRate(body) * session.durationS) / 60);
 }

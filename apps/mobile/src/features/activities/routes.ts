@@ -1,1 +1,4 @@
-export type ActivityRoutes = Record<never, never>;
+export type ActivityRoutes = {
+  ActivityDetail: { id: string };
+  Workout: undefined;
+};

@@ -1,4 +1,9 @@
 import type { ScreensFor } from '../shell/navigation';
+import { ActivityDetailScreen } from './ActivityDetailScreen';
 import type { ActivityRoutes } from './routes';
+import { WorkoutScreen } from './WorkoutScreen';
 
-export const activityScreens: ScreensFor<ActivityRoutes> = {};
+export const activityScreens: ScreensFor<ActivityRoutes> = {
+  ActivityDetail: { title: 'Activity', component: ActivityDetailScreen },
+  Workout: { title: 'Activity', component: WorkoutScreen },
+};

@@ -73,3 +73,9 @@ export function drawRoute(track: Track, width: number, height: number): RouteDra
   }
   return { lines, pointsPerMetre, slowMps, fastMps };
 }
+
+/** The longest length of 1, 2 or 5 times a power of ten that fits, for a scale bar. */
+export function roundLengthWithin(most: number): number {
+  const power = 10 ** Math.floor(Math.log10(most));
+  return Number((power * ([5, 2].find((step) => step * power <= most) ?? 1)).toPrecision(1));
+}

@@ -1,0 +1,81 @@
+import { LOST_SIGNAL_MS } from '@health/domain/activities/route/believableFixes';
+import { withFigures } from '@health/domain/activities/sessionFigures';
+import { heard, outlineOf, type Workout } from '@health/domain/activities/workout';
+import { maxHrOf, zoneOf } from '@health/domain/heart/zones';
+import { SECOND_MS } from '@health/domain/time/durations';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useEffect, useState } from 'react';
+import { getWorkoutProgress } from '../../data/activities/runningWorkout';
+import { getWeightKgOn } from '../../data/profile/profileQueries';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { Figure } from '../../ui/Figure';
+import { IconDisc } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { Spinner } from '../../ui/Spinner';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { useAccount, useUser } from '../shell/contexts';
+import { useLive } from '../shell/useLive';
+import { GpsStatus } from './GpsStatus';
+import { SessionStats } from './SessionStats';
+import { kindIcons, stopwatchText } from './wording';
+
+function useNow(): number {
+  const { clock } = useAccount().ports;
+  const [now, setNow] = useState(clock.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(clock.now()), SECOND_MS);
+    return () => clearInterval(timer);
+  }, [clock]);
+  return now;
+}
+
+const LiveRate = observer(function LiveRate(): ReactNode {
+  const { bpm } = useAccount().wearables.liveHeartRate;
+  const { person, formats } = useUser();
+  if (bpm === undefined) return null;
+  const zone = zoneOf(bpm, maxHrOf(person));
+  return (
+    <Card>
+      <Text variant="strong" color="heart">
+        Heart rate
+      </Text>
+      <Row wrap justify="space-between">
+        <Figure parts={formats.figure('hr', { hr: bpm })} />
+        <Badge tone="neutral" label={zone > 0 ? `Zone ${zone}` : 'Below zone 1'} />
+      </Row>
+    </Card>
+  );
+});
+
+export function WorkoutFigures({ workout }: { workout: Workout }): ReactNode {
+  const { profile, person, today } = useUser();
+  const now = useNow();
+  const progress = useLive(getWorkoutProgress).value;
+  const weightKg = useLive(getWeightKgOn, profile, today).value;
+  if (!progress || weightKg === undefined) return <Spinner />;
+
+  const outline = { ...outlineOf(heard(workout, now)), ...progress.totals, weightKg };
+  const session = withFigures(outline, progress.samples, person);
+  return (
+    <>
+      <Card>
+        <Stack align="center" gap="s" style={{ paddingVertical: space.m }}>
+          <IconDisc name={kindIcons[workout.kind]} color="activity" size={56} />
+          <Text role="timer" variant="hero" style={{ fontVariant: ['tabular-nums'] }}>
+            {stopwatchText(session.durationS)}
+          </Text>
+          {workout.paused ? (
+            <Badge tone="elevated" label="Paused" />
+          ) : (
+            <Badge tone="normal" label="In progress" />
+          )}
+        </Stack>
+        <SessionStats session={session} />
+      </Card>
+      <LiveRate />
+      {workout.withGps && <GpsStatus hasFix={now - (progress.lastFixAt ?? 0) <= LOST_SIGNAL_MS} />}
+    </>
+  );
+}
