@@ -21,6 +21,7 @@ export interface FoodItem {
   /** Where its figures come from, in words for the user. */
   origin: string;
   estimate?: boolean;
+  own?: boolean;
   per100g: Nutrition;
   portions: Portion[];
   usualAmount: Amount;
@@ -63,3 +64,9 @@ export function amountToOffer(food: FoodItem, last: Partial<Amount> = {}): Amoun
   const grams = roundTo((last.grams / last.portion.grams) * portion.grams, 1);
   return GRAMS_BOUNDS.min <= grams && grams <= GRAMS_BOUNDS.max ? { grams, portion } : food.usualAmount;
 }
+
+export const isWeighed = (helping: Helping): helping is WeighedHelping =>
+  helping.grams !== undefined && helping.name !== undefined;
+
+export const withDistinctLabels = (portions: readonly Portion[]): Portion[] =>
+  portions.filter((portion, i) => portions.findIndex(({ label }) => label === portion.label) === i);

@@ -4,6 +4,8 @@ import type { Bounds } from '../metrics/catalogue';
 
 export const GRAMS_BOUNDS: Bounds = { min: 1, max: 2000 };
 export const QUICK_KCAL_BOUNDS: Bounds = { min: 1, max: 5000 };
+/** Instants count from 1970, and this day is clear of that in every zone. */
+export const FIRST_DIARY_DAY = '1971-01-01';
 export const MAX_FOOD_NAME_LENGTH = 200;
 export const MAX_PORTION_LABEL_LENGTH = 100;
 

@@ -19,6 +19,9 @@ export const nutrientIds = Object.keys(nutrients) as NutrientId[];
 /** A nutrient that is absent is unknown, which is not the same as zero. */
 export type Nutrition = { kcal: number } & Partial<Record<NutrientId, number>>;
 
+export const byNutrient = <Value>(valueOf: (id: NutrientId) => Value): Record<NutrientId, Value> =>
+  Object.fromEntries(nutrientIds.map((id) => [id, valueOf(id)])) as Record<NutrientId, Value>;
+
 // Enough that changing an amount back and forth never shifts a figure that is shown.
 const STORED_DECIMALS = 6;
 

@@ -1,0 +1,79 @@
+import { withDistinctLabels } from '@health/domain/food/food';
+import {
+  OUNCE,
+  readHelping,
+  type TypedHelping,
+  withCount,
+  withPortion,
+  withWeight,
+} from '@health/domain/food/helpingInput';
+import type { ReactNode } from 'react';
+import { FieldFrame } from '../../../ui/forms/FieldFrame';
+import { Input } from '../../../ui/forms/Input';
+import { Row, Stack } from '../../../ui/layout';
+import { Segmented } from '../../../ui/Segmented';
+import { useUser } from '../../shell/contexts';
+
+interface Props {
+  value: TypedHelping;
+  onChange: (value: TypedHelping) => void;
+  showsError: boolean;
+  autoFocus?: boolean;
+  attach?: (input: unknown) => void;
+}
+
+/** Portions or grams: changing either one sets the other. */
+export function AmountFields({ value, onChange, showsError, autoFocus, attach }: Props): ReactNode {
+  const { profile, formats } = useUser();
+  const portions = withDistinctLabels([...value.portions, ...(profile.units === 'imperial' ? [OUNCE] : [])]);
+  const result = readHelping(value, formats);
+  const error = showsError && !result.ok ? result.failure : undefined;
+  const shared = {
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+    maxLength: 12,
+    invalid: Boolean(error),
+  } as const;
+
+  return (
+    <>
+      {portions.length > 0 && (
+        <Segmented
+          label="Portion"
+          choices={portions.map((portion) => ({ value: portion, label: portion.label }))}
+          value={portions.find(({ label }) => label === value.portion?.label)}
+          onChange={(portion) => onChange(withPortion(value, portion, formats))}
+        />
+      )}
+      <FieldFrame error={error}>
+        <Row align="flex-end">
+          {value.portion && (
+            <Stack grow>
+              <FieldFrame label="How many">
+                <Input
+                  label="How many"
+                  value={value.countText}
+                  onChangeText={(text) => onChange(withCount(value, text, formats))}
+                  {...shared}
+                />
+              </FieldFrame>
+            </Stack>
+          )}
+          <Stack grow>
+            <FieldFrame label="Weight">
+              <Input
+                ref={attach}
+                label="Weight"
+                suffix="g"
+                autoFocus={autoFocus}
+                value={value.weight.text}
+                onChangeText={(text) => onChange(withWeight(value, text, formats))}
+                {...shared}
+              />
+            </FieldFrame>
+          </Stack>
+        </Row>
+      </FieldFrame>
+    </>
+  );
+}
