@@ -3,6 +3,7 @@ import { roundTo } from '../metrics/rounding';
 import { dietActivityEnabled } from '../profile/eligibility';
 import type { Person } from '../profile/person';
 import { dayEaten, type FoodEntry } from './foodEntry';
+import type { Meal } from './meals';
 import { type NutrientId, type NutrientTotal, totalOf } from './nutrition';
 
 export type Guideline =
@@ -66,6 +67,11 @@ function verdictOn(
 }
 
 export const loggedDayCount = (entries: readonly FoodEntry[]): number => new Set(entries.map(dayEaten)).size;
+
+export function dailyKcalOf(meal: Meal, entries: readonly FoodEntry[]): number {
+  const ofMeal = entries.filter((entry) => entry.meal === meal);
+  return totalOf(ofMeal, 'kcal').amount / Math.max(1, loggedDayCount(entries));
+}
 
 /** One day's totals, or the average of the days that have entries, rounded as they are shown. */
 export function dailyNutrients(entries: readonly FoodEntry[], person: Person): DailyNutrient[] {

@@ -2,7 +2,7 @@ import { type FoodItem, type Portion, type WeighedHelping } from '@health/domain
 import { MAX_FOOD_NAME_LENGTH } from '@health/domain/food/foodFields';
 import { readHelping, toTypedHelping } from '@health/domain/food/helpingInput';
 import { type ReactNode, useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useFormState } from 'react-hook-form';
 import { getFoodSearch } from '../../../data/food/libraryQueries';
 import { IconButton } from '../../../ui/Button';
 import { FieldFrame } from '../../../ui/forms/FieldFrame';
@@ -36,7 +36,13 @@ export function FoodPicker<Typed extends FieldValues, Valid>(
   const query = text.trim();
 
   const unreadable = error ? chosen.filter((one) => !readHelping(one, formats).ok) : [];
-  if (unreadable[0] && !unreadable.some(({ key }) => key === openKey)) setOpenKey(unreadable[0].key);
+  // A refused save opens the amount that needs correcting.
+  const { submitCount } = useFormState({ control: props.form.control });
+  const [answeredCount, setAnsweredCount] = useState(0);
+  if (unreadable[0] && answeredCount < submitCount) {
+    setAnsweredCount(submitCount);
+    setOpenKey(unreadable[0].key);
+  }
 
   const choose: ChooseHelping = (helping, portions, origin) => {
     const key = ports.randomId();
