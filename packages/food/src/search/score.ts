@@ -3,7 +3,8 @@ import type { Label } from './shelf';
 import { termsIn } from './words';
 
 const WEIGHTS = { wordsFound: 4, nameCovered: 3, sameLastWord: 0.7, aside: 0.25 };
-const BY_RANK = [2.2, 2, 1.7, 1.4, 1.1, 0.2, -0.3];
+const COMMONEST = 2;
+const BY_RANK = [2.2, COMMONEST, 1.7, 1.4, 1.1, 0.2, -0.3];
 const IN_QUALIFIER = 0.85;
 const IN_ANOTHER_NAME = 0.35;
 const OTHER_NAME_PENALTY = 0.1;
@@ -56,7 +57,8 @@ export function scoreOf(label: Label, words: readonly QueryWord[], uses: number)
 
   function scoreOfName(name: Name): number {
     const { head } = name;
-    let score = name.commonness;
+    // Whatever this user logs is common for them.
+    let score = uses > 0 ? Math.max(name.commonness, COMMONEST) : name.commonness;
     let covered = 0;
     words.forEach((word, i) => {
       const quality = Math.max(qualityInName(name, word), IN_ANOTHER_NAME * (anywhere[i] ?? 0));
