@@ -1,6 +1,15 @@
+import { listDeviceEntries } from '@health/mobile/src/data/devices/deviceQueries';
+import { observe } from '@health/mobile/src/data/store/observe';
 import type { CorePorts } from '@health/mobile/src/services/account/corePorts';
 import type { DevicePorts } from '@health/mobile/src/services/devices/ports';
+import { autorun, observable } from 'mobx';
+import { useEffect } from 'react';
 import type { Kit } from '../root/kit';
+import { benchDevices } from './bench/benchDevices';
+import { DevicePanels } from './bench/DevicePanels';
+import { RadioPanel } from './bench/RadioPanel';
+import { RawPacketPanel } from './bench/RawPacketPanel';
+import { renphoScale, vendorOnlyCuff } from './measuring/vendorOnlyDevices';
 import { type SimulatedRadio, simulatedRadio } from './radio/simulatedRadio';
 import { simulatedBackgroundWork } from './simulatedBackgroundWork';
 
@@ -8,7 +17,36 @@ export interface DeviceKit extends Kit<DevicePorts> {
   radio: SimulatedRadio;
 }
 
-export function deviceKit(_core: CorePorts): DeviceKit {
-  const radio = simulatedRadio();
-  return { radio, ports: { radio, backgroundWork: simulatedBackgroundWork() }, Panel: () => null };
+export function deviceKit({ clock, reportError }: CorePorts): DeviceKit {
+  const ports = { radio: simulatedRadio(), backgroundWork: simulatedBackgroundWork() };
+  const named = benchDevices(clock);
+  const devices = Object.values(named);
+  [...devices, renphoScale, vendorOnlyCuff].forEach(ports.radio.add);
+
+  const acceptsPairing = observable.box(true);
+  autorun(() =>
+    devices.forEach((device) => (device.bondFailure = acceptsPairing.get() ? undefined : 'notBonded')),
+  );
+  const pairOnly = (bleIds: unknown[]): void =>
+    devices.forEach((device) => (device.inPairingMode = !bleIds.includes(device.bleId)));
+
+  const Panel: Kit['Panel'] = ({ account }) => {
+    useEffect(
+      () =>
+        account &&
+        observe(account.store, listDeviceEntries, {
+          next: (entries) => pairOnly(entries.map(({ address }) => address?.bleId)),
+          error: reportError,
+        }),
+      [account],
+    );
+    return (
+      <>
+        <RadioPanel {...ports} acceptsPairing={acceptsPairing} />
+        <DevicePanels devices={named} />
+        <RawPacketPanel devices={devices} />
+      </>
+    );
+  };
+  return { radio: ports.radio, ports, Panel };
 }

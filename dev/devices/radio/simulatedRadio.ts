@@ -1,8 +1,8 @@
 import { BluetoothError } from '@health/bluetooth/gatt/failure';
 import { type LinkEnding, linkEnding } from '@health/bluetooth/gatt/linkEnding';
-import type { Advert, Radio, RadioState } from '@health/bluetooth/gatt/radio';
+import type { Advert, Radio, RadioState, SettingsPage } from '@health/bluetooth/gatt/radio';
 import { pause } from '@health/bluetooth/gatt/waiting';
-import { type IObservableValue, observable, reaction } from 'mobx';
+import { action, type IObservableValue, observable, reaction } from 'mobx';
 import type { SimulatedPeripheral } from './peripheral';
 import { simulatedLink } from './simulatedLink';
 
@@ -13,8 +13,8 @@ export interface SimulatedRadio extends Radio {
   add(peripheral: SimulatedPeripheral): void;
   switchedOn: IObservableValue<boolean>;
   permitted: IObservableValue<boolean>;
-  /** The pages of the system's settings that the app has opened. */
-  settingsOpened: string[];
+  /** What the app has asked of it. A mobx observable. */
+  activity: { scanning: boolean; scansStarted: number; settingsOpened: SettingsPage | undefined };
   /** Ends every link, as walking out of range does. */
   dropLinks(): void;
 }
@@ -32,7 +32,12 @@ export function simulatedRadio(waitsBy: Radio['waitsBy'] = 'scanning'): Simulate
   const endings = new Set<LinkEnding>();
   const switchedOn = observable.box(true);
   const permitted = observable.box(true);
-  const settingsOpened: string[] = [];
+  const activity = observable<SimulatedRadio['activity']>({
+    scanning: false,
+    scansStarted: 0,
+    settingsOpened: undefined,
+  });
+  const note = action((changes: Partial<typeof activity>) => void Object.assign(activity, changes));
 
   function state(): RadioState {
     if (!permitted.get()) return 'denied';
@@ -55,12 +60,12 @@ export function simulatedRadio(waitsBy: Radio['waitsBy'] = 'scanning'): Simulate
     waitsBy,
     switchedOn,
     permitted,
-    settingsOpened,
+    activity,
     add: (peripheral) => void peripherals.set(peripheral.bleId, peripheral),
     dropLinks: () => endings.forEach((ending) => ending.end('disconnected')),
     watchState: (listener) => reaction(state, (next) => listener(next), { fireImmediately: true }),
     requestPermission: () => Promise.resolve(),
-    openSettings: (page) => Promise.resolve(void settingsOpened.push(page)),
+    openSettings: (page) => Promise.resolve(note({ settingsOpened: page })),
 
     scan(services, onAdvert) {
       const passes = (advert: Advert): boolean =>
@@ -69,7 +74,11 @@ export function simulatedRadio(waitsBy: Radio['waitsBy'] = 'scanning'): Simulate
         for (const advert of [...peripherals.values()].map(advertOf))
           if (advert && state() === 'ready' && passes(advert)) onAdvert(advert);
       }, ADVERT_INTERVAL_MS);
-      return () => clearInterval(timer);
+      note({ scanning: true, scansStarted: activity.scansStarted + 1 });
+      return () => {
+        clearInterval(timer);
+        note({ scanning: false });
+      };
     },
 
     async connect(bleId, { timeoutMs = Infinity, signal }) {

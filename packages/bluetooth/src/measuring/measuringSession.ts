@@ -1,5 +1,5 @@
 import { deviceTypeLabels } from '@health/domain/devices/deviceType';
-import { SECOND_MS } from '@health/domain/time/durations';
+import { MINUTE_MS } from '@health/domain/time/durations';
 import { BluetoothError, failedWith, type FailureReason, optional } from '../gatt/failure';
 import type { Link } from '../gatt/radio';
 import { attributes } from '../gatt/uuids';
@@ -12,8 +12,7 @@ import type { MeasuringHost } from './host';
 import { modelNamed } from './models';
 import { typesByChannel } from './recognise';
 
-/** As long as the system leaves its pairing request open. */
-const BONDING_WAIT_MS = 35 * SECOND_MS;
+const FIRST_READING_WAIT_MS = 2 * MINUTE_MS;
 
 /** One connection to a cuff, scale or thermometer. `restAfter` is told how many new readings it brought. */
 export function measuringSession(
@@ -40,16 +39,20 @@ export function measuringSession(
     }
   }
 
-  /** A device with nothing to write to proves the pairing by sending a reading, or by tolerating the subscription. */
-  async function awaitProof({ reception, accepted }: Handshake): Promise<void> {
-    // Operations are answered in order, so after this read a refused subscription has ended the link.
-    if (link.has(attributes.modelNumber)) await optional(link.read(attributes.modelNumber));
-    if (!accepted && reception.count === 0)
-      await optional(
-        within(link, BONDING_WAIT_MS, new Promise<void>((resolve) => reception.onPacket(resolve))),
-      );
-    const proven = reception.count > 0 || (accepted && endedBy === 'disconnected');
-    if (endedBy && !proven) throw new BluetoothError(endedBy);
+  /** Subscribing is a protected operation with no answer of its own: a refusal ends the link. */
+  async function confirmSubscription(
+    { reception, accepted }: Handshake,
+    dialog: PairingDialog,
+  ): Promise<void> {
+    const readable = [attributes.modelNumber, attributes.battery].find((attribute) => link.has(attribute));
+    // Operations are answered in order, so once this read is, the subscription has been too.
+    const answered = readable && (await optional(link.read(readable)));
+    if (!answered && !accepted && reception.count === 0) {
+      dialog.show({ title: 'Take a measurement now', message: 'Pairing finishes when the reading arrives.' });
+      await within(link, FIRST_READING_WAIT_MS, new Promise<void>((resolve) => reception.onPacket(resolve)));
+    }
+    const hungUpAfterSuccess = endedBy === 'disconnected' && (accepted || reception.count > 0);
+    if (endedBy && !hungUpAfterSuccess) throw new BluetoothError(endedBy);
   }
 
   return {
@@ -66,12 +69,7 @@ export function measuringSession(
         );
       const handshake = prepareHandshake(link, host, device.id, model);
       await attempt(handshake, handshake.run(model.pairingSteps ?? model.steps, dialog));
-      if (!handshake.accepted && handshake.reception.count === 0)
-        dialog.show({
-          title: 'Take a measurement now',
-          message: 'Pairing finishes when the reading arrives.',
-        });
-      await attempt(handshake, awaitProof(handshake));
+      await attempt(handshake, confirmSubscription(handshake, dialog));
       paired = handshake;
     },
 

@@ -1,4 +1,4 @@
-import { type InferType, object } from 'yup';
+import { type InferType, object, string } from 'yup';
 import type { Entity } from '../entities/definition';
 import { boundedField, choiceField, idField, instantField, textField } from '../entities/fields';
 import { deviceTypes } from './deviceType';
@@ -21,3 +21,10 @@ const schema = object({
 export type Device = InferType<typeof schema>;
 
 export const devices: Entity<Device> = { name: 'devices', schema };
+
+export const deviceNameForm = object({
+  name: string()
+    .trim()
+    .required('A name is needed')
+    .max(MAX_DEVICE_TEXT_LENGTH, 'Use at most ${max} characters'),
+});

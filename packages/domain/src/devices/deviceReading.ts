@@ -2,7 +2,7 @@ import { metrics } from '../metrics/catalogue';
 import type { CuffFlag, Measurement, MeasurementType } from '../readings/measurement';
 import { type MeasuredValues, toMeasurements } from '../readings/reading';
 import type { ReadingKind } from '../readings/readingKind';
-import type { Moment } from '../time/moment';
+import type { Moment, WallTime } from '../time/moment';
 import type { ReadingTime, Stamped } from './readingTimes';
 
 /** A reading as a device sent it. */
@@ -25,6 +25,9 @@ export const isWithinBounds = (type: MeasurementType, value: number): boolean =>
 /** The record whose presence or tombstone shows that the reading has been stored before. */
 export const leadingRecordIdOf = ({ id, kind }: SentReading): string => `${id}.${kind}`;
 
+export const formatDeviceTime = (time: WallTime | undefined): string | undefined =>
+  time === undefined ? undefined : new Date(time).toISOString().slice(0, 19);
+
 export const measurementsOf = (
   { id, values, deviceId, deviceTime, flags }: SentReading,
   { at, utcOffsetMin }: Moment,
@@ -34,6 +37,6 @@ export const measurementsOf = (
     utcOffsetMin,
     source: 'device',
     deviceId,
-    deviceTime: deviceTime === undefined ? undefined : new Date(deviceTime).toISOString().slice(0, 19),
+    deviceTime: formatDeviceTime(deviceTime),
     flags,
   });

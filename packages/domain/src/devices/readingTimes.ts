@@ -25,14 +25,16 @@ export interface Delivery {
 
 export type ReadingTime = { certain: true; moment: Moment } | { certain: false; moment?: Moment };
 
-/** Whether this is the measurement that woke the device, rather than one from its memory. */
-function isLive(
+/** `live`: the device's own clock shows that it was just taken. `last`: it probably was, as it came last. */
+type Origin = 'live' | 'last' | 'stored';
+
+function originOf(
   readings: readonly Stamped[],
   index: number,
   { state, connectedAt, checks }: Delivery,
-): boolean {
+): Origin {
   const [reading, ...later] = readings.slice(index);
-  if (!reading || state === 'running') return false;
+  if (!reading || state === 'running') return 'stored';
 
   const check = checks.at(-1);
   if (reading.deviceTime !== undefined && check?.aheadMs !== undefined && check.at >= connectedAt) {
@@ -40,19 +42,19 @@ function isLive(
     const clocksMs = check.set ? [check.aheadMs, localAheadMs(check)] : [check.aheadMs];
     const justTaken = ({ deviceTime = NaN, arrived }: Stamped): boolean =>
       clocksMs.some((aheadMs) => Math.abs(deviceTime - aheadMs - arrived.at) <= JUST_TAKEN_MS);
-    return justTaken(reading) && !later.some(justTaken);
+    return justTaken(reading) && !later.some(justTaken) ? 'live' : 'stored';
   }
 
   const inSameBurst = (other: Stamped | undefined): boolean =>
     other !== undefined && Math.abs(other.arrived.at - reading.arrived.at) < BURST_GAP_MS;
   // The profiles let a device leave out the time only if it stores nothing.
   const aloneAndUnstamped = reading.deviceTime === undefined && !inSameBurst(readings[index - 1]);
-  return !inSameBurst(later[0]) && (state === 'complete' || aloneAndUnstamped);
+  return !inSameBurst(later[0]) && (state === 'complete' || aloneAndUnstamped) ? 'last' : 'stored';
 }
 
 function timeOf(
   { deviceTime, arrived }: Stamped,
-  live: boolean,
+  origin: Origin,
   { checks }: Delivery,
   zone: Zone,
 ): ReadingTime {
@@ -64,7 +66,10 @@ function timeOf(
       : { at: time.at, utcOffsetMin: time.utcOffsetMin };
 
   const trusted = possible.filter((time) => time.trusted);
-  if (live) return { certain: true, moment: toMoment(trusted.find(isRecent) ?? arrived) };
+  const recent = trusted.find(isRecent);
+  // A believable earlier time outweighs having come last: a button may have woken the device.
+  if (origin === 'live' || (origin === 'last' && (recent || trusted.length === 0)))
+    return { certain: true, moment: toMoment(recent ?? arrived) };
   const [first] = trusted;
   if (first && possible.every(({ at }) => Math.abs(at - first.at) <= 2 * CLOCK_TOLERANCE_MS))
     return { certain: true, moment: toMoment(first) };
@@ -80,5 +85,5 @@ export const withTimes = <Reading extends Stamped>(
 ): (Reading & { time: ReadingTime })[] =>
   readings.map((reading, i) => ({
     ...reading,
-    time: timeOf(reading, isLive(readings, i, delivery), delivery, zone),
+    time: timeOf(reading, originOf(readings, i, delivery), delivery, zone),
   }));

@@ -19,8 +19,6 @@ export interface Inbox {
   deviceNames: Record<string, string>;
 }
 
-export const countHeldReadings = (reader: Reader): Promise<number> => reader.count(heldReadings);
-
 export async function getInbox(reader: Reader): Promise<Inbox> {
   const held = (await reader.list(heldReadings)).sort((a, b) => likelyTimeOf(b) - likelyTimeOf(a));
   const bySlot = groupBy(

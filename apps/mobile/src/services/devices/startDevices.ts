@@ -29,6 +29,8 @@ export interface DevicesService extends DeviceEdits {
   statusOf(deviceId: string): DeviceStatus;
   /** Scans, while Bluetooth allows, until it is closed or another pairing starts. */
   startPairing(type: DeviceType): Pairing;
+  /** A mobx observable. */
+  currentPairing(): Pairing | undefined;
   /** Keeps the device connected and live, reconnecting after each drop, until every hold is released. */
   hold(deviceId: string): Stop;
   /** Resolves once the device has synced, failed or stayed silent for a few seconds. */
@@ -91,6 +93,7 @@ export function startDevices(
     hold: (deviceId) => connections.stateOf(deviceId).hold(),
     syncNow: (deviceId) => connections.stateOf(deviceId).request(LOOK_MS),
     syncAll: () => syncAwake(refresh),
+    currentPairing: () => (pairing.get()?.closed ? undefined : pairing.get()),
     startPairing: action((type: DeviceType) => {
       const driver = driverOf(type);
       if (!driver) throw new Error(`No driver is registered for ${type}`);

@@ -13,8 +13,9 @@ import { pairingDialog, type PairingStage } from './pairingStage';
 
 /** One visit to "Add device". */
 export interface Pairing {
-  /** A mobx observable. */
+  /** A mobx observable, as is `closed`. */
   readonly stage: PairingStage;
+  readonly closed: boolean;
   steps: readonly string[];
   /** Resolves once the stage is `paired` or `failed`. */
   pair(nearby: NearbyDevice): Promise<void>;
@@ -96,6 +97,9 @@ export function startPairing(type: DeviceType, driver: DeviceDriver, options: Pa
   return {
     get stage() {
       return stage.get();
+    },
+    get closed() {
+      return closed.get();
     },
     steps: driver.pairingSteps(type),
     pair: (nearby) => (stage.get().name === 'scanning' ? (attempt = pair(nearby)) : attempt),

@@ -1,0 +1,46 @@
+import type { DeviceFailure } from '@health/bluetooth/gatt/failure';
+import type { Device } from '@health/domain/devices/device';
+import type { ReactNode } from 'react';
+import type { SyncSummary } from '../../data/devices/tables';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { useAccount } from '../shell/contexts';
+import { useAppNavigation } from '../shell/navigation';
+import { countOf, wordsFor } from './wording';
+
+/** A sync that failed, with the way to mend it. `named` is for a place that does not show the device. */
+export function FailureNotice(props: { device: Device; failure: DeviceFailure; named?: boolean }): ReactNode {
+  const { radio } = useAccount().ports;
+  const navigation = useAppNavigation();
+  const { name, type } = props.device;
+  const { title, message, recovery } = wordsFor(props.failure);
+  return (
+    <Notice kind="warning" title={title} message={props.named ? `${name}: ${message}` : message}>
+      {recovery === 'bluetoothSettings' && (
+        <Button label="Open settings" onPress={() => radio.openSettings('bluetooth')} />
+      )}
+      {recovery && <Button label="Pair again" onPress={() => navigation.navigate('PairDevice', { type })} />}
+    </Notice>
+  );
+}
+
+/** Packets that held no reading. */
+export function FaultNotice({ device, summary }: { device: Device; summary: SyncSummary }): ReactNode {
+  const { devices } = useAccount();
+  const { failed, malformed } = summary;
+  if (failed + malformed === 0) return null;
+  const sentences = [
+    failed > 0 && `${device.name} reported ${countOf(failed, 'failed measurement')}.`,
+    malformed > 0 && `${countOf(malformed, 'reading')} from ${device.name} arrived incomplete.`,
+    `Nothing was saved for ${failed + malformed === 1 ? 'it' : 'them'}. Measure again, or add what the display shows by hand.`,
+  ];
+  return (
+    <Notice
+      kind="problem"
+      title={malformed > 0 ? 'A reading could not be read' : 'A measurement failed'}
+      message={sentences.filter(Boolean).join(' ')}
+    >
+      <Button label="Dismiss" variant="secondary" onPress={() => devices.dismissFaults(device.id)} />
+    </Notice>
+  );
+}

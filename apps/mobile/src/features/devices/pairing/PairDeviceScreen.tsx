@@ -1,0 +1,91 @@
+import { measuringTypes } from '@health/bluetooth/measuring/measuringDriver';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useEffect } from 'react';
+import { Button } from '../../../ui/Button';
+import { Spinner } from '../../../ui/Spinner';
+import { useAccount } from '../../shell/contexts';
+import type { ScreenProps, TabRoutes } from '../../shell/navigation';
+import { deviceAppearance } from '../appearance';
+import { wordsFor } from '../wording';
+import { NumberQuestion } from './NumberQuestion';
+import { PairingPage } from './PairingPage';
+import { ScanPage } from './ScanPage';
+
+export const PairDeviceScreen = observer(function PairDeviceScreen({
+  route,
+  navigation,
+}: ScreenProps<'PairDevice'>): ReactNode {
+  const { type } = route.params;
+  const { devices, ports } = useAccount();
+  useEffect(() => {
+    const started = devices.startPairing(type);
+    return () => void started.close();
+  }, [devices, type]);
+
+  const pairing = devices.currentPairing();
+  if (!pairing) return null;
+  const { stage } = pairing;
+  const { icon, color } = deviceAppearance[type];
+  const leaveFor = (screen: keyof TabRoutes) => () => navigation.popTo('Tabs', { screen });
+
+  switch (stage.name) {
+    case 'scanning':
+      return (
+        <ScanPage
+          steps={pairing.steps}
+          nearby={stage.nearby}
+          onChoose={(nearby) => void pairing.pair(nearby)}
+        />
+      );
+    case 'working':
+      return (
+        <PairingPage icon={icon} color={color} {...stage.message}>
+          <Spinner label="Pairing" />
+        </PairingPage>
+      );
+    case 'typing':
+      return <NumberQuestion key={stage.field.label} {...stage} />;
+    case 'choosing': {
+      const choices = stage.choices.map(({ label, choose }, i) => (
+        <Button key={label} label={label} variant={i === 0 ? 'primary' : 'secondary'} onPress={choose} />
+      ));
+      return <PairingPage icon={icon} color={color} {...stage.message} footer={choices} />;
+    }
+    case 'failed': {
+      const { recovery, ...words } = wordsFor(stage.failure);
+      const actions = (
+        <>
+          <Button
+            label={recovery === 'addByHand' ? 'Choose another device' : 'Try again'}
+            onPress={pairing.scanAgain}
+          />
+          {recovery === 'bluetoothSettings' && (
+            <Button
+              label="Open settings"
+              variant="secondary"
+              onPress={() => ports.radio.openSettings('bluetooth')}
+            />
+          )}
+          {recovery === 'addByHand' && (
+            <Button label="Go to the dashboard" variant="secondary" onPress={leaveFor('Dashboard')} />
+          )}
+        </>
+      );
+      return <PairingPage icon="alert-circle-outline" color="danger" {...words} footer={actions} />;
+    }
+    case 'paired': {
+      const usual = measuringTypes.includes(type)
+        ? 'Take a measurement with the app open, and the reading appears by itself.'
+        : 'It syncs by itself whenever it is near and the app is open.';
+      return (
+        <PairingPage
+          icon="check"
+          color="activity"
+          title={`${stage.device.name} is paired`}
+          message={stage.nextStep ?? usual}
+          footer={<Button label="Done" onPress={leaveFor('Devices')} />}
+        />
+      );
+    }
+  }
+});

@@ -1,0 +1,83 @@
+import type { Channel } from '@health/bluetooth/packets/rawPacket';
+
+/** The ways in which a simulated device is awkward, each as documented for the model that it stands for. */
+export interface Behaviour {
+  name: string;
+  serial: string;
+  channels: readonly Channel[];
+  /**
+   * `demanded`: it stays silent, and hangs up after five seconds, unless given the time before the subscription.
+   * `announced`: it takes the time only after announcing its own. `hidden`: it stamps readings but offers no clock.
+   */
+  clock: 'settable' | 'demanded' | 'announced' | 'readOnly' | 'hidden' | 'none';
+  /** `none` keeps a reading only for as long as it advertises. */
+  memory: 'erases' | 'resends' | 'none';
+  /** What it waits for, beyond the subscription, before it sends its memory. */
+  gate?: 'recordAccess' | 'consent';
+  /** After its last packet. */
+  hangsUpAfterMs: number;
+  batteryPct?: number;
+  manufacturerData?: Uint8Array;
+}
+
+const hangsUpAtOnce = { hangsUpAfterMs: 0 };
+
+export const behaviours = {
+  andCuff: {
+    ...hangsUpAtOnce,
+    name: 'A&D_UA-651BLE_5C31A0',
+    serial: '5170900417',
+    channels: ['bloodPressure'],
+    clock: 'demanded',
+    memory: 'erases',
+    batteryPct: 82,
+  },
+  omronCuff: {
+    name: 'BLEsmart_0000011FEC21E5A17B42',
+    serial: '20240301542',
+    channels: ['bloodPressure'],
+    clock: 'announced',
+    memory: 'erases',
+    gate: 'recordAccess',
+    hangsUpAfterMs: 500,
+    batteryPct: 0,
+    manufacturerData: Uint8Array.of(0x0e, 0x02, 0x01, 0b10_1001),
+  },
+  beurerCuff: {
+    ...hangsUpAtOnce,
+    name: 'Beurer BM85',
+    serial: '85-002291',
+    channels: ['bloodPressure'],
+    clock: 'settable',
+    memory: 'resends',
+    batteryPct: 15,
+  },
+  beurerScale: {
+    name: 'BF720',
+    serial: '720-118346',
+    channels: ['weight', 'bodyComposition'],
+    clock: 'settable',
+    memory: 'erases',
+    gate: 'consent',
+    hangsUpAfterMs: 1000,
+    batteryPct: 64,
+  },
+  andScale: {
+    ...hangsUpAtOnce,
+    name: 'A&D_UC-352BLE_0E77C4',
+    serial: '5180200963',
+    channels: ['weight'],
+    clock: 'demanded',
+    memory: 'erases',
+    batteryPct: 100,
+  },
+  thermometer: {
+    ...hangsUpAtOnce,
+    name: 'Pyle PHTM60BTBL',
+    serial: '',
+    channels: ['temperature'],
+    clock: 'none',
+    memory: 'none',
+    batteryPct: 47,
+  },
+} satisfies Record<string, Behaviour>;

@@ -1,0 +1,89 @@
+import { BluetoothError } from '@health/bluetooth/gatt/failure';
+import { attributes } from '@health/bluetooth/gatt/uuids';
+import type { Clock } from '@health/domain/time/clock';
+import { MINUTE_MS } from '@health/domain/time/durations';
+import { currentMoment, wallTimeOf } from '@health/domain/time/moment';
+import { type IObservableValue, observable } from 'mobx';
+import { batteryLevel, deviceInformation } from '../radio/deviceInformation';
+import type { SimulatedCharacteristic, SimulatedPeripheral } from '../radio/peripheral';
+import type { Behaviour } from './behaviours';
+import type { Use } from './encodePackets';
+import { type Hardware, serveMemory } from './serveMemory';
+import type { ScaleState } from './userDataService';
+
+const ADVERTISES_FOR_MS = MINUTE_MS;
+
+/** A cuff, scale or thermometer. It sleeps except for a minute after a measurement or a press of its button. */
+export interface MeasuringDevice extends SimulatedPeripheral, Hardware {
+  inRange: IObservableValue<boolean>;
+  /** It advertises without end until it is paired. */
+  inPairingMode: boolean;
+  /** How its protected operations fail, where the phone's bond with it is missing or stale. */
+  bondFailure: 'notBonded' | 'staleBond' | undefined;
+  measure(use: Use): void;
+  wake(): void;
+  /** The clock starts again from 1970, and a scale forgets its users. */
+  removeBatteries(): void;
+}
+
+export function measuringDevice(
+  behaviour: Behaviour,
+  clock: Clock,
+  scale: ScaleState = { users: [] },
+): MeasuringDevice {
+  const { name, serial, batteryPct, manufacturerData } = behaviour;
+  const services = behaviour.channels.map((channel) => attributes[channel].service);
+  let aheadMs = wallTimeOf(currentMoment(clock)) - clock.now();
+  let awake: ReturnType<typeof setTimeout> | undefined;
+
+  function unbonded({ attribute }: SimulatedCharacteristic): SimulatedCharacteristic {
+    const deny = (): never => {
+      throw new BluetoothError(device.bondFailure ?? 'notBonded');
+    };
+    return { attribute, read: deny, write: deny, onSubscribe: deny };
+  }
+
+  const device: MeasuringDevice = {
+    bleId: `simulated:${name}:${serial}`,
+    behaviour,
+    scale,
+    memory: new Set(),
+    face: { shown: () => clock.now() + aheadMs, set: (wallTime) => void (aheadMs = wallTime - clock.now()) },
+    inRange: observable.box(true),
+    inPairingMode: false,
+    bondFailure: undefined,
+
+    measure(use) {
+      const stamp = behaviour.clock === 'none' ? undefined : device.face.shown();
+      device.memory.add({ slot: use.slot, packets: use.encode(stamp) });
+      device.wake();
+    },
+    wake() {
+      clearTimeout(awake);
+      awake = setTimeout(device.sleep, ADVERTISES_FOR_MS);
+    },
+    sleep() {
+      clearTimeout(awake);
+      awake = undefined;
+      if (behaviour.memory === 'none') device.memory.clear();
+    },
+    removeBatteries() {
+      device.face.set(0);
+      scale.users.length = 0;
+    },
+
+    advert: () =>
+      device.inRange.get() && (awake !== undefined || device.inPairingMode)
+        ? { name, services, manufacturerData }
+        : undefined,
+    accept(connection) {
+      const served = serveMemory(device, connection);
+      return [
+        ...deviceInformation({ model: name, serial, firmware: '1.0.4' }),
+        ...(batteryPct === undefined ? [] : [batteryLevel(batteryPct)]),
+        ...(device.bondFailure ? served.map(unbonded) : served),
+      ];
+    },
+  };
+  return device;
+}

@@ -1,0 +1,93 @@
+import { u16Bytes } from '@health/bluetooth/codecs/byteReader';
+import { attributes } from '@health/bluetooth/gatt/uuids';
+import { omronRecordAccess } from '@health/bluetooth/measuring/recordAccess';
+import { SECOND_MS } from '@health/domain/time/durations';
+import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/peripheral';
+import type { Behaviour } from './behaviours';
+import { clockCharacteristics, type ClockFace } from './clockCharacteristics';
+import type { Packet } from './encodePackets';
+import { type ScaleState, userDataService } from './userDataService';
+
+const PACKET_INTERVAL_MS = 20;
+const TIME_DEADLINE_MS = 5 * SECOND_MS;
+
+export interface StoredRecord {
+  slot?: number;
+  packets: Packet[];
+}
+
+export interface Hardware {
+  behaviour: Behaviour;
+  face: ClockFace;
+  scale: ScaleState;
+  memory: Set<StoredRecord>;
+  sleep(): void;
+}
+
+/** One connection of a simulated device: once its conditions are met, it sends its memory packet by packet. */
+export function serveMemory(hardware: Hardware, connection: PeripheralConnection): SimulatedCharacteristic[] {
+  const { behaviour, memory } = hardware;
+  const met = {
+    time: behaviour.clock !== 'demanded',
+    subscription: false,
+    gate: behaviour.gate === undefined,
+  };
+  const sent = new Set<StoredRecord>();
+  let onlySlot: number | undefined;
+  let sending: { record: StoredRecord; unsent: Packet[] } | undefined;
+  let idleMs = 0;
+
+  const waiting = (): StoredRecord[] =>
+    [...memory].filter(
+      (record) => !sent.has(record) && (record.slot ?? onlySlot) === (onlySlot ?? record.slot),
+    );
+
+  function idle(limitMs: number): void {
+    idleMs += PACKET_INTERVAL_MS;
+    if (idleMs <= limitMs) return;
+    hardware.sleep();
+    connection.hangUp();
+  }
+
+  function tick(): void {
+    if (!met.subscription) return idle(behaviour.clock === 'demanded' ? TIME_DEADLINE_MS : Infinity);
+    if (!met.gate) return;
+    if (!sending?.unsent.length) {
+      // Erased only if the link outlived it, so the record that ends one batch can open the next.
+      if (sending && behaviour.memory === 'erases') memory.delete(sending.record);
+      const [record] = waiting();
+      sending = record && { record, unsent: [...record.packets] };
+    }
+    const packet = sending?.unsent.shift();
+    if (!sending || !packet) return idle(behaviour.hangsUpAfterMs);
+    idleMs = 0;
+    sent.add(sending.record);
+    if (behaviour.memory === 'none') memory.delete(sending.record);
+    connection.send(attributes[packet.channel], packet.bytes);
+  }
+
+  const ticker = setInterval(tick, PACKET_INTERVAL_MS);
+  connection.onClose(() => clearInterval(ticker));
+
+  function accessRecords([opcode]: Uint8Array): void {
+    if (opcode === 0x01) met.gate = true;
+    if (opcode === 0x02) memory.clear();
+    if (opcode === 0x04)
+      connection.send(omronRecordAccess, Uint8Array.of(0x05, 0x00, ...u16Bytes(memory.size)));
+  }
+
+  function admit(slot: number): void {
+    onlySlot = slot;
+    met.gate = true;
+  }
+
+  return [
+    ...behaviour.channels.map((channel) => ({
+      attribute: attributes[channel],
+      onSubscribe: () => void (met.subscription = met.time),
+    })),
+    ...clockCharacteristics(behaviour, hardware.face, connection, () => (met.time = true)),
+    ...(behaviour.gate === 'recordAccess' ? [{ attribute: omronRecordAccess, write: accessRecords }] : []),
+    ...(behaviour.gate === 'consent' ? userDataService(hardware.scale, connection, admit) : []),
+  ];
+}

@@ -1,0 +1,67 @@
+import { ByteReader } from '@health/bluetooth/codecs/byteReader';
+import { BluetoothError } from '@health/bluetooth/gatt/failure';
+import { attributeAt, attributes } from '@health/bluetooth/gatt/uuids';
+import { userOpcodes, userResults } from '@health/bluetooth/measuring/userData';
+import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/peripheral';
+
+const SLOTS = 8;
+const profileFields = ['birthDate', 'sex', 'height', 'changeCounter'] as const;
+
+export type ScaleUser = { code: number } & Partial<Record<(typeof profileFields)[number], number[]>>;
+
+export interface ScaleState {
+  /** Slot 1 is the first. */
+  users: ScaleUser[];
+  /** The slot that gets the next weighing, whoever steps on. */
+  weighsNextAs?: number;
+  displayedCode?: number;
+}
+
+/** The User Data service, and the two vendor characteristics that Beurer puts beside it. */
+export function userDataService(
+  scale: ScaleState,
+  connection: PeripheralConnection,
+  onConsent: (slot: number) => void,
+): SimulatedCharacteristic[] {
+  let consented = 0;
+  function consentedUser(): ScaleUser {
+    const user = scale.users[consented - 1];
+    if (!user) throw new BluetoothError('refused');
+    return user;
+  }
+
+  function resultOf(opcode: number, request: ByteReader): number[] {
+    if (opcode === userOpcodes.register)
+      return scale.users.length < SLOTS
+        ? [userResults.success, scale.users.push({ code: request.u16() })]
+        : [userResults.failed];
+    const slot = request.u8();
+    if (scale.users[slot - 1]?.code !== request.u16()) return [userResults.notAuthorised];
+    consented = slot;
+    onConsent(slot);
+    return [userResults.success];
+  }
+
+  function control(bytes: Uint8Array): void {
+    const request = new ByteReader(bytes);
+    const opcode = request.u8();
+    connection.send(
+      attributes.userControl,
+      Uint8Array.of(userOpcodes.answer, opcode, ...resultOf(opcode, request)),
+    );
+  }
+
+  return [
+    { attribute: attributes.userControl, write: control },
+    {
+      attribute: attributeAt(0xffff, 1),
+      write: ([byte = 0]) => void (scale.displayedCode = scale.users[byte - 0x11]?.code),
+    },
+    { attribute: attributeAt(0xffff, 6), write: () => void (scale.weighsNextAs = consented) },
+    ...profileFields.map((field): SimulatedCharacteristic => ({
+      attribute: attributes[field],
+      read: () => Uint8Array.from(consentedUser()[field] ?? []),
+      write: (bytes) => void (consentedUser()[field] = [...bytes]),
+    })),
+  ];
+}

@@ -1,0 +1,54 @@
+import { expect } from '../support/journey';
+import type { Phone } from '../support/phone';
+
+/** Each simulated device by its bench panel: the kind to choose in the app, and the name that it is listed under. */
+const benchDevices = {
+  'Upper arm cuff': ['Upper arm blood pressure monitor', /^A&D UA-651BLE/],
+  'Two-user cuff': ['Upper arm blood pressure monitor', /^Beurer BM85/],
+  'Wrist cuff': ['Wrist blood pressure monitor', /^Omron/],
+  Scale: ['Body analysis scale', /^Beurer BF720/],
+  'Basic scale': ['Body analysis scale', /^A&D UC-352BLE/],
+  Thermometer: ['Ear thermometer', /^Pyle/],
+} as const;
+
+type BenchDevice = keyof typeof benchDevices;
+
+export async function startPairing(phone: Phone, kind: string, name: RegExp) {
+  await phone.openTab('Devices');
+  await phone.tap('Add device');
+  await phone.tap(new RegExp(`^${kind}`));
+  await phone.tap(name);
+}
+
+/** Ends on the Devices tab. */
+export async function finishPairing(phone: Phone) {
+  await expect(phone.text(/ is paired$/)).toBeVisible({ timeout: 60_000 });
+  await phone.tap('Done');
+}
+
+/** For a device that asks no questions. */
+export async function pairDevice(phone: Phone, kind: string, name: RegExp) {
+  await startPairing(phone, kind, name);
+  await finishPairing(phone);
+}
+
+export async function pairBenchDevice(phone: Phone, device: BenchDevice) {
+  const [kind, name] = benchDevices[device];
+  await startPairing(phone, kind, name);
+  if (device === 'Scale') await phone.tap('Add me as a new user');
+  await finishPairing(phone);
+}
+
+/** Numbers and switches go by their labels in the bench, such as `{ Systolic: 128, Movement: true }`. */
+export async function takeMeasurement(
+  phone: Phone,
+  device: BenchDevice,
+  values: Record<string, number | boolean> = {},
+) {
+  const panel = phone.panel(device);
+  for (const [label, value] of Object.entries(values)) {
+    const control = panel.getByLabel(label, { exact: true });
+    await (typeof value === 'boolean' ? control.setChecked(value) : control.fill(String(value)));
+  }
+  await panel.getByRole('button', { name: 'Take measurement' }).click();
+}
