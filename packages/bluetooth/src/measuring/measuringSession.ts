@@ -5,7 +5,7 @@ import type { Link } from '../gatt/radio';
 import { attributes } from '../gatt/uuids';
 import { within } from '../gatt/waiting';
 import { readIdentity } from '../lifecycle/deviceInformation';
-import type { DeviceSession } from '../lifecycle/driver';
+import type { DeviceSession, PairingDialog } from '../lifecycle/driver';
 import { channels } from '../packets/rawPacket';
 import { type Handshake, prepareHandshake } from './handshake';
 import type { MeasuringHost } from './host';

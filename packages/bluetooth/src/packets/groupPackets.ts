@@ -14,13 +14,15 @@ import {
 } from './measuredValues';
 import type { RawPacket } from './rawPacket';
 
+export type PacketBytes = Pick<RawPacket, 'channel' | 'hex'>;
+
 /** The packets that one use of a device gave, and what they say. */
-export interface PacketGroup {
-  packets: [RawPacket, ...RawPacket[]];
+interface PacketGroup<Packet> {
+  packets: [Packet, ...Packet[]];
   measured: Decoded<Measured>;
 }
 
-interface OpenGroup extends Pick<PacketGroup, 'packets'> {
+interface OpenGroup<Packet = unknown> extends Pick<PacketGroup<Packet>, 'packets'> {
   /** Absent while only body composition has come. */
   leading?: Decoded<Measured>;
   parts: BodyComposition[];
@@ -63,8 +65,8 @@ function measuredBy({ leading, parts }: OpenGroup): Decoded<Measured> {
 }
 
 /** Decodes one connection's packets, in the order of arrival, and joins each weight with its composition. */
-export function groupPackets(packets: readonly RawPacket[]): PacketGroup[] {
-  const groups: OpenGroup[] = [];
+export function groupPackets<Packet extends PacketBytes>(packets: readonly Packet[]): PacketGroup<Packet>[] {
+  const groups: OpenGroup<Packet>[] = [];
   for (const packet of packets) {
     const bytes = hexToBytes(packet.hex);
     if (packet.channel !== 'bodyComposition') {

@@ -1,4 +1,38 @@
+import type { SettingsPage } from '@health/bluetooth/gatt/radio';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
 import type { CorePorts } from '../../services/account/corePorts';
 import type { DevicePorts } from '../../services/devices/ports';
+import { backgroundWork } from './backgroundWork';
+import { bleRadio } from './bleRadio';
 
-export const devicePorts = (_core: CorePorts): DevicePorts => ({}) as DevicePorts;
+const androidIntents: Partial<Record<SettingsPage, string>> = {
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
+
+/** iOS lets an app open only its own page. */
+function openSettings(page: SettingsPage): Promise<void> {
+  const intent = Platform.OS === 'android' && androidIntents[page];
+  return intent ? Linking.sendIntent(intent) : Linking.openSettings();
+}
+
+export function devicePorts({ inForeground, reportError }: CorePorts): DevicePorts {
+  // With these options iOS relaunches the app for a pending connection. There is nothing to restore by hand:
+  // the services start, connect to each paired device as usual, and find that one already connected.
+  const manager = new BleManager({
+    restoreStateIdentifier: 'devices',
+    restoreStateFunction: () => undefined,
+  });
+  return {
+    backgroundWork: backgroundWork(reportError),
+    radio: bleRadio(manager, {
+      inForeground,
+      reportError,
+      openSettings,
+      androidApiLevel: Platform.OS === 'android' ? Platform.Version : undefined,
+      isGranted: (permission) => PermissionsAndroid.check(permission),
+      request: (permissions) => PermissionsAndroid.requestMultiple(permissions),
+    }),
+  };
+}

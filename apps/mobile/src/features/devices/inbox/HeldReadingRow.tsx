@@ -20,7 +20,7 @@ const questions: Record<Doubt, typeof unnamed> = {
   weight: { ...whose, why: 'It is far from your usual weight.' },
   range: {
     title: 'Keep this unusual reading?',
-    why: 'It is outside the range that the app expects, so it may be a mistake.',
+    why: 'It is outside the range that the app expects. Measure again to be sure.',
     keep: 'Keep',
     discard: 'Discard',
   },

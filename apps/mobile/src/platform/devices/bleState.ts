@@ -1,0 +1,84 @@
+import type { RadioState, SettingsPage } from '@health/bluetooth/gatt/radio';
+import { action, observable, reaction } from 'mobx';
+import type { BleManager, State } from 'react-native-ble-plx';
+import type { CorePorts } from '../../services/account/corePorts';
+
+/** What the radio needs from the phone besides the library. */
+export interface BleSystem extends Pick<CorePorts, 'inForeground' | 'reportError'> {
+  /** Absent on iOS, which asks for permission by itself and reports a refusal as a state. */
+  androidApiLevel: number | undefined;
+  isGranted(permission: AndroidPermission): Promise<boolean>;
+  request(permissions: AndroidPermission[]): Promise<unknown>;
+  openSettings(page: SettingsPage): Promise<void>;
+}
+
+type AndroidPermission =
+  `android.permission.${'BLUETOOTH_SCAN' | 'BLUETOOTH_CONNECT' | 'ACCESS_FINE_LOCATION'}`;
+
+interface Facts {
+  power: RadioState;
+  granted: boolean | undefined;
+  asked: boolean;
+  locationOff: boolean;
+}
+
+export interface BleState {
+  /** A mobx observable. */
+  get(): RadioState;
+  requestPermission(): Promise<void>;
+  /** Only a failed scan reveals it. */
+  noteLocationOff(): void;
+}
+
+const ANDROID_12 = 31;
+
+function permissionsFor(androidApiLevel: number | undefined): AndroidPermission[] {
+  if (androidApiLevel === undefined) return [];
+  return androidApiLevel >= ANDROID_12
+    ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
+    : ['android.permission.ACCESS_FINE_LOCATION'];
+}
+
+const byPower: Record<`${State}`, RadioState> = {
+  Unknown: 'starting',
+  Resetting: 'starting',
+  Unsupported: 'unsupported',
+  Unauthorized: 'denied',
+  PoweredOff: 'off',
+  PoweredOn: 'ready',
+};
+
+export function watchBleState(manager: BleManager, system: BleSystem): BleState {
+  const permissions = permissionsFor(system.androidApiLevel);
+  const facts = observable<Facts>({
+    power: 'starting',
+    granted: undefined,
+    asked: false,
+    locationOff: false,
+  });
+  const note = action((changes: Partial<Facts>) => void Object.assign(facts, changes));
+  const allGranted = async (): Promise<boolean> =>
+    (await Promise.all(permissions.map(system.isGranted))).every(Boolean);
+
+  manager.onStateChange((power) => note({ power: byPower[power] }), true);
+  // The user may come back from the system's settings having changed either.
+  reaction(
+    () => system.inForeground.get(),
+    () => void allGranted().then((granted) => note({ granted, locationOff: false }), system.reportError),
+    { fireImmediately: true },
+  );
+
+  return {
+    get() {
+      const { power, granted, asked, locationOff } = facts;
+      if (granted === undefined) return 'starting';
+      if (!granted && power !== 'unsupported') return asked ? 'denied' : 'unasked';
+      return power === 'ready' && locationOff ? 'locationOff' : power;
+    },
+    async requestPermission() {
+      if (permissions.length > 0) await system.request(permissions);
+      note({ granted: await allGranted(), asked: true });
+    },
+    noteLocationOff: () => note({ locationOff: true }),
+  };
+}
