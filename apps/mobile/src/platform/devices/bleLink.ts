@@ -6,6 +6,7 @@ import { pause, within } from '@health/bluetooth/gatt/waiting';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Characteristic, Subscription } from 'react-native-ble-plx';
+import { BONDING_PAUSES_MS, reasonOf } from './bleErrors';
 
 /** iOS holds an operation back for as long as its pairing request is open. */
 const OPERATION_TIMEOUT_MS = 40 * SECOND_MS;
