@@ -37,7 +37,8 @@ export function startFirmware(hardware: Hardware): Firmware {
 
   const on = (event: string, listener?: Listener): void => void (listeners[event] = listener);
   const emit = (event: string, ...args: unknown[]): void => listeners[event]?.(...args);
-  const setTimeout = (work: () => void, leftMs: number): void => void timers.push({ leftMs, work });
+  const setTimeout = (work: () => void, ms: number): void =>
+    void timers.push({ leftMs: Math.round(ms), work });
 
   function builtIns(): object {
     const settings = JSON.parse(hardware.flash['setting.json'] ?? '{}') as { timezone?: number };
