@@ -1,3 +1,4 @@
 import type { Entity } from '../entities/definition';
+import { pastImports } from './pastImport';
 
-export const transferEntities: Entity[] = [];
+export const transferEntities: Entity[] = [pastImports];

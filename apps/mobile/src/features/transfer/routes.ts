@@ -1,1 +1,4 @@
-export type TransferRoutes = Record<never, never>;
+export type TransferRoutes = {
+  Import: undefined;
+  Restore: undefined;
+};

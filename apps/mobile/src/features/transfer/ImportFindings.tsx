@@ -1,0 +1,96 @@
+import { type Category, categoryLabels } from '@health/files/import/plan/tally';
+import type { ReactNode } from 'react';
+import type { ImportPreview, ImportRequest } from '../../services/transfer/previewImport';
+import type { IconName } from '../../ui/Icon';
+import { Stack } from '../../ui/layout';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import type { ColorName } from '../../ui/theme';
+import { appearanceOf } from '../metrics/appearance';
+import { useUser } from '../shell/contexts';
+import { HomeZoneRow } from './HomeZoneRow';
+import { QuestionCard } from './QuestionCard';
+import { SkippedList } from './SkippedList';
+import { TableList } from './TableList';
+import { counted } from './wording';
+
+interface Props {
+  preview: ImportPreview;
+  onChange: (changes: Partial<ImportRequest>) => void;
+}
+
+function lookOf(category: Category): { icon: IconName; color?: ColorName } {
+  if (category === 'marker') return { icon: 'flag-outline' };
+  if (category === 'sleep') return appearanceOf('asleepMin');
+  if (category === 'session') return appearanceOf('activeMin');
+  return appearanceOf(category === 'food' ? 'intakeKcal' : category);
+}
+
+function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {
+  const { formats } = useUser();
+  if (tally.counts.length === 0)
+    return (
+      <Notice
+        kind="warning"
+        title="Nothing found yet"
+        message="See below what was left out. If this is a table of readings, open it under Columns and say what each column holds."
+      />
+    );
+  return (
+    <>
+      {tally.added === 0 && (
+        <Notice title="Nothing new" message="Everything that was found is in the app already." />
+      )}
+      <ListGroup>
+        {tally.counts.map(({ category, added, duplicates }) => (
+          <ListRow
+            key={category}
+            icon={lookOf(category).icon}
+            iconColor={lookOf(category).color}
+            title={categoryLabels[category]}
+            subtitle={duplicates > 0 ? `${counted(formats, duplicates, 'duplicate')} left out` : undefined}
+            value={`${formats.number(added)} new`}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+/** What an import would do, and every way to correct it. */
+export function ImportFindings({ preview, onChange }: Props): ReactNode {
+  const { formats } = useUser();
+  const { name, request, report, tally } = preview;
+  const settled = report.openQuestions.length === 0;
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {name}
+        </Text>
+        <Text color="muted">
+          {tally.range ? formats.dayRange(tally.range) : 'Nothing has been saved yet'}
+        </Text>
+      </Stack>
+      {[...report.questions.values()].map((question) => (
+        <QuestionCard
+          key={question.id}
+          question={question}
+          answer={request.answers[question.id]}
+          onAnswer={(answer) => onChange({ answers: { ...request.answers, [question.id]: answer } })}
+        />
+      ))}
+      {settled && <Counts preview={preview} />}
+      {settled && tally.added > 0 && report.usedHomeZone && (
+        <HomeZoneRow zone={request.homeZone} onChange={(homeZone) => onChange({ homeZone })} />
+      )}
+      <TableList
+        tables={[...report.tables.values()]}
+        onAssign={(roles) => onChange({ roles: { ...request.roles, ...roles } })}
+      />
+      {settled && <SkippedList skipped={[...report.skipped.values()]} />}
+    </>
+  );
+}

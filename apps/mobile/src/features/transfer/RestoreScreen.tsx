@@ -1,0 +1,105 @@
+import { activitySessions } from '@health/domain/activities/activitySession';
+import { devices } from '@health/domain/devices/device';
+import { foodEntries } from '@health/domain/food/foodEntry';
+import { goals } from '@health/domain/goals/goal';
+import { measurements } from '@health/domain/readings/measurement';
+import { sleepNights } from '@health/domain/sleep/sleepNight';
+import { type ReactNode, useState } from 'react';
+import type { RestorePreview } from '../../services/transfer/backups';
+import type { Landed } from '../../services/transfer/landing';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/screen/Screen';
+import { useAccount, useUser } from '../shell/contexts';
+import type { ScreenProps } from '../shell/navigation';
+import { JobProgress } from './JobProgress';
+import { useDiscardOnLeave, useJob } from './useJob';
+import { counted } from './wording';
+
+const listed = [
+  [measurements, 'Readings'],
+  [sleepNights, 'Nights and naps'],
+  [activitySessions, 'Activities'],
+  [foodEntries, 'Food entries'],
+  [goals, 'Goals'],
+  [devices, 'Devices'],
+] as const;
+
+function Heading({ preview, landed }: { preview?: RestorePreview; landed?: Landed }): ReactNode {
+  const { formats, today } = useUser();
+  if (!preview)
+    return (
+      <EmptyState
+        icon="backup-restore"
+        title="Choose your backup file"
+        message="Its name starts with “health-backup”. It is checked from start to end before anything changes."
+      />
+    );
+  if (!landed)
+    return (
+      <EmptyState
+        icon="shield-check-outline"
+        title="This backup is complete"
+        message={`Made: ${formats.relativeMoment(preview.created, today)}. Restoring adds all that it holds to this account, and replaces your profile and units with its own.`}
+      />
+    );
+  if (landed.deleted === 0)
+    return (
+      <EmptyState
+        icon="check"
+        title="Backup restored"
+        message="Everything in the backup is now in this account."
+      />
+    );
+  return (
+    <Notice
+      kind="warning"
+      title="Restored, except what you deleted"
+      message={`You had deleted ${counted(formats, landed.deleted, 'value')} from this account, and deleting is final. To get everything below back, restore into a new account.`}
+    />
+  );
+}
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode {
+  const { transfer, ports } = useAccount();
+  const { formats } = useUser();
+  const { progress, refusal, run, cancel } = useJob();
+  const [state, setState] = useState<{ preview?: RestorePreview; landed?: Landed }>({});
+  const { preview, landed } = state;
+  useDiscardOnLeave();
+
+  async function chooseFile(): Promise<void> {
+    const [file] = await ports.fileExchange.pick({ multiple: false });
+    if (file) setState({ preview: (await run((watcher) => transfer.previewRestore(file, watcher)))?.value });
+  }
+
+  async function restore(agreed: RestorePreview): Promise<void> {
+    const outcome = await run((watcher) => transfer.confirmRestore(agreed, watcher));
+    setState(outcome ? { preview: agreed, landed: outcome.value } : {});
+  }
+
+  function mainAction(): ReactNode {
+    if (progress) return <JobProgress progress={progress} onCancel={cancel} />;
+    if (!preview) return <Button label="Choose backup" icon="folder-open-outline" onPress={chooseFile} />;
+    if (!landed) return <Button label="Restore" onPress={() => restore(preview)} />;
+    return (
+      <Button label="Go to dashboard" onPress={() => navigation.popTo('Tabs', { screen: 'Dashboard' })} />
+    );
+  }
+
+  return (
+    <Screen footer={mainAction()}>
+      {refusal ? <Notice kind="problem" title="The backup was not restored" message={refusal} /> : null}
+      <Heading {...state} />
+      <ListGroup>
+        {listed.flatMap(([{ name }, label]) => {
+          const count = preview?.counts[name];
+          return count ? <ListRow key={name} title={label} value={formats.number(count)} /> : [];
+        })}
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Choices, ColumnSummary, TableSummary } from '@health/files/import/report';
+import { type Role, roles } from '@health/files/import/vocabulary/roles';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { OptionList } from './OptionList';
+import { ShortList } from './ShortList';
+import { fileLabel } from './wording';
+
+interface Props {
+  tables: readonly TableSummary[];
+  onAssign: (roles: Choices['roles']) => void;
+}
+
+const MAX_EXAMPLE_LENGTH = 40;
+
+const roleChoices = (Object.keys(roles) as Role[]).map((value) => ({ value, label: roles[value].label }));
+
+const usedLabels = ({ columns }: TableSummary): string =>
+  [...new Set(columns.flatMap(({ role }) => (role === 'ignored' ? [] : roles[role].label)))].join(', ');
+
+function ColumnsSheet({
+  table,
+  onAssign,
+  onClose,
+}: Pick<Props, 'onAssign'> & { table: TableSummary; onClose: () => void }): ReactNode {
+  const [column, setColumn] = useState<ColumnSummary>();
+
+  function assign(id: string, role: Role): void {
+    onAssign({ [id]: role });
+    setColumn(undefined);
+  }
+
+  function leaveOut(): void {
+    onAssign(Object.fromEntries(table.columns.map(({ id }) => [id, 'ignored'])));
+    onClose();
+  }
+
+  if (column)
+    return (
+      <Sheet title={`What is in “${column.heading}”?`} onClose={() => setColumn(undefined)}>
+        <Card>
+          <OptionList
+            label={column.heading}
+            choices={roleChoices}
+            value={column.role}
+            onChange={(role) => assign(column.id, role)}
+          />
+        </Card>
+      </Sheet>
+    );
+  return (
+    <Sheet title={`Columns of ${fileLabel(table.file)}`} onClose={onClose}>
+      <ListGroup>
+        {table.columns.map((each) => (
+          <ListRow
+            key={each.id}
+            title={each.heading}
+            subtitle={each.example.slice(0, MAX_EXAMPLE_LENGTH)}
+            value={roles[each.role].label}
+            onPress={() => setColumn(each)}
+          />
+        ))}
+      </ListGroup>
+      <Button label="Done" onPress={onClose} />
+      <Button label="Leave this table out" variant="quiet" onPress={leaveOut} />
+    </Sheet>
+  );
+}
+
+/** How each table was understood. Any column can be given another meaning. */
+export function TableList({ tables, onAssign }: Props): ReactNode {
+  const [openId, setOpenId] = useState<string>();
+  const open = tables.find(({ id }) => id === openId);
+  return (
+    <>
+      <ShortList
+        title="Columns"
+        items={[...tables].sort((a, b) => Math.sign(b.rowsRead) - Math.sign(a.rowsRead))}
+        renderItem={(table) => (
+          <ListRow
+            title={fileLabel(table.file)}
+            subtitle={usedLabels(table) || 'None in use'}
+            onPress={() => setOpenId(table.id)}
+          />
+        )}
+      />
+      {open && <ColumnsSheet table={open} onAssign={onAssign} onClose={() => setOpenId(undefined)} />}
+    </>
+  );
+}

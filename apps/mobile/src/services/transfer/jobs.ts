@@ -1,0 +1,74 @@
+import { fail, type Result, succeed } from '@health/domain/result';
+import { Refusal } from '@health/files/source/refusal';
+
+export type Stage = 'reading' | 'comparing' | 'importing' | 'undoing' | 'restoring' | 'writing';
+
+export interface Progress {
+  stage: Stage;
+  fraction: number;
+}
+
+/** How a screen follows and cancels long work. */
+export interface Watcher {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+}
+
+export type Stop = { cause: 'cancelled' } | { cause: 'refused'; message: string };
+
+export type Outcome<Value> = Promise<Result<Value, Stop>>;
+
+/** Reports progress and lets the screen draw. Throws if the work must stop. */
+export type Pause = (stage: Stage, fraction: number) => Promise<void>;
+
+/** Taking back half a restore would leave tombstones that block the next attempt. */
+export const canCancel = (stage: Stage): boolean => stage !== 'undoing' && stage !== 'restoring';
+
+class Cancelled extends Error {}
+
+/** The account is closing. What is left of the work is picked up when it next opens. */
+export class Closing extends Cancelled {}
+
+const WORK_BETWEEN_FRAMES_MS = 50;
+
+export interface Jobs {
+  run<Value>(watcher: Watcher, work: (pause: Pause) => Promise<Value>): Outcome<Value>;
+  stop(): Promise<void>;
+}
+
+/** Jobs take turns, so that a backup never holds half an import. */
+export function startJobs(): Jobs {
+  let previous: Promise<unknown> = Promise.resolve();
+  let closing = false;
+
+  function pauseFor({ signal, onProgress }: Watcher): Pause {
+    let last: { stage?: Stage; at: number } = { at: 0 };
+    return async (stage, fraction) => {
+      if (stage !== last.stage || performance.now() - last.at > WORK_BETWEEN_FRAMES_MS) {
+        onProgress?.({ stage, fraction });
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        last = { stage, at: performance.now() };
+      }
+      if (closing) throw new Closing();
+      if (signal?.aborted && canCancel(stage)) throw new Cancelled();
+    };
+  }
+
+  function toStop(error: unknown): Result<never, Stop> {
+    if (error instanceof Cancelled) return fail({ cause: 'cancelled' });
+    if (error instanceof Refusal) return fail({ cause: 'refused', message: error.message });
+    throw error;
+  }
+
+  return {
+    run(watcher, work) {
+      const outcome = previous.then(() => work(pauseFor(watcher))).then(succeed, toStop);
+      previous = Promise.allSettled([outcome]);
+      return outcome;
+    },
+    async stop() {
+      closing = true;
+      await previous;
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { SourceFile } from '@health/files/source/sourceFile';
+import type { FileExchange } from '@health/mobile/src/services/transfer/ports';
+
+const toSourceFile = (file: File): SourceFile => ({
+  name: file.name,
+  size: file.size,
+  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+});
+
+/** The browser's file picker and downloads, in place of the phone's picker and share sheet. */
+export function browserFiles(): FileExchange {
+  const downloads: string[] = [];
+  return {
+    pick: ({ multiple }) =>
+      new Promise((resolve) => {
+        const input = Object.assign(document.createElement('input'), {
+          type: 'file',
+          multiple,
+          hidden: true,
+        });
+        function finish(): void {
+          resolve(Array.from(input.files ?? [], toSourceFile));
+          input.remove();
+        }
+        input.addEventListener('change', finish);
+        input.addEventListener('cancel', finish);
+        document.body.appendChild(input).click();
+      }),
+
+    async share({ name, mimeType, text }) {
+      const pieces: Blob[] = [];
+      for await (const piece of text) pieces.push(new Blob([piece]));
+      const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+      downloads.push(href);
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+    },
+
+    removeCopies: () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
+  };
+}

@@ -1,0 +1,140 @@
+import {
+  activityLabels,
+  type ActivitySession,
+  momentEnded,
+  momentStarted,
+} from '@health/domain/activities/activitySession';
+import type { Marker } from '@health/domain/doctor/marker';
+import type { Entity, Identified } from '@health/domain/entities/definition';
+import { type FoodEntry, momentEaten } from '@health/domain/food/foodEntry';
+import { mealLabels } from '@health/domain/food/meals';
+import { groupBy } from '@health/domain/lists';
+import { titleOf } from '@health/domain/metrics/catalogue';
+import type { Rollup } from '@health/domain/metrics/rollup';
+import { cuffFlagLabels, type Measurement, momentTaken } from '@health/domain/readings/measurement';
+import type { Reading } from '@health/domain/readings/reading';
+import type { SleepNight } from '@health/domain/sleep/sleepNight';
+import { MINUTE_MS } from '@health/domain/time/durations';
+import { type Moment, wallTimeOf } from '@health/domain/time/moment';
+import type { Sample } from '@health/domain/wearables/sample';
+import { wordsOf } from '../import/vocabulary/spelling';
+import type { RecordKey, SampleKey } from './csvColumns';
+import type { CsvRow } from './csvWriter';
+
+export type RecordRow = CsvRow<RecordKey>;
+
+const sourceLabels = { device: 'Device', watch: 'Watch', manual: 'Typed', app: 'Typed', import: 'Import' };
+
+function timeCells(moment: Moment, dateOnly = false): { date: string; time?: string; offset: string } {
+  const [date = '', time] = new Date(wallTimeOf(moment)).toISOString().split(/[T.]/);
+  const size = new Date(Math.abs(moment.utcOffsetMin) * MINUTE_MS).toISOString().slice(11, 16);
+  // A bare +01:00 would be a formula to a spreadsheet.
+  return {
+    date,
+    time: dateOnly ? undefined : time,
+    offset: `UTC${moment.utcOffsetMin < 0 ? '-' : '+'}${size}`,
+  };
+}
+
+const endCell = (moment: Moment): string => Object.values(timeCells(moment)).join(' ');
+
+export const inTimeOrder = <Row extends CsvRow<'date' | 'time'>>(rows: Row[]): Row[] =>
+  rows
+    .map((row) => ({ row, key: `${row.date} ${row.time ?? ''}` }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ row }) => row);
+
+export const readingRow = (reading: Reading): RecordRow => ({
+  record: titleOf(reading.kind),
+  ...timeCells(momentTaken(reading), reading.dateOnly),
+  ...reading.values,
+  flags: reading.flags?.map((flag) => cuffFlagLabels[flag]).join(', '),
+  source: sourceLabels[reading.source],
+  note: reading.note,
+});
+
+export const figureRow = (measurement: Measurement): RecordRow => ({
+  record: titleOf(measurement.type),
+  ...timeCells(momentTaken(measurement), measurement.dateOnly),
+  [measurement.type]: measurement.value,
+  source: sourceLabels[measurement.source],
+});
+
+export const dayRows = (rollups: readonly Rollup[]): RecordRow[] =>
+  [...groupBy(rollups, ({ start }) => start)].map(([date, figures]) => ({
+    record: 'Day',
+    date,
+    ...Object.fromEntries(figures.map(({ metric, last }) => [metric, last])),
+  }));
+
+export function sleepRow(night: SleepNight): RecordRow {
+  const { startAt, endAt, utcOffsetMin = 0, startUtcOffsetMin = utcOffsetMin } = night;
+  const row = { ...night, record: 'Sleep', source: sourceLabels[night.importId ? 'import' : 'watch'] };
+  if (startAt === undefined || endAt === undefined) return row;
+  return {
+    ...row,
+    ...timeCells({ at: startAt, utcOffsetMin: startUtcOffsetMin }),
+    end: endCell({ at: endAt, utcOffsetMin }),
+  };
+}
+
+export const foodRow = (entry: FoodEntry): RecordRow => ({
+  ...entry,
+  record: 'Food',
+  ...timeCells(momentEaten(entry)),
+  food: entry.name,
+  meal: mealLabels[entry.meal],
+  intakeKcal: entry.kcal,
+  source: sourceLabels[entry.source],
+});
+
+export const sessionRow = (session: ActivitySession): RecordRow => ({
+  ...session,
+  record: 'Activity',
+  ...timeCells(momentStarted(session)),
+  end: endCell(momentEnded(session)),
+  activity: activityLabels[session.kind],
+  burnedKcal: session.kcal,
+  source: session.importId
+    ? sourceLabels.import
+    : { auto: 'Detected', manual: 'Recorded' }[session.detectedBy],
+  details: session.zoneSeconds.some(Boolean)
+    ? `seconds in each zone: ${session.zoneSeconds.join(' ')}`
+    : undefined,
+});
+
+export const markerRow = ({ day, label }: Marker): RecordRow => ({
+  record: 'Marker',
+  date: day,
+  marker: label,
+});
+
+const inWords = (name: string): string => wordsOf(name).join(' ');
+
+function describe(value: unknown, name = ''): string {
+  if (Array.isArray(value)) return value.map((item) => `(${describe(item)})`).join(' ');
+  if (typeof value === 'number' && name.endsWith('At')) return new Date(value).toISOString();
+  if (typeof value !== 'object' || value === null) return String(value);
+  return Object.entries(value)
+    .filter(([key]) => !/^id$|Id$/.test(key))
+    .map(([key, field]) => `${inWords(key)}: ${describe(field, key)}`)
+    .join('; ');
+}
+
+/** For records that are not a series in time, such as the profile, goals, devices and recipes. */
+export const detailsRow = ({ name }: Entity, value: Identified): RecordRow => ({
+  record: inWords(name).replace(/^(.)(.*)s$/, (_, first: string, rest: string) => first.toUpperCase() + rest),
+  details: describe(value),
+});
+
+export const sampleRows = (steps: readonly Sample[], heartRates: readonly Sample[]): CsvRow<SampleKey>[] =>
+  inTimeOrder([
+    ...heartRates.map((sample) => ({ ...timeCells(sample), hr: sample.value })),
+    ...steps
+      .filter(({ value }) => value > 0)
+      .map((sample) => ({
+        ...timeCells(sample),
+        steps: sample.value,
+        end: endCell({ ...sample, at: sample.at + MINUTE_MS }),
+      })),
+  ]);

@@ -1,0 +1,123 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@health/domain/time/durations';
+import type { WallTime } from '@health/domain/time/moment';
+import { fold } from '../vocabulary/spelling';
+import { monthNamed } from '../vocabulary/words';
+
+export const dateOrders = ['DMY', 'MDY'] as const;
+
+export type DateOrder = (typeof dateOrders)[number];
+
+/** A date, a time of day or both, exactly as far as a cell gives them. */
+export interface WrittenTime {
+  /** Midnight of the date, read in each order in which it exists. */
+  day?: Record<DateOrder, WallTime | undefined>;
+  /** Written as 03.02.2025, which is day first wherever it is the custom. */
+  dotted?: boolean;
+  clockMs?: number;
+  offsetMin?: number;
+}
+
+const CLOCK =
+  /(\d{1,2})[:h時时](\d{1,2})(?:[:分](?:(\d{1,2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.? ?m\b\.?)?\s*(z\b|(?:utc|gmt)?[+-]\d\d?(?::?\d\d)?(?![\d./-])|utc|gmt)?/;
+const OFFSET = /^(?:z|utc|gmt|(?:utc|gmt)? ?([+-])(\d\d?)(?::?(\d\d))?)$/i;
+const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
+const MAX_LENGTH = 80;
+
+export function parseOffset(text: string): number | undefined {
+  const match = OFFSET.exec(text);
+  if (!match) return undefined;
+  const minutes = Number(match[2] ?? 0) * 60 + Number(match[3] ?? 0);
+  if (minutes > 14 * 60) return undefined;
+  return match[1] === '-' ? 0 - minutes : minutes;
+}
+
+function midnight(yearText: string, month: number, day: number): WallTime | undefined {
+  if (yearText.length !== 2 && yearText.length !== 4) return undefined;
+  const century = Number(yearText) < 70 ? 2000 : 1900;
+  const time = Date.UTC(Number(yearText) + (yearText.length === 2 ? century : 0), month - 1, day);
+  return month >= 1 && month <= 12 && new Date(time).getUTCDate() === day ? time : undefined;
+}
+
+const certain = (day: WallTime | undefined): WrittenTime | undefined =>
+  day === undefined ? undefined : { day: { DMY: day, MDY: day } };
+
+function parseDate(text: string): WrittenTime | undefined {
+  const [first, second, third, ...more] = text.match(/\d+/g) ?? [];
+  if (!first || !second || more.length > 0) return undefined;
+  const yearFirst = first.length === 4;
+  if (!third) {
+    // The last one, because the Spanish for Tuesday is also "mar".
+    const month = text
+      .match(/[a-zıа-я]+/g)
+      ?.map(monthNamed)
+      .filter(Boolean)
+      .at(-1);
+    return certain(month && midnight(yearFirst ? first : second, month, Number(yearFirst ? second : first)));
+  }
+  if (yearFirst) return certain(midnight(first, Number(second), Number(third)));
+  const day = {
+    DMY: midnight(third, Number(second), Number(first)),
+    MDY: midnight(third, Number(first), Number(second)),
+  };
+  return (day.DMY ?? day.MDY) === undefined ? undefined : { day, dotted: /\d\. ?\d+\./.test(text) };
+}
+
+function split(time: WallTime, offsetMin?: number): WrittenTime {
+  const clockMs = time % DAY_MS;
+  return { ...certain(time - clockMs), clockMs: clockMs - (clockMs % SECOND_MS), offsetMin };
+}
+
+/** Told apart by their digits: a spreadsheet's serial day, 20240131, and seconds or milliseconds since 1970. */
+function parseCount(whole: string, fraction: string | undefined): WrittenTime | undefined {
+  const count = Number(`${whole}.${fraction ?? 0}`);
+  const serialMs = Math.round((count * DAY_MS) / SECOND_MS) * SECOND_MS;
+  if (count < 1) return { clockMs: Math.min(serialMs, DAY_MS - SECOND_MS) };
+  if (whole.length === 5) return (fraction ? split : certain)(SPREADSHEET_DAY_ZERO + serialMs);
+  if (whole.length === 8) return parseDate(whole.replace(/(....)(..)/, '$1-$2-'));
+  if (whole.length === 9 || whole.length === 10) return split(Number(whole) * SECOND_MS, 0);
+  if (/^20(\d{10}|\d{12})$/.test(whole))
+    return parseWrittenTime(whole.padEnd(14, '0').replace(/(....)(..)(..)(..)(..)/, '$1-$2-$3 $4:$5:'));
+  return whole.length === 12 || whole.length === 13 ? split(Number(whole), 0) : undefined;
+}
+
+/** Fractions of a second are cut, since rounding could change the day. */
+export function parseWrittenTime(cell: string): WrittenTime | undefined {
+  if (cell.length > MAX_LENGTH) return undefined;
+  let text = fold(cell);
+  const [, whole, fraction] = /^(\d+)(?:[.,](\d+))?$/.exec(text) ?? [];
+  if (whole) return parseCount(whole, fraction);
+  if (!text.includes(':'))
+    text = text
+      .replace(
+        /(\d{4}.*\s\d\d?)\.(\d\d)(?:\.(\d\d))?(?= ?[ap]m$|$)/,
+        (_, ...[start, min, s = '0']: string[]) => [start, min, s].join(':'),
+      )
+      .replace(/(^|\s)(\d\d?)(?= ?[ap]m$)/, '$1$2:00');
+
+  const clock = CLOCK.exec(text);
+  if (!clock) return parseDate(text);
+  const [written, hours, minutes, seconds = 0, half, zone] = clock;
+  const rest = text.replace(written, ' ');
+  const afternoon = half === 'p' || /午後|下午|晚上|오후/.test(rest);
+  const twelveHour = afternoon || half === 'a' || /午前|上午|오전/.test(rest);
+  const hour =
+    twelveHour && Number(hours) <= 12 ? (Number(hours) % 12) + (afternoon ? 12 : 0) : Number(hours);
+  const date = /\d/.test(rest) ? parseDate(rest) : {};
+  const offsetMin = zone ? parseOffset(zone) : undefined;
+  if (!date || hour > 23 || Number(minutes) > 59 || Number(seconds) > 59) return undefined;
+  if (zone && offsetMin === undefined) return undefined;
+  const clockMs = hour * HOUR_MS + Number(minutes) * MINUTE_MS + Number(seconds) * SECOND_MS;
+  return { day: date.day, dotted: date.dotted, clockMs, offsetMin };
+}
+
+/** Beside a date column, 7.30 and 0730 can only be times of day. */
+export const parseTimeOfDay = (cell: string): WrittenTime | undefined =>
+  parseWrittenTime(
+    cell
+      .replace(/^(\d\d|[1-9])[.,]?(\d\d)(?= ?[a-z]*$)/i, '$1:$2')
+      .replace(/^(\d\d?)\.(\d\d)\.(\d\d)$/, '$1:$2:$3'),
+  );
+
+/** Bare numbers are left out: 11204 may be a date, but only under a heading that says so. */
+export const looksLikeDate = (cell: string): boolean =>
+  !/^\d*[.,]?\d*$/.test(cell) && parseWrittenTime(cell)?.day !== undefined;

@@ -1,0 +1,56 @@
+import { sum } from '@health/domain/lists';
+import { addDays, dayOfWallTime, type DayRange } from '@health/domain/time/localDay';
+import { type Moment, wallTimeOf } from '@health/domain/time/moment';
+
+export const categoryLabels = {
+  systolic: 'Blood pressure',
+  pulse: 'Pulse alone',
+  weight: 'Weight',
+  tempC: 'Temperature',
+  steps: 'Days of steps',
+  hr: 'Heart rate',
+  restingHr: 'Resting heart rate',
+  hrRecovery: 'Heart rate recovery',
+  sleep: 'Sleep',
+  session: 'Activities',
+  food: 'Food',
+  marker: 'Markers',
+};
+
+export type Category = keyof typeof categoryLabels;
+
+export interface CategoryCount {
+  category: Category;
+  added: number;
+  duplicates: number;
+}
+
+/** What an import found, in the user's terms. */
+export class Tally {
+  private readonly byCategory = new Map<Category, CategoryCount>();
+  private earliest = Infinity;
+  private latest = -Infinity;
+
+  count(category: Category, moment: Moment, isNew: boolean): void {
+    const counts = this.byCategory.get(category) ?? { category, added: 0, duplicates: 0 };
+    this.byCategory.set(category, counts);
+    counts[isNew ? 'added' : 'duplicates'] += 1;
+    this.earliest = Math.min(this.earliest, wallTimeOf(moment));
+    this.latest = Math.max(this.latest, wallTimeOf(moment));
+  }
+
+  get counts(): CategoryCount[] {
+    return (Object.keys(categoryLabels) as Category[]).flatMap(
+      (category) => this.byCategory.get(category) ?? [],
+    );
+  }
+
+  get added(): number {
+    return sum(this.counts.map(({ added }) => added));
+  }
+
+  get range(): DayRange | undefined {
+    if (this.earliest > this.latest) return undefined;
+    return { from: dayOfWallTime(this.earliest), until: addDays(dayOfWallTime(this.latest), 1) };
+  }
+}

@@ -1,0 +1,103 @@
+import { weightUnits } from '@health/domain/units/preferences';
+import type { Conventions } from '../cells/figureReader';
+import type { ReadContext, TableSummary, Topic } from '../report';
+import { type Habit, habitOf } from '../vocabulary/habits';
+import { roleOfUnit } from '../vocabulary/headings';
+import { readHeading, termNamed } from '../vocabulary/readHeading';
+import { type Role, roles, takesUnit } from '../vocabulary/roles';
+import type { FileUnit } from '../vocabulary/units';
+import { type Column, recogniseColumns, withRole } from './columns';
+import type { TablePart } from './table';
+
+export interface TableSource {
+  file: string;
+  /** An archive keeps its files' own names, and holds many files that are not for us. */
+  archived: boolean;
+  open(): AsyncIterable<TablePart>;
+}
+
+/** How to read one table. */
+export interface Layout {
+  columns: Column[];
+  habit: Habit;
+  conventions: Conventions;
+  summary: TableSummary;
+  /** Gives the user's answer. Until there is one, it notes the question and gives the first option. */
+  ask<Option extends string>(topic: Topic, example: string, options: readonly [Option, ...Option[]]): Option;
+}
+
+const VALUE_MEANINGS = ['steps', 'weight', 'restingHr', 'heartRate', 'temperature', 'ignored'] as const;
+
+/** `Takeout/weight-2016-03-01.json` gives `weight`. */
+const stemOf = (file: string): string =>
+  file
+    .slice(file.lastIndexOf('/') + 1)
+    .replace(/\.\w+$/, '')
+    .replace(/[\d_\-(). ]+/g, ' ')
+    .trim();
+
+function statedWeightUnit(preamble: readonly string[]): FileUnit | undefined {
+  const stating = preamble.map(readHeading).filter(({ terms }) => terms.some(({ role }) => role === 'unit'));
+  return stating.find(({ unit }) => unit && takesUnit('weight', unit))?.unit;
+}
+
+function decimalMarkIn(columns: readonly Column[]): string | undefined {
+  const figures = columns.filter(({ role }) => roles[role].units).flatMap(({ examples }) => examples);
+  const marks = new Set(
+    figures.flatMap((cell) => /\d([.,])(?:\d\d?|\d{4,})(?![\d.,])/.exec(cell)?.[1] ?? []),
+  );
+  return marks.size === 1 ? [...marks][0] : undefined;
+}
+
+export function layoutOf(part: TablePart, source: TableSource, { choices, report }: ReadContext): Layout {
+  const { headings, preamble, json = false } = part.head;
+  const { file, archived } = source;
+  // Loose files with like names may still be in different units, so each is asked about by itself.
+  const id = JSON.stringify([archived || json ? stemOf(file) : file, ...headings]);
+  const habit = habitOf(headings, json);
+  const columns = recogniseColumns(
+    part,
+    (index) => choices.roles[`${id}/${index}`] ?? (habit.ignored ? 'ignored' : undefined),
+  );
+
+  const ask: Layout['ask'] = (topic, example, options) => {
+    const questionId = `${id}/${topic}/${options.join()}`;
+    const answer = options.find((option) => option === choices.answers[questionId]);
+    if (!report.questions.has(questionId))
+      report.questions.set(questionId, { id: questionId, topic, file, example, options, answer });
+    return answer ?? options[0];
+  };
+
+  function meaningOfValue({ heading, unit }: Column): Role {
+    const stated = unit === 'mass' ? undefined : unit;
+    const named = habit.value ?? termNamed(stemOf(file))?.role;
+    if (named && roles[named].units && takesUnit(named, stated)) return named;
+    if (archived || columns.some(({ role }) => roles[role].units)) return 'ignored';
+    return (stated && roleOfUnit[stated]) ?? ask('meaning', heading, VALUE_MEANINGS);
+  }
+  if (withRole(columns, 'metric').length === 0)
+    for (const column of withRole(columns, 'value')) column.role = meaningOfValue(column);
+
+  const summary = report.tables.get(id) ?? {
+    id,
+    file,
+    rowsRead: 0,
+    columns: columns
+      .filter(({ heading, examples }) => heading || examples.length > 0)
+      .map(({ index, heading, role, examples: [example = ''] }) => ({
+        id: `${id}/${index}`,
+        heading: heading || `Column ${index + 1}`,
+        example,
+        role,
+      })),
+  };
+  report.tables.set(id, summary);
+
+  const weightUnit = statedWeightUnit(preamble) ?? habit.weightUnit;
+  const decimalMark = decimalMarkIn(columns) ?? part.head.decimalMark;
+  const conventions: Conventions = {
+    weightUnit: (example) => weightUnit ?? ask('weightUnit', example, weightUnits),
+    decimalMark: (example) => decimalMark ?? ask('decimalMark', example, ['.', ',']),
+  };
+  return { columns, habit, conventions, summary, ask };
+}

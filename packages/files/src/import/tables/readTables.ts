@@ -1,0 +1,139 @@
+import { HOUR_MS } from '@health/domain/time/durations';
+import { localDayOf } from '@health/domain/time/localDay';
+import { type Cells, FigureReader } from '../cells/figureReader';
+import type { Found } from '../found';
+import { recordsOfRow } from '../records/recordsOfRow';
+import { EVERYONE, type ReadContext } from '../report';
+import { roles } from '../vocabulary/roles';
+import { withRole } from './columns';
+import { type Layout, layoutOf, type TableSource } from './layout';
+import { cellsOf, namedCell, sittingsOf } from './rowCells';
+import { timeReader } from './rowTimes';
+import { fillSurvey, needsSurvey, personColumnOf, personIn, type Survey } from './survey';
+import type { Row, TableHead } from './table';
+
+interface Outcome {
+  found: Found[];
+  problems: string[];
+}
+
+const SHORTEST_DAY_MS = 22 * HOUR_MS;
+
+const refused = (reason: string): Outcome => ({ found: [], problems: [reason] });
+
+const holdsFigures = ({ columns }: Layout): boolean =>
+  columns.some(({ role }) => roles[role].units !== undefined || role === 'metric' || role === 'activity');
+
+/** Several counts on one day are parts of it, unless they stand beside readings, as in a diary. */
+function countsStepsByInterval(
+  rows: readonly Row[],
+  layout: Layout,
+  timesOf: ReturnType<typeof timeReader>,
+): boolean {
+  if (withRole(layout.columns, 'systolic', 'pressure', 'weight').length > 0) return false;
+  const days = rows.flatMap((row) => {
+    const cells = cellsOf(row, layout.columns);
+    const times = cells.steps && timesOf(cells);
+    return times?.ok && !times.value.start.dateOnly ? [localDayOf(times.value.start)] : [];
+  });
+  return new Set(days).size <= days.length * 0.75 && days.length > 0;
+}
+
+function rowReader(
+  layout: Layout,
+  sample: readonly Row[],
+  survey: Survey,
+  context: ReadContext,
+): (row: Row) => Outcome {
+  const { columns, conventions, ask } = layout;
+  const sittings = sittingsOf(columns);
+  const personColumn = personColumnOf(layout);
+  const partial = withRole(columns, 'metric').length > 0;
+  const byInterval = countsStepsByInterval(sample, layout, timeReader(layout, survey, context));
+  const timesOf = timeReader(layout, survey, context);
+  const lastColumn = columns.at(-1);
+
+  function isSomeoneElse(row: Row): boolean {
+    const person = personColumn && personIn(row, personColumn);
+    if (!person || survey.people.size < 2) return false;
+    const chosen = ask(personColumn.role === 'person' ? 'person' : 'height', personColumn.heading, [
+      EVERYONE,
+      ...survey.people,
+    ]);
+    return chosen !== EVERYONE && chosen !== person;
+  }
+
+  function readCells(cells: Cells, row: number): Outcome {
+    const times = timesOf(cells);
+    if (!times.ok) return refused(times.failure);
+    if (cells.metric && cells.value) {
+      const named = namedCell(cells.metric.text, cells.value.text, cells.unit?.text);
+      if (!named.ok) return refused(named.failure);
+      cells[named.value[0]] = named.value[1];
+    }
+    const { start, end, day } = times.value;
+    const stepIntervals = end ? end.at - start.at < SHORTEST_DAY_MS : byInterval && !start.dateOnly;
+    const figures = new FigureReader(cells, conventions);
+    const setting = { start: { ...start, by: cells.source?.text }, end, day, row, partial, stepIntervals };
+    return { found: recordsOfRow(figures, setting), problems: figures.problems };
+  }
+
+  return (row) => {
+    if (!row.cells.some(Boolean)) return refused('No values');
+    if (isSomeoneElse(row)) return refused('Someone else’s');
+    const surplus = row.cells.splice(columns.length).filter(Boolean);
+    // An unquoted separator splits a note harmlessly. Anywhere else it has pushed values into the wrong columns.
+    if (surplus.length > 0 && lastColumn?.role !== 'note')
+      return refused('More cells than there are headings');
+    if (surplus.length > 0) row.cells.push([row.cells.pop(), ...surplus].filter(Boolean).join(', '));
+    const outcomes = sittings.map((sitting) => readCells(cellsOf(row, sitting), row.number));
+    return {
+      found: outcomes.flatMap(({ found }) => found),
+      problems: outcomes.flatMap(({ problems }) => problems),
+    };
+  };
+}
+
+/** The records of every table in one file. */
+export async function* readTables(source: TableSource, context: ReadContext): AsyncGenerator<Found[]> {
+  const { report } = context;
+  const survey: Survey = { provenOrders: new Set(), people: new Set() };
+  let surveyed = false;
+  let table: { head: TableHead; layout: Layout; read?: (row: Row) => Outcome } | undefined;
+
+  for await (const part of source.open()) {
+    if (table?.head !== part.head) {
+      table = { head: part.head, layout: layoutOf(part, source, context) };
+      if (!holdsFigures(table.layout)) {
+        report.skip(table.layout.summary.file, 'file', 'No column holds something that the app keeps');
+        // An archive can hold gigabytes of such files.
+        if (source.archived && (part.rows[0]?.number ?? 0) <= 2) return;
+      }
+    }
+    const { layout } = table;
+    if (!holdsFigures(layout)) {
+      yield [];
+      continue;
+    }
+    if (!surveyed && needsSurvey(part.rows, layout)) {
+      surveyed = true;
+      yield* fillSurvey(survey, source, context);
+    }
+    const read = (table.read ??= rowReader(layout, part.rows, survey, context));
+    yield part.rows.flatMap((row) => {
+      const { found, problems } = read(row);
+      if (found.length > 0) {
+        layout.summary.rowsRead += 1;
+        for (const problem of problems) report.skip(source.file, 'value', problem, row.number);
+      } else if (!isCaption(row, layout))
+        report.skip(source.file, 'row', problems[0] ?? 'No values', row.number);
+      return found;
+    });
+  }
+}
+
+/** A section's title, a legend or a date above its times: one cell on a line that is shorter than the table. */
+const isCaption = ({ cells }: Row, { columns }: Layout): boolean =>
+  cells.length < columns.length &&
+  cells.filter(Boolean).length === 1 &&
+  (cells.join('').match(/\d+/g)?.length ?? 0) <= 3;

@@ -1,0 +1,83 @@
+import { limits } from '../../source/limits';
+import { Refusal } from '../../source/refusal';
+import type { Content } from '../../source/sourceFile';
+import { type Attributes, walkXml } from '../../source/xml';
+import { splitTables } from './splitTables';
+import type { Row, TablePart } from './table';
+
+// The parts of an Excel workbook (ECMA-376), which is a zip of XML files.
+const WORKBOOK = 'xl/workbook.xml';
+const SHARED_STRINGS = 'xl/sharedStrings.xml';
+const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
+
+export const isWorkbook = (members: readonly Content[]): boolean =>
+  members.some(({ name }) => name === WORKBOOK);
+
+/** The text of each `element`, leaving out formulas and phonetic guides. */
+async function* textsOf(
+  part: Content,
+  root: string,
+  element: string,
+): AsyncGenerator<[string, Attributes][]> {
+  const ready: [string, Attributes][] = [];
+  const path: string[] = [];
+  let current: [string, Attributes] = ['', {}];
+  const pieces = walkXml(part, root, {
+    open(name, attributes) {
+      path.push(name);
+      if (name === element) current = ['', attributes];
+    },
+    text(text) {
+      if ((path.at(-1) === 't' || path.at(-1) === 'v') && path.at(-2) !== 'rPh') current[0] += text;
+    },
+    close: () => void (path.pop() === element && ready.push(current)),
+  });
+  while (!(await pieces.next()).done) yield ready.splice(0);
+}
+
+async function allTextsOf(
+  part: Content | undefined,
+  root: string,
+  element: string,
+): Promise<[string, Attributes][]> {
+  if (part && part.size > limits.innerArchiveBytes) throw new Refusal('The workbook holds too much text.');
+  const batches = [];
+  if (part) for await (const batch of textsOf(part, root, element)) batches.push(batch);
+  return batches.flat();
+}
+
+async function* sheetRows(sheet: Content, strings: readonly string[]): AsyncGenerator<Row[]> {
+  const rows: Row[] = [];
+  for await (const cells of textsOf(sheet, 'worksheet', 'c')) {
+    for (const [text, { r: address = '', t: type = 'n' }] of cells) {
+      const [, letters = '', digits] = /^([A-Z]{1,3})(\d+)$/.exec(address) ?? [];
+      if (!text || !digits) continue;
+      const column = [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
+      let row = rows.at(-1);
+      if (row?.number !== Number(digits)) rows.push((row = { number: Number(digits), cells: [] }));
+      while (row.cells.length < column - 1) row.cells.push('');
+      const shown = type === 'n' ? String(Number(text)) : text;
+      row.cells.push((type === 's' ? (strings[Number(text)] ?? '') : shown).trim());
+    }
+    // The last row may go on in the next piece.
+    yield rows.splice(0, rows.length - 1);
+  }
+  yield rows;
+}
+
+/** A way to read each sheet. Dates come as the serial numbers that Excel stores. */
+export async function openSheets(
+  file: string,
+  members: readonly Content[],
+): Promise<{ sheet: Content; tablesOf: (sheet: Content) => AsyncIterable<TablePart> }[]> {
+  const part = (path: string): Content | undefined => members.find(({ name }) => name === path);
+  const [settings] = await allTextsOf(part(WORKBOOK), 'workbook', 'workbookPr');
+  if (['1', 'true'].includes(settings?.[1].date1904 ?? ''))
+    throw new Refusal(`${file} counts its dates from 1904. Save it as “CSV UTF-8” and choose that file.`);
+  const strings = (await allTextsOf(part(SHARED_STRINGS), 'sst', 'si')).map(([text]) => text);
+  const sheets = members.filter(({ name }) => SHEET.test(name));
+  return sheets.map((sheet, i) => ({
+    sheet: { ...sheet, name: sheets.length > 1 ? `${file}, sheet ${i + 1}` : file },
+    tablesOf: (content) => splitTables(content.name, sheetRows(content, strings), '.'),
+  }));
+}

@@ -1,0 +1,62 @@
+import { tableConverter } from '@health/domain/units/converter';
+import { dictionaryOf } from './spelling';
+
+export const POUNDS_A_STONE = 14;
+
+const POUND_KG = tableConverter.convert(1, 'lb', 'kg');
+
+/** Each unit's size, relative to the others of its quantity. */
+const sizes = {
+  kg: 1,
+  g: 1e-3,
+  mg: 1e-6,
+  lb: POUND_KG,
+  st: POUNDS_A_STONE * POUND_KG,
+  '%': 1,
+  mmHg: 1,
+  kPa: 760 / 101.325,
+  bpm: 1,
+  count: 1,
+  degC: 1,
+  degF: 1,
+  kcal: 1,
+  kJ: 1 / 4.184,
+  s: 1,
+  min: 60,
+  h: 3600,
+  cm: 0.01,
+  m: 1,
+  km: 1000,
+  mi: tableConverter.convert(1, 'mi', 'm'),
+};
+
+export type FileUnit = keyof typeof sizes;
+
+export const unitNamed = dictionaryOf<FileUnit>({
+  kg: 'kg|kgs|kilo|kilos|kilogram|kilograms|kilogramm|кг|公斤|千克',
+  g: 'g|gr|gram|grams|gramm|grammes',
+  mg: 'mg',
+  lb: 'lb|lbs|pound|pounds|libras|livres',
+  st: 'st|stone|stones',
+  '%': '%|pct|percent|percentage|prozent|pourcentage|porcentaje|percentuale|procent',
+  mmHg: 'mmHg|мм рт ст',
+  kPa: 'kPa',
+  bpm: 'bpm|ppm|spm|lpm|count/min|1/min|beats/min|уд/мин',
+  count: 'count',
+  degC: 'C|degC|celsius',
+  degF: 'F|degF|fahrenheit',
+  kcal: 'kcal|cal|ккал',
+  kJ: 'kJ',
+  s: 's|sec|secs|seconds',
+  min: 'min|mins|minutes|minuten|minutos',
+  h: 'h|hrs|hour|hours|std|stunden|heures|horas',
+  cm: 'cm',
+  m: 'm|meters|metres',
+  km: 'km',
+  mi: 'mi|miles',
+});
+
+export function convert(value: number, from: FileUnit, to: FileUnit): number {
+  if (from === to) return value;
+  return from === 'degF' ? tableConverter.convert(value, from, 'degC') : (value * sizes[from]) / sizes[to];
+}

@@ -1,0 +1,80 @@
+import type { Meal } from '@health/domain/food/meals';
+import { dictionaryOf, fold, spellingsIn } from './spelling';
+
+const setOf = (list: string): ReadonlySet<string> => new Set(spellingsIn(list));
+
+// The sets hold folded words: lower case, with no accents.
+
+/** They add nothing to a heading or a file name. */
+export const fillerWords =
+  setOf(`of|in|the|and|at|on|my|number|local|utc|gmt|deg|detected|daily|aggregates|export
+  der|und|im|erkannt|de|du|la|et|au|detecte|detectes|del|y|en|se|detecto|di|della|e|da|rilevato|gedetecteerd|и`);
+
+/** Beside "systolic" or "diastolic", they add nothing either. */
+export const pressureWords =
+  setOf(`blood|pressure|bp|value|blutdruck|druck|wert|rr|pression|tension|arterielle
+  presion|arterial|pressione|pressao|bloeddruk|druk|blodtryck|cisnienie|давление`);
+
+/** They tell apart the readings of a diary that has several to a row. */
+export const sittingWords =
+  setOf(`1|2|3|4|1st|2nd|3rd|first|second|third|reading|am|pm|morning|noon|afternoon|evening
+  night|morgens|mittags|abends|morgen|abend|matin|midi|soir|manana|tarde|noche|mattina|sera|ochtend|avond|朝|夜|晩`);
+
+/** In brackets after a heading, they make it something other than a measurement. */
+export const derivedWords = setOf(`min|max|goal|target|trend|change|diff|lost|arm|arms|leg|legs|trunk|ziel`);
+
+const blanks = setOf('null|nil|none|nan|n/a|na|n.a.|k.a.|?');
+
+export const isBlank = (text: string): boolean =>
+  text.length <= 4 && (/^[-–—]*$/.test(text) || blanks.has(text.toLowerCase()));
+
+export const mealNamed = dictionaryOf<Meal>({
+  breakfast: 'breakfast|frühstück|petit déjeuner|desayuno|colazione|café da manhã|ontbijt|frukost|朝食',
+  lunch: 'lunch|mittagessen|déjeuner|almuerzo|comida|pranzo|almoço|昼食',
+  dinner: 'dinner|supper|abendessen|dîner|cena|jantar|avondeten|middag|夕食',
+  snack: 'snack|snacks|zwischenmahlzeit|collation|collations|merienda|aperitivos|spuntini|間食',
+});
+
+export const activityNamed = dictionaryOf({
+  walk: 'walk|walking|hike|hiking|gehen|wandern|marche|randonnée|caminar|camminata|wandelen',
+  run: 'run|running|jogging|treadmill running|trail running|laufen|course|course à pied|carrera|corsa|hardlopen',
+  cycle: `cycle|cycling|ride|bike|biking|outdoor bike|road cycling|indoor cycling|mountain biking|radfahren|vélo
+    cyclisme|ciclismo|fietsen`,
+});
+
+/** `raised` answers "was it detected?"; `wrong` answers "was it right?". */
+export const signNamed = dictionaryOf({
+  raised: `1|x|y|yes|true|detected|irregular|ja|erkannt|oui|détecté|sí|detectado|se detectó|rilevato|gedetecteerd
+    upptäckt|検出|あり|有`,
+  wrong: `ng|not ok|loose|too loose|incorrect|low|high|too low|too high|locker|zu locker|flojo|incorrecto|te los
+    ゆるい|低い|高い`,
+});
+
+const monthsByLanguage = `january february march april may june july august september october november december
+  januar februar marz april mai juni juli august september oktober november dezember
+  janner feber mrz
+  janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre
+  enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
+  gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre
+  janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro
+  januari februari maart april mei juni juli augustus september oktober november december
+  januari februari mrt april maj juni juli augusti september oktober november desember
+  stycznia lutego marca kwietnia maja czerwca lipca sierpnia wrzesnia pazdziernika listopada grudnia
+  tammikuuta helmikuuta maaliskuuta huhtikuuta toukokuuta kesakuuta heinakuuta elokuuta syyskuuta lokakuuta marraskuuta joulukuuta
+  ocak subat mart nisan mayıs haziran temmuz agustos eylul ekim kasım aralık
+  января февраля марта апреля мая июня июля августа сентября октября ноября декабря`;
+
+let months: Map<string, number> | undefined;
+
+/** From 1 to 12, for a folded month name or any abbreviation of three letters or more. Earlier languages win. */
+export function monthNamed(word: string): number | undefined {
+  months ??= new Map(
+    spellingsIn(fold(monthsByLanguage))
+      .reverse()
+      .flatMap((language) => [...language.split(' ').entries()])
+      .flatMap(([i, name]) =>
+        Array.from(name.slice(2), (_, more) => [name.slice(0, 3 + more), i + 1] as const),
+      ),
+  );
+  return months.get(word);
+}
