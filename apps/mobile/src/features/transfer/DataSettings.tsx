@@ -17,12 +17,6 @@ export function DataSettings(): ReactNode {
     <Section title="Your data">
       <ListGroup>
         <ListRow
-          icon="file-document-outline"
-          title="Report for your doctor"
-          subtitle="A PDF to print or send"
-          onPress={() => navigation.navigate('Report')}
-        />
-        <ListRow
           icon="tray-arrow-down"
           title="Import from another app"
           subtitle="Or from your own spreadsheet"

@@ -23,9 +23,9 @@ interface Props {
 
 function lookOf(category: Category): { icon: IconName; color?: ColorName } {
   if (category === 'marker') return { icon: 'flag-outline' };
-  if (category === 'sleep') return appearanceOf('asleepMin');
-  if (category === 'session') return appearanceOf('activeMin');
-  return appearanceOf(category === 'food' ? 'intakeKcal' : category);
+  if (category === 'sleep') return appearanceOf['asleepMin'];
+  if (category === 'session') return appearanceOf['activeMin'];
+  return appearanceOf[category === 'food' ? 'intakeKcal' : category];
 }
 
 function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {

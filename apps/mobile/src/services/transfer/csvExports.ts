@@ -22,6 +22,7 @@ import { inRange } from '../../data/store/clauses';
 import type { Reader } from '../../data/store/store';
 import { listHistoryWindows, listSampledUtcDays, pagesOf } from '../../data/transfer/exportQueries';
 import { listSamples } from '../../data/wearables/sampleQueries';
+import type { AccountContext } from '../account/context';
 import type { Pause } from './jobs';
 
 const dated: Entity[] = [measurements, sleepNights, foodEntries, activitySessions, markers];
@@ -44,12 +45,13 @@ async function datedRows(reader: Reader, range: DayRange): Promise<csv.RecordRow
 }
 
 export async function* recordLines(
-  reader: Reader,
+  { store: reader, derivations }: AccountContext,
   units: DisplayUnits,
   pause: Pause,
 ): AsyncGenerator<string> {
   const { header, lines } = recordsCsv(units);
   yield header;
+  await derivations.settle();
   const windows = await listHistoryWindows(reader);
   for (const [i, range] of windows.entries()) {
     await pause('writing', i / windows.length);

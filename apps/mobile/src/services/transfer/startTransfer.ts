@@ -8,6 +8,7 @@ import { toGpx } from '@health/files/export/gpx';
 import { Refusal } from '@health/files/source/refusal';
 import type { SourceFile } from '@health/files/source/sourceFile';
 import { listFixes } from '../../data/activities/sessionQueries';
+import { getPullFraction } from '../../data/sync/syncQueries';
 import type { AccountContext } from '../account/context';
 import { backupPages, previewRestore, type RestorePreview } from './backups';
 import { recordLines, sampleLines } from './csvExports';
@@ -43,6 +44,12 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
       return work(pause);
     });
 
+  /** With half the history, an export would be incomplete and an import would miss duplicates. */
+  async function refuseWhilePulling(): Promise<void> {
+    if ((await getPullFraction(store)) !== undefined)
+      throw new Refusal('Your history is still arriving on this phone. Try again once it has synced.');
+  }
+
   async function unstage(): Promise<void> {
     stagedId = undefined;
     await dropStaged(store);
@@ -54,6 +61,7 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
   ): Outcome<Preview> =>
     run(watcher, async (pause) => {
       await unstage();
+      await refuseWhilePulling();
       const preview = await work(pause);
       stagedId = preview.id;
       return preview;
@@ -76,8 +84,8 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
     textOf: (pause: Pause) => OutgoingFile['text'],
   ): Outcome<void> =>
     run(watcher, async (pause) => {
+      await refuseWhilePulling();
       await pause('writing', 0);
-      await context.derivations.settle();
       await fileExchange.share({
         name: name.replace('.', `-${currentDay(clock)}.`),
         mimeType: name.endsWith('.csv') ? 'text/csv' : 'application/octet-stream',
@@ -119,7 +127,7 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
         }),
       ),
     exportRecords: (units, watcher = {}) =>
-      share('health-records.csv', watcher, (pause) => recordLines(store, units, pause)),
+      share('health-records.csv', watcher, (pause) => recordLines(context, units, pause)),
     exportSamples: (watcher = {}) =>
       share('health-samples.csv', watcher, (pause) => sampleLines(store, pause)),
     backUp: (watcher = {}) =>

@@ -157,7 +157,7 @@ export const terms: readonly Term[] = [
   },
   {
     role: 'steps',
-    names: `steps|step count|total steps|schritte|pas|pasos|passi|passos|stappen|steg|skridt|skritt|askeleet|kroki|шаги
+    names: `steps|step|total steps|schritte|pas|pasos|passi|passos|stappen|steg|skridt|skritt|askeleet|kroki|шаги
       歩数|步数|步數|걸음 수`,
   },
   {
