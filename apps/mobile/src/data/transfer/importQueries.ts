@@ -15,7 +15,6 @@ import { sampleChunks } from '@health/domain/wearables/sampleChunk';
 import { type Found, only } from '@health/files/import/found';
 import type { Held } from '@health/files/import/plan/planRecords';
 import { Q } from '@nozbe/watermelondb';
-import { listSessionsTouching } from '../activities/sessionQueries';
 import { listFoodEntriesOn } from '../food/entryQueries';
 import { listMeasurementsOn } from '../readings/readingQueries';
 import { rollups } from '../rollups/rollupTable';
@@ -73,7 +72,9 @@ export async function getHeldAround(reader: Reader, found: readonly Found[]): Pr
     ),
     nights: await around(['sleep'], (days) => listSleepOn(reader, days)),
     food: await around(['food'], (days) => listFoodEntriesOn(reader, days)),
-    sessions: await around(['session'], (days) => listSessionsTouching(reader, days)),
+    sessions: await around(['session'], (days) =>
+      reader.list(activitySessions, Q.where('day', Q.oneOf(days))),
+    ),
     markers: await around(['marker'], (days) => reader.list(markers, Q.where('day', Q.oneOf(days)))),
     steps: await samplesAround('steps', only('steps', found)),
     heartRates: await samplesAround('hr', only('heartRate', found)),
