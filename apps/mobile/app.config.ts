@@ -41,6 +41,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Manifest mods run in reverse order, and this one must run last.
+    './plugins/withSingleLocationPermissions',
+    './plugins/withConnectedDeviceService',
     [
       'react-native-ble-plx',
       {
