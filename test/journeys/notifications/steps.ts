@@ -1,11 +1,14 @@
 import type { Phone } from '../support/phone';
 
-export const scheduledNotifications = (phone: Phone) => phone.panel('Notifications').getByRole('listitem');
+/** The bench's list of scheduled notifications, soonest first. Each reads "13 Jun, 10:00 <title>". */
+export const getScheduledNotifications = (phone: Phone) => phone.panel('Notifications').getByRole('listitem');
 
-export const shownNotification = (phone: Phone, title: string) =>
+/** Delivered notifications with this title. Clicking one is a tap on it. */
+export const getShownNotifications = (phone: Phone, title: string) =>
   phone.panel('Notifications').getByRole('button', { name: `${title}:` });
 
-/** Moves the phone's clock on, which delivers every notification due by then. */
-export async function waitUntil(phone: Phone, time: string) {
-  await phone.page.clock.fastForward(Date.parse(time) - (await phone.page.evaluate(() => Date.now())));
+/** Also delivers every notification that is due by `time`. */
+export async function advanceClockTo(phone: Phone, time: string) {
+  const now = await phone.page.evaluate(() => Date.now());
+  await phone.page.clock.fastForward(Date.parse(time) - now);
 }
