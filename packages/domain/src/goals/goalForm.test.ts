@@ -88,6 +88,17 @@ test.each([
   expect(submit(metric, target, choices)).toMatch(message);
 });
 
+test.each([
+  [18, '8.0%'],
+  [85, '13.0%'],
+])(
+  'at age %i, a low body-fat target is refused by the nearest cited age band',
+  (ageYears, expectedMinimum) => {
+    const message = submit('bodyFatPct', 6, { direction: 'atMost' }, { person: { ...man, ageYears } });
+    expect(message).toContain(`Choose ${expectedMinimum} or more`);
+  },
+);
+
 test('a second goal of the same shape is refused, but the first can be edited', () => {
   const goal = {
     id: 'g',

@@ -9,7 +9,7 @@ import { isOnTarget } from './judgePeriod';
 import { FURTHEST_DAYS_AHEAD } from './pace';
 import { daysSharingTarget, recurs } from './periods';
 import { type GoalEntry, haveSameShape } from './revisions';
-import { type Terms, whyDateIsUnsafe, whyTargetIsUnsafe } from './safety';
+import { type Terms, getUnsafeDateReason, getUnsafeTargetReason } from './safety';
 import {
   type AmountField,
   type GoalFormSetting,
@@ -91,9 +91,9 @@ function refusalOf(terms: Terms, setting: GoalFormSetting): Refusal | undefined 
   const checks: [Refusal['field'], string | false | undefined][] = [
     ['period', twin && 'You already have this kind of goal. Edit that one, or choose another period'],
     ['target', terms.target <= (terms.partnerTarget ?? 0) && 'Systolic must exceed diastolic'],
-    ['target', whyTargetIsUnsafe(terms, person, formats)],
+    ['target', getUnsafeTargetReason(terms, person, formats)],
     ['target', whyNothingIsLeftToReach(terms, setting)],
-    ['dueDate', whyDateIsUnsafe(terms, usual.weight, today, formats)],
+    ['dueDate', getUnsafeDateReason(terms, usual.weight, today, formats)],
   ];
   return checks.flatMap(([field, message]) => (message ? { field, message } : []))[0];
 }

@@ -24,9 +24,15 @@ export const intakeFloorKcal = ({ sex }: Pick<Person, 'sex'>): number => (sex ==
 export const normalBandOf = (metric: GoalMetricId, person: Person): Band | undefined =>
   rangesOf(metric, person)?.bands.find(({ tone }) => tone === 'normal');
 
+/** The body-fat ranges cover ages 20 to 79. Other adults' targets are checked against the nearest age band. */
+const clampToCitedAges = (person: Person): Person => ({
+  ...person,
+  ageYears: Math.min(Math.max(person.ageYears, 20), 79),
+});
+
 export type Terms = GoalEntry & Pick<Goal, 'startDay'>;
 
-export function whyTargetIsUnsafe(terms: Terms, person: Person, formats: Formats): string | undefined {
+export function getUnsafeTargetReason(terms: Terms, person: Person, formats: Formats): string | undefined {
   const { metric, target, partnerTarget = Infinity } = terms;
   if (metric === 'intakeKcal' && target < intakeFloorKcal(person) * daysSharingTarget(terms)) {
     const floor = intakeFloorKcal(person);
@@ -35,8 +41,9 @@ export function whyTargetIsUnsafe(terms: Terms, person: Person, formats: Formats
   if (metric === 'systolic' && (target < 90 || partnerTarget < 60)) {
     return `Under 90/60 is low blood pressure (${sources.lowPressure}). Choose a higher target`;
   }
-  const normal = normalBandOf(metric, person);
-  if (!normal || judgeValue(metric, target, person)?.tone !== 'low') return undefined;
+  const referencePerson = metric === 'bodyFatPct' ? clampToCitedAges(person) : person;
+  const normal = normalBandOf(metric, referencePerson);
+  if (!normal || judgeValue(metric, target, referencePerson)?.tone !== 'low') return undefined;
   const problem =
     metric === 'weight'
       ? 'At your height that is underweight, a BMI under 18.5'
@@ -45,7 +52,7 @@ export function whyTargetIsUnsafe(terms: Terms, person: Person, formats: Formats
 }
 
 /** `weightKg` is what the user weighs now, so a goal that has fallen behind is judged on what remains. */
-export function whyDateIsUnsafe(
+export function getUnsafeDateReason(
   terms: Terms,
   weightKg: number,
   today: LocalDay,

@@ -131,7 +131,7 @@ const suggesters: Record<GoalMetricId, Suggest> = {
   sodiumMg: ({ usual: { sodiumMg: own = 2300 } }) => ({
     target: own < 2300 ? 1500 : Math.max(2300, nearest(100, own - 1000)),
     reason: 'The advice is to cut 1,000 mg a day or more, to under 2,300 mg and ideally under 1,500 mg.',
-    source: guidanceSources.pressure,
+    source: `${guidanceSources.lifestyle}; ${guidanceSources.pressure}`,
   }),
   activeKcal: ({ usual }) => aLittleBeyond(usual.activeKcal, (own) => nearest(10, own + 50)),
   totalKcal: ({ usual }) => aLittleBeyond(usual.totalKcal, (own) => nearest(10, own + 50)),

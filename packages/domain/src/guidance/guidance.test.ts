@@ -67,6 +67,20 @@ test('a calorie budget under the floor is never offered', () => {
   expect(wordsOf(weight, { ...usual, totalKcal: 2000 })[1]).toContain('about 1,500 kcal');
 });
 
+test('a user within a weight limit is not advised to lose weight or eat less', () => {
+  const [rateStep, intakeStep] = wordsOf(goalFor('weight', 'atMost', 68), { ...usual, weight: 52 });
+  expect(rateStep).toContain('there is nothing to lose');
+  expect(intakeStep).toContain('you need not eat less');
+});
+
+test('a sleep target under 7 hours still plans a bedtime for 7 hours', () => {
+  expect(wordsOf(goalFor('asleepMin', 'atLeast', 300))[1]).toMatch(/Count back 7\sh/);
+});
+
+test('without step data, no gap to a usual day is stated', () => {
+  expect(wordsOf(steps, { weight: 80 }).join()).not.toContain('your usual day');
+});
+
 test('with type 1 diabetes, the plans that remain say nothing of diet or activity', () => {
   const person = { ...woman, type1Diabetes: true };
   const words = [steps, minutes, weight, pressure, sleep, calories].flatMap(

@@ -1,7 +1,7 @@
 import type { GoalStatus } from '@health/domain/goals/goalStatus';
 import { hasEnoughDays, isOnTarget } from '@health/domain/goals/judgePeriod';
 import { recurs } from '@health/domain/goals/periods';
-import { whyDateIsUnsafe, whyTargetIsUnsafe } from '@health/domain/goals/safety';
+import { getUnsafeDateReason, getUnsafeTargetReason } from '@health/domain/goals/safety';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
@@ -72,8 +72,8 @@ function warningOn(
 ): string | undefined {
   const weightKg = state === 'active' ? current.amount?.value : undefined;
   return (
-    whyTargetIsUnsafe(goal, person, formats) ??
-    (weightKg ? whyDateIsUnsafe(goal, weightKg, today, formats) : undefined)
+    getUnsafeTargetReason(goal, person, formats) ??
+    (weightKg ? getUnsafeDateReason(goal, weightKg, today, formats) : undefined)
   );
 }
 

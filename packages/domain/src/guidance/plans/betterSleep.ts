@@ -1,10 +1,23 @@
-import type { Plan } from '../plan';
+import type { Facts, Plan } from '../plan';
 import { guidanceSources } from '../sources';
 
 const NOT_FOR_DISORDERS =
   'This is not a treatment for a sleep disorder. See a doctor if poor sleep carries on.';
 
 const habit = { caution: NOT_FOR_DISORDERS, source: guidanceSources.sleepHabits };
+
+const ADVISED_SLEEP_MIN = 7 * 60;
+
+function describeBedtime({ goal, usual: { asleepMin }, formats }: Facts): string {
+  const guideline = 'Adults are advised to sleep 7 hours or more.';
+  const targetMin = goal.metric === 'asleepMin' ? goal.target : ADVISED_SLEEP_MIN;
+  if (asleepMin !== undefined && targetMin - asleepMin >= 5) {
+    return `${guideline} You average ${formats.metric('asleepMin', asleepMin)}, so to get ${formats.metric('asleepMin', targetMin)}, go to bed ${formats.difference('asleepMin', targetMin - asleepMin)} earlier.`;
+  }
+  // A target below the guideline must not produce advice to sleep less.
+  const plannedMin = Math.max(targetMin, ADVISED_SLEEP_MIN);
+  return `${guideline} Count back ${formats.metric('asleepMin', plannedMin)} from your alarm, add time to fall asleep, and make that your bedtime.`;
+}
 
 export const betterSleep: Plan = {
   name: 'sleep',
@@ -18,15 +31,7 @@ export const betterSleep: Plan = {
     },
     {
       title: 'Leave room for enough sleep',
-      advice: ({ goal, usual: { asleepMin }, formats }) => {
-        const wanted = goal.metric === 'asleepMin' ? goal.target : 7 * 60;
-        const short = asleepMin !== undefined && wanted - asleepMin >= 5;
-        return `Adults are advised to sleep 7 hours or more. ${
-          short
-            ? `You average ${formats.metric('asleepMin', asleepMin)}, so to get ${formats.metric('asleepMin', wanted)}, go to bed ${formats.difference('asleepMin', wanted - asleepMin)} earlier.`
-            : `Count back ${formats.metric('asleepMin', wanted)} from your alarm, add time to fall asleep, and make that your bedtime.`
-        }`;
-      },
+      advice: describeBedtime,
       caution:
         'More than 9 hours can suit young adults, illness or catching up. For others, its effect is not known.',
       source: guidanceSources.sleepDuration,
@@ -58,7 +63,7 @@ export const betterSleep: Plan = {
     {
       title: 'See how your nights are going',
       advice: ({ usual: { efficiencyPct }, formats }) =>
-        `Signs of good sleep are dropping off within 30 minutes, waking at most once, and sleeping for 85% of your time in bed.${efficiencyPct === undefined ? '' : ` Lately you have slept for ${formats.metric('efficiencyPct', efficiencyPct)} of it.`} Look over last week, and keep the habits that suited you.`,
+        `Signs of good sleep are dropping off within 30 minutes, waking for over five minutes at most once, and sleeping for 85% or more of your time in bed.${efficiencyPct === undefined ? '' : ` Lately you have slept for ${formats.metric('efficiencyPct', efficiencyPct)} of it.`} Look over last week, and keep the habits that suited you.`,
       caution: `A watch only estimates sleep. ${NOT_FOR_DISORDERS}`,
       source: guidanceSources.sleepQuality,
     },

@@ -21,7 +21,7 @@ export const bloodPressure: Plan = {
     {
       title: 'Sit the same way every time',
       advice:
-        'Before your next reading, sit quietly for five minutes. Support your back, put both feet flat, rest your arm at the height of your heart, and do not talk.',
+        'Before your next reading, sit quietly for five minutes. Support your back, put both feet flat with your legs uncrossed, rest your arm at the height of your heart, and do not talk.',
       caution: 'One reading says little. Go by the average.',
       source: guidanceSources.homePressure,
     },
@@ -52,14 +52,14 @@ export const bloodPressure: Plan = {
       advice:
         'These, with low-fat dairy and less saturated fat, make up the DASH diet, which lowered blood pressure in studies. Change one meal a day to begin with.',
       caution:
-        'Do not raise your potassium if you have kidney disease or take medicine that retains it. Ask your doctor first.',
+        'If you have kidney disease or take medicine that retains potassium, ask your doctor before you change your diet.',
       source: `${guidanceSources.lifestyle}; ${guidanceSources.pressure}`,
       dietActivity: true,
     },
     {
       title: 'Exercise for 90 minutes a week',
       advice: (facts) =>
-        `${weeklyMinutesSoFar(facts)}In people with high blood pressure, 90 to 150 minutes of aerobic exercise a week lowered the top number by about 5 to 8 mmHg. Plan three half hours.`,
+        `${weeklyMinutesSoFar(facts)}In people with high blood pressure, 90 to 150 minutes of aerobic exercise a week lowered the top number by about 5 to 8 mmHg. Make sure that next week has at least three half hours of it.`,
       caution: `${ONLY_AN_AVERAGE} ${ASK_BEFORE_EXERCISE}`,
       source: guidanceSources.lifestyle,
       dietActivity: true,
@@ -76,8 +76,8 @@ export const bloodPressure: Plan = {
       title: 'Look at your weight',
       advice: ({ person, usual, formats }) =>
         usual.weight < (normalBandOf('weight', person)?.until ?? Infinity)
-          ? 'Losing weight is advised only above the normal BMI range, and you are not above it. Weigh yourself now and then to see that it stays that way.'
-          : `Above the normal BMI range, the first aim is to lose 5%, which for you is ${formats.difference('weight', 0.05 * usual.weight)}. In studies, the top number fell by about 1 mmHg for each ${formats.difference('weight', 1)} lost. Consider setting a weight goal.`,
+          ? 'Losing weight is advised only above the normal BMI range, and you are not above it. Weigh yourself now and then, so that you notice any change.'
+          : `Above the normal BMI range, the advice is to lose at least 5%, which for you is ${formats.difference('weight', 0.05 * usual.weight)}. In studies, the top number fell by about 1 mmHg for each ${formats.difference('weight', 1)} lost. Consider setting a weight goal.`,
       caution: ONLY_AN_AVERAGE,
       source: `${guidanceSources.lifestyle}; ${guidanceSources.pressure}`,
       dietActivity: true,

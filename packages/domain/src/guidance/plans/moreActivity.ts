@@ -22,7 +22,8 @@ export const moreActivity: Plan = {
       title: 'Learn what moderate feels like',
       advice: (facts) =>
         `For you, moderate effort starts at a pulse of about ${pulseAt(0.64, facts)}, or at 100 steps a minute. Check one of them during your next session.`,
-      caution: 'The pulse is an estimate. If you take heart medicine, ask your doctor what suits you.',
+      caution:
+        'The pulse is an estimate, and the step rate was measured in adults aged 21 to 60. If you take heart medicine, ask your doctor what suits you.',
       source: guidanceSources.cadence,
     },
     sitLess,

@@ -1,8 +1,22 @@
 import { daysSharingTarget } from '../../goals/periods';
 import { normalBandOf } from '../../goals/safety';
-import type { Plan } from '../plan';
+import type { Facts, Plan } from '../plan';
 import { guidanceSources } from '../sources';
 import { ASK_BEFORE_EXERCISE, briskWeek, sitLess, strength } from './sharedSteps';
+
+const BRISK_STEPS_PER_MIN = 100;
+
+function describeStepGap({ goal, usual: { steps }, formats }: Facts): string {
+  const dailyTarget = goal.target / daysSharingTarget(goal);
+  if (steps === undefined) {
+    return `Your goal is ${formats.metric('steps', dailyTarget)} a day. Record a few ordinary days to see how far off you are. Each minute of brisk walking adds about ${formats.metric('steps', BRISK_STEPS_PER_MIN)}.`;
+  }
+  const missingSteps = dailyTarget - steps;
+  if (missingSteps <= 0) {
+    return `Your usual day already covers ${formats.metric('steps', dailyTarget)}. Find the lowest day on your Steps chart, and plan a walk for that day next week.`;
+  }
+  return `Your goal asks for ${formats.metric('steps', missingSteps)} more than your usual day. That is about ${formats.number(Math.ceil(missingSteps / BRISK_STEPS_PER_MIN))} min of brisk walking. Decide where it fits, in one go or in parts.`;
+}
 
 export const moreSteps: Plan = {
   name: 'steps',
@@ -26,12 +40,7 @@ export const moreSteps: Plan = {
     },
     {
       title: 'Close the gap to your goal',
-      advice: ({ goal, usual: { steps = 0 }, formats }) => {
-        const daily = goal.target / daysSharingTarget(goal);
-        return daily - steps < 100
-          ? `Your usual day already covers ${formats.metric('steps', daily)}. Find the lowest day on your Steps chart, and plan a walk for that day next week.`
-          : `Your goal asks for ${formats.metric('steps', daily - steps)} more than your usual day. That is about ${formats.number(Math.ceil((daily - steps) / 100))} min of brisk walking. Decide where it fits, in one go or in parts.`;
-      },
+      advice: describeStepGap,
       caution: 'If the gap is large, close it a little each week.',
       source: guidanceSources.cadence,
     },

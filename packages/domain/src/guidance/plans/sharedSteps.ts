@@ -13,10 +13,17 @@ export function weeklyMinutesSoFar({ usual, formats }: Facts): string {
     : `Lately you have been active for about ${formats.number(7 * usual.activeMin)} minutes a week. `;
 }
 
+function describeBriskWeek(facts: Facts): string {
+  const meetsGuideline = 7 * (facts.usual.activeMin ?? 0) >= WHO_WEEKLY_MINUTES;
+  const action = meetsGuideline
+    ? 'You already do, so put next week’s sessions in your diary to keep it up.'
+    : 'Choose five days, and put a half-hour walk or ride in your diary for each.';
+  return `${weeklyMinutesSoFar(facts)}Adults are advised to have at least ${WHO_WEEKLY_MINUTES} minutes of moderate activity a week. ${action}`;
+}
+
 export const briskWeek: PlanStep = {
   title: 'Make room for five brisk half hours',
-  advice: (facts) =>
-    `${weeklyMinutesSoFar(facts)}Adults are advised to have at least ${WHO_WEEKLY_MINUTES} minutes of moderate activity a week. Choose five days, and put a half-hour walk or ride in your diary for each.`,
+  advice: describeBriskWeek,
   caution: ASK_BEFORE_EXERCISE,
   source: guidanceSources.activity,
 };
@@ -52,7 +59,7 @@ export const fibre: PlanStep = {
 export const protein: PlanStep = {
   title: 'Keep up your protein',
   advice: ({ usual, formats }) =>
-    `At your weight, the advice is about ${formats.number(0.8 * usual.weight)} g of protein a day. Compare that with a fully logged day, and make any cuts elsewhere if you are short.`,
+    `At your weight, the advice is about ${formats.number(0.8 * usual.weight)} g of protein a day. Compare that with a fully logged day, and swap in one food that has more if you are short.`,
   caution: ASK_ABOUT_DIET,
   source: guidanceSources.nutrients,
 };
