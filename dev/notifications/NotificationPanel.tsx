@@ -1,3 +1,4 @@
+import { observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { BenchButton, BenchSection, BenchToggle } from '../root/controls';
@@ -14,6 +15,17 @@ const timeFormat = new Intl.DateTimeFormat('en-GB', {
   minute: '2-digit',
 });
 
+const tapLaunchesApp = observable.box(false);
+
+function tapNotification(notifier: BenchNotifier, id: string): void {
+  if (tapLaunchesApp.get()) {
+    notifier.tapWhileClosed(id);
+    location.reload();
+  } else {
+    notifier.tap(id);
+  }
+}
+
 export const NotificationPanel = observer(function NotificationPanel({
   notifier,
 }: {
@@ -27,7 +39,7 @@ export const NotificationPanel = observer(function NotificationPanel({
         Permission: {permissionWords[permission]}. {scheduled.length} scheduled.
       </p>
       {shown.map(({ id, title, body }) => (
-        <BenchButton key={id} label={`${title}: ${body}`} onClick={() => notifier.tap(id)} />
+        <BenchButton key={id} label={`${title}: ${body}`} onClick={() => tapNotification(notifier, id)} />
       ))}
       {next && (
         <>
@@ -45,6 +57,7 @@ export const NotificationPanel = observer(function NotificationPanel({
         </>
       )}
       <BenchToggle label="Allow notifications when asked" state={notifier.allows} />
+      <BenchToggle label="A tap launches the app from closed" state={tapLaunchesApp} />
       <BenchToggle label="Notifications fail" state={notifier.failing} />
     </BenchSection>
   );

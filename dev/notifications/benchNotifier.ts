@@ -14,6 +14,8 @@ export interface NotificationCentre {
   /** Soonest first. */
   scheduled: ScheduledNotification[];
   shown: LocalNotification[];
+  /** The target of a tap that no listener has received yet. */
+  pendingTap?: NotificationTarget;
 }
 
 export interface BenchNotifier extends Notifier {
@@ -25,6 +27,8 @@ export interface BenchNotifier extends Notifier {
   /** Shows those whose time has come. */
   deliverDue(): void;
   tap(id: string): void;
+  /** Stores the tap for the first listener of the next launch. */
+  tapWhileClosed(id: string): void;
 }
 
 const untouched: NotificationCentre = { permission: 'undetermined', scheduled: [], shown: [] };
@@ -42,6 +46,21 @@ export function benchNotifier(clock: Clock, initial = untouched): BenchNotifier 
 
   function show(notifications: LocalNotification[]): void {
     if (centre.permission === 'granted') update({ shown: [...centre.shown, ...notifications] });
+  }
+
+  function recordTap(id: string): void {
+    const tapped = centre.shown.find((notification) => notification.id === id);
+    update({
+      shown: centre.shown.filter((notification) => notification !== tapped),
+      pendingTap: tapped?.opens,
+    });
+  }
+
+  function dispatchPendingTap(): void {
+    const target = centre.pendingTap;
+    if (!target || listeners.size === 0) return;
+    update({ pendingTap: undefined });
+    listeners.forEach((listener) => listener(target));
   }
 
   return {
@@ -68,6 +87,7 @@ export function benchNotifier(clock: Clock, initial = untouched): BenchNotifier 
     clear: () => answer(() => update({ scheduled: [], shown: [] })),
     onTap(listener) {
       listeners.add(listener);
+      dispatchPendingTap();
       return () => listeners.delete(listener);
     },
     setPermission: (permission) => update({ permission }),
@@ -78,9 +98,9 @@ export function benchNotifier(clock: Clock, initial = untouched): BenchNotifier 
       show(due);
     },
     tap(id) {
-      const tapped = centre.shown.find((notification) => notification.id === id);
-      update({ shown: centre.shown.filter((notification) => notification !== tapped) });
-      if (tapped) listeners.forEach((listener) => listener(tapped.opens));
+      recordTap(id);
+      dispatchPendingTap();
     },
+    tapWhileClosed: recordTap,
   };
 }

@@ -10,12 +10,16 @@ import type {
 
 const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
 
-/** Android 13 reports "denied" before it has ever asked, so the status alone is no guide. */
-function permissionOf({
+/**
+ * From Android 13, `status` is "denied" before the first request, and `granted` reflects only the runtime
+ * permission: it can be true while `status` reports that notifications are disabled.
+ */
+function toPermission({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  if (granted) return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -74,10 +78,10 @@ export function expoNotifier(): Notifier {
   });
 
   return {
-    getPermission: () => Notifications.getPermissionsAsync().then(permissionOf),
+    getPermission: () => Notifications.getPermissionsAsync().then(toPermission),
     async requestPermission() {
       await (channels ??= createChannels());
-      return permissionOf(await Notifications.requestPermissionsAsync());
+      return toPermission(await Notifications.requestPermissionsAsync());
     },
     openSettings: () => Linking.openSettings(),
     show: (notification) => post(notification, { channelId: notification.kind }),

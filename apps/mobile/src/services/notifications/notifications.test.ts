@@ -2,6 +2,7 @@ import { devices } from '@health/domain/devices/device';
 import { runInAction } from 'mobx';
 import { expect, test } from 'vitest';
 import { dailySteps, openGoalPhone } from '../../../../../test/support/goalPhone';
+import { startNotifications } from './startNotifications';
 
 const remindedSteps = { ...dailySteps, reminderMinute: 18 * 60 };
 
@@ -98,6 +99,22 @@ test('one that the phone is late in showing is not cancelled', async () => {
   await phone.settle();
   phone.clock.set('2026-06-12T09:05Z');
   expect(await phone.scheduled('sync_stale')).toEqual(['2026-06-12T09:00']);
+});
+
+test('a launch schedules again what the notifier already lists, because a force stop drops alarms', async () => {
+  const phone = await openGoalPhone();
+  phone.notifier.setPermission('granted');
+  await syncWatch(phone);
+  await phone.settle();
+
+  const rescheduled = [];
+  const notifier = {
+    ...phone.notifier,
+    schedule: async (notification) => void rescheduled.push(notification),
+  };
+  await startNotifications({ ...phone, ports: { ...phone.ports, notifier } }).refresh();
+
+  expect(rescheduled).toMatchObject([{ kind: 'sync_stale' }]);
 });
 
 test('each switch silences only its own kind', async () => {

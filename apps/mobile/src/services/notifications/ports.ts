@@ -23,7 +23,7 @@ export interface Notifier {
   requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
-  /** The phone shows it at its time, whether or not the app is running. */
+  /** Delivered at `at`, whether or not the app is running. Replaces a scheduled notification with the same `id`. */
   schedule(notification: ScheduledNotification): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;

@@ -2,10 +2,10 @@ import { stableId } from '@health/domain/entities/stableId';
 import type { NotificationKind, PlannedNotification } from '@health/domain/notifications/notification';
 import type { Zone } from '@health/domain/time/clock';
 import { momentOnDay } from '@health/domain/time/localDay';
-import type { Notifier, ScheduledNotification } from './ports';
+import type { ScheduledNotification } from './ports';
 
-/** iOS keeps no more than this for one app. */
-const MOST_SCHEDULED = 64;
+/** The iOS limit on pending notifications per app. */
+const MAX_SCHEDULED_COUNT = 64;
 
 /** The id covers the words and the instant, so that a change to either replaces the notification. */
 export function toScheduled(
@@ -17,19 +17,28 @@ export function toScheduled(
   return { ...message, ...time, kind, id: stableId(kind, time.at, JSON.stringify(message)) };
 }
 
-/** Cancels what is no longer wanted, and returns what the phone has yet to be given, soonest first. */
-export async function pruneSchedule(
-  notifier: Notifier,
-  wanted: readonly ScheduledNotification[],
+interface ScheduleChanges {
+  obsoleteIds: string[];
+  /** Every future notification that belongs in the schedule, soonest first. */
+  upcoming: ScheduledNotification[];
+  /** The subset of `upcoming` that is not in `scheduledIds`. */
+  missing: ScheduledNotification[];
+}
+
+export function diffSchedule(
+  planned: readonly ScheduledNotification[],
+  scheduledIds: readonly string[],
   now: number,
-): Promise<ScheduledNotification[]> {
-  const held = new Set(await notifier.listScheduledIds());
-  // Android may deliver late, so one that is overdue stays. It is never scheduled again.
-  const kept = wanted
-    .filter(({ id, at }) => at > now || held.has(id))
+): ScheduleChanges {
+  // Android's inexact alarms can fire late, so an overdue notification is neither cancelled nor rescheduled.
+  const retained = planned
+    .filter(({ id, at }) => at > now || scheduledIds.includes(id))
     .sort((a, b) => a.at - b.at)
-    .slice(0, MOST_SCHEDULED);
-  const keptIds = new Set(kept.map(({ id }) => id));
-  await Promise.allSettled([...held].filter((id) => !keptIds.has(id)).map((id) => notifier.cancel(id)));
-  return kept.filter(({ id }) => !held.has(id));
+    .slice(0, MAX_SCHEDULED_COUNT);
+  const retainedIds = new Set(retained.map(({ id }) => id));
+  return {
+    obsoleteIds: scheduledIds.filter((id) => !retainedIds.has(id)),
+    upcoming: retained.filter(({ at }) => at > now),
+    missing: retained.filter(({ id }) => !scheduledIds.includes(id)),
+  };
 }

@@ -12,7 +12,7 @@ import type { Reader } from '../../data/store/store';
 import type { AccountContext } from '../account/context';
 import type { PhoneState } from '../account/corePorts';
 import type { NotificationPermission, NotificationPorts, ScheduledNotification } from './ports';
-import { pruneSchedule, toScheduled } from './schedule';
+import { diffSchedule, toScheduled } from './schedule';
 import { startStandingJob } from './standingJob';
 
 /** Every notification of one kind that is still wanted. Those whose time has passed are not shown. */
@@ -43,8 +43,9 @@ export function startNotifications(context: AccountContext<NotificationPorts>): 
   ]);
   const permission = observable.box<NotificationPermission>();
   const setPermission = action((value: NotificationPermission) => permission.set(value));
+  let hasScheduledSinceLaunch = false;
 
-  async function listWanted(reader: Reader): Promise<ScheduledNotification[]> {
+  async function listPlanned(reader: Reader): Promise<ScheduledNotification[]> {
     // Not through `reader`, which would then watch every local value.
     const muted = await mutedKinds.get(store);
     const lists = [...plans]
@@ -55,13 +56,21 @@ export function startNotifications(context: AccountContext<NotificationPorts>): 
     return (await Promise.all(lists)).flat();
   }
 
-  async function schedule(wanted: readonly ScheduledNotification[]): Promise<void> {
-    const missing = await pruneSchedule(notifier, wanted, clock.now());
+  async function updateSchedule(planned: readonly ScheduledNotification[]): Promise<void> {
+    const scheduledIds = await notifier.listScheduledIds();
+    const { obsoleteIds, upcoming, missing } = diffSchedule(planned, scheduledIds, clock.now());
+    await Promise.allSettled(obsoleteIds.map((id) => notifier.cancel(id)));
+
     setPermission(await notifier.getPermission());
-    if (permission.get() === 'granted')
-      await Promise.allSettled(missing.map((due) => notifier.schedule(due)));
-    // Not awaited: the question can stay on screen for as long as the user likes.
-    else if (missing.length > 0 && inForeground.get()) askOnce().catch(ignore);
+    if (permission.get() !== 'granted') {
+      // Not awaited: the system dialog stays open until the user answers.
+      if (missing.length > 0 && inForeground.get()) askOnce().catch(ignore);
+      return;
+    }
+    // A force stop on Android cancels the alarms but leaves them in `scheduledIds`, so each launch sets them again.
+    const unscheduled = hasScheduledSinceLaunch ? missing : upcoming;
+    await Promise.allSettled(unscheduled.map((notification) => notifier.schedule(notification)));
+    hasScheduledSinceLaunch = true;
   }
 
   async function askOnce(): Promise<void> {
@@ -76,7 +85,7 @@ export function startNotifications(context: AccountContext<NotificationPorts>): 
 
   context.onClose(() => notifier.clear().catch(ignore));
   const refresh = startStandingJob(context, async (reader) =>
-    schedule(await listWanted(reader)).catch(ignore),
+    updateSchedule(await listPlanned(reader)).catch(ignore),
   );
 
   return {
