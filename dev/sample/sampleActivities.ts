@@ -1,7 +1,7 @@
 import { type ActivityKind, activitySessions } from '@health/domain/activities/activitySession';
 import type { Effort } from '@health/domain/activities/detection/detectEfforts';
 import { activityRoutes, type Fix, packRoute } from '@health/domain/activities/route/activityRoute';
-import { totalsOf, trackOf } from '@health/domain/activities/route/track';
+import { buildTrack, getRouteTotals } from '@health/domain/activities/route/track';
 import { withFigures } from '@health/domain/activities/sessionFigures';
 import { lengthMs } from '@health/domain/activities/span';
 import type { Person } from '@health/domain/profile/person';
@@ -58,7 +58,7 @@ export function addSampleActivities(
       const dice = diceFor(plan, 'routes', day);
       const tracked = dice.next() < 0.5 || effort.kind !== 'walk' || plan.heavy;
       const fixes = tracked ? fixesAlong(effort, dice) : [];
-      const outline = { id, ...effort, ...totalsOf(trackOf(fixes, effort)), weightKg: WEIGHT_KG };
+      const outline = { id, ...effort, ...getRouteTotals(buildTrack(fixes, effort)), weightKg: WEIGHT_KG };
       const { maxHr, ...session } = withFigures(
         { ...outline, detectedBy: tracked ? 'manual' : 'auto' },
         { steps: [], heartRate: [] },

@@ -45,6 +45,8 @@ const schema = object({
   distanceM: boundedField(0, 10_000_000),
   /** Leaves out pauses and stops. Only a route gives it. */
   movingS: secondsField,
+  /** Unpaused time before the first fix, after the last or across a jump. Set only with a route. */
+  untrackedS: secondsField,
   steps: boundedField(0, 1_000_000),
   avgHr: boundedField(0, 300),
   zoneSeconds: array(secondsField.required()).min(zoneFloorsPct.length).max(zoneFloorsPct.length).required(),

@@ -1,4 +1,4 @@
-import { sessionKcal } from '../energy/sessionKcal';
+import { estimateSessionKcal } from '../energy/sessionKcal';
 import { maxHrOf, zoneFloorsPct, zoneOf } from '../heart/zones';
 import { sum } from '../lists';
 import type { Person } from '../profile/person';
@@ -53,7 +53,7 @@ export function withFigures(
     ...outline,
     maxHr,
     durationS: Math.round(totalMs(active) / SECOND_MS),
-    kcal: Math.round(sessionKcal(outline, wornMinutesOf(steps, heartRate), body)),
+    kcal: Math.round(estimateSessionKcal(outline, wornMinutesOf(steps, heartRate), body)),
     steps: outline.kind === 'cycle' || stepCount < 1 ? undefined : Math.round(stepCount),
     ...heartFigures(heartRate, active, maxHr),
   };

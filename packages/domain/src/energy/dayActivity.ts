@@ -6,7 +6,7 @@ import { type LocalDay, midnightOf } from '../time/localDay';
 import type { WornMinute } from '../wearables/wornMinutes';
 import { type Body, rateAtCadence, rateAtMet, restingRate } from './burnRates';
 import { MODERATE, VIGOROUS } from './mets';
-import { sessionKcal } from './sessionKcal';
+import { estimateSessionKcal } from './sessionKcal';
 
 interface DayActivity {
   /** Leaves out the resting burn. */
@@ -15,7 +15,7 @@ interface DayActivity {
 }
 
 export function activeKcalOf(session: ActivitySession, body: Body): number {
-  const kcal = session.kcal ?? sessionKcal(session, [], body);
+  const kcal = session.kcal ?? estimateSessionKcal(session, [], body);
   return Math.max(0, kcal - (restingRate(body) * session.durationS) / 60);
 }
 

@@ -6,7 +6,10 @@ import type { WornMinute } from '../wearables/wornMinutes';
 import { type Body, rateAtCadence, rateAtHeartRate, rateAtMet, restingRate } from './burnRates';
 import { EXERCISE_MAX_HR_PCT, metAtOwnPace, metAtSpeed } from './mets';
 
-type Exercise = Pick<ActivitySession, 'kind' | 'startAt' | 'endAt' | 'pauses' | 'distanceM' | 'movingS'>;
+type Exercise = Pick<
+  ActivitySession,
+  'kind' | 'startAt' | 'endAt' | 'pauses' | 'distanceM' | 'movingS' | 'untrackedS'
+>;
 
 function measuredRate(kind: ActivityKind, { steps, bpm = 0 }: WornMinute, body: Body): number | undefined {
   // The heart-rate formula was fitted on hard exercise, and reads high for a walk.
@@ -16,8 +19,8 @@ function measuredRate(kind: ActivityKind, { steps, bpm = 0 }: WornMinute, body: 
 }
 
 /** All the energy of a session, resting burn included: by speed, else by what was worn, else by its kind. */
-export function sessionKcal(exercise: Exercise, minutes: readonly WornMinute[], body: Body): number {
-  const { kind, distanceM = 0, movingS = 0 } = exercise;
+export function estimateSessionKcal(exercise: Exercise, minutes: readonly WornMinute[], body: Body): number {
+  const { kind, distanceM = 0, movingS = 0, untrackedS = 0 } = exercise;
   const active = activeSpansOf(exercise);
   const totalMin = totalMs(active) / MINUTE_MS;
   const resting = restingRate(body);
@@ -33,10 +36,13 @@ export function sessionKcal(exercise: Exercise, minutes: readonly WornMinute[], 
   }
 
   const movingMin = Math.min(totalMin, movingS / 60);
-  // A route that covers little of the effort means a treadmill or a lost signal.
-  if (movingMin > measuredMin / 2) {
+  // A route with less moving time than this indicates a treadmill or a lost signal.
+  if (movingMin > Math.max(measuredMin / 2, totalMin / 10)) {
     const met = metAtSpeed(kind, (3.6 * distanceM) / movingS);
-    return movingMin * rateAtMet(met, body) + (totalMin - movingMin) * resting;
+    // Untracked time counts at the route's speed, up to the exercise time that a wearable measured.
+    const maxExerciseMin = measuredMin > 0 ? Math.max(movingMin, measuredMin) : totalMin;
+    const exerciseMin = Math.min(maxExerciseMin, movingMin + untrackedS / 60);
+    return exerciseMin * rateAtMet(met, body) + (totalMin - exerciseMin) * resting;
   }
   // Where steps were being counted, a minute without any was a rest.
   const rested = kind !== 'cycle' && measuredMin > totalMin / 2 && minutes.some(({ steps }) => steps > 0);

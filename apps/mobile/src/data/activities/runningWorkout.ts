@@ -1,16 +1,14 @@
+import { activitySessions, daysTouched } from '@health/domain/activities/activitySession';
 import type { Fix } from '@health/domain/activities/route/activityRoute';
 import { orderedFixes } from '@health/domain/activities/route/believableFixes';
-import { type Progress, totalsOf, trackOf } from '@health/domain/activities/route/track';
-import type { SessionSamples } from '@health/domain/activities/sessionFigures';
-import { outlineOf, type Workout } from '@health/domain/activities/workout';
+import { createCheckpoint, extendCheckpoint } from '@health/domain/activities/route/checkpoint';
+import { getRouteTotals, type RouteTotals } from '@health/domain/activities/route/track';
+import type { Workout } from '@health/domain/activities/workout';
 import { Q } from '@nozbe/watermelondb';
 import type { Reader, Transaction } from '../store/store';
-import { getSessionSamples } from './sessionSamples';
-import { workoutFixes, workouts } from './tables';
+import { type FixRow, workoutFixes, workouts } from './tables';
 
-// iOS sends a fix every second whatever it is asked for.
-const LEAST_FIX_GAP_MS = 1500;
-const FIXES_PER_ROW = 100;
+const FIXES_PER_ROW = 120;
 
 export const getWorkout = async (reader: Reader): Promise<Workout | undefined> =>
   (await reader.list(workouts))[0];
@@ -18,38 +16,40 @@ export const getWorkout = async (reader: Reader): Promise<Workout | undefined> =
 export const listWorkoutFixes = async (reader: Reader): Promise<Fix[]> =>
   orderedFixes((await reader.list(workoutFixes)).flatMap(({ fixes }) => fixes));
 
-export async function appendFixes(transaction: Transaction, fixes: readonly Fix[]): Promise<void> {
-  const [last] = await transaction.list(workoutFixes, Q.sortBy('id', Q.desc), Q.take(1));
-  const nextId = String(Number(last?.id ?? 0) + 1).padStart(6, '0');
-  const row = last && last.fixes.length < FIXES_PER_ROW ? last : { id: nextId, fixes: [] as Fix[] };
-  let lastAt = last?.fixes.at(-1)?.t ?? 0;
-  for (const fix of orderedFixes(fixes)) {
-    if (Math.abs(fix.t - lastAt) < LEAST_FIX_GAP_MS) continue;
-    row.fixes.push(fix);
-    lastAt = fix.t;
-    transaction.put(workoutFixes, [row]);
+const getLastFixRow = async (reader: Reader): Promise<FixRow | undefined> =>
+  (await reader.list(workoutFixes, Q.sortBy('id', Q.desc), Q.take(1)))[0];
+
+export async function appendFixes(transaction: Transaction, workout: Workout, fixes: Fix[]): Promise<void> {
+  if (fixes.length === 0) return;
+  const lastRow = await getLastFixRow(transaction);
+  if (lastRow && lastRow.fixes.length < FIXES_PER_ROW) {
+    transaction.put(workoutFixes, [{ ...lastRow, fixes: [...lastRow.fixes, ...fixes] }]);
+    return;
   }
+  const id = String(Number(lastRow?.id ?? 0) + 1).padStart(6, '0');
+  const checkpoint = createCheckpoint(await listWorkoutFixes(transaction), workout);
+  transaction.put(workoutFixes, [{ id, checkpoint, fixes }]);
 }
 
-export async function dropWorkout(transaction: Transaction, { id }: Workout): Promise<void> {
-  transaction.drop(workouts, [id]);
+export async function dropWorkout(transaction: Transaction, workout: Workout): Promise<void> {
+  // Detection skipped the samples from `startAt` onwards while the workout was running.
+  transaction.markStale(activitySessions, daysTouched({ ...workout, endAt: workout.heardAt }));
+  transaction.drop(workouts, [workout.id]);
   transaction.drop(
     workoutFixes,
     (await transaction.list(workoutFixes)).map((row) => row.id),
   );
 }
 
-/** What has been measured of the running workout. */
-export async function getWorkoutProgress(
+/** Reruns on every fix, so it reads only the last row. */
+export async function getRouteProgress(
   reader: Reader,
-): Promise<{ totals?: Progress; lastFixAt?: number; samples: SessionSamples } | undefined> {
+): Promise<{ totals?: RouteTotals; lastFixAt?: number }> {
   const workout = await getWorkout(reader);
-  if (!workout) return undefined;
-  const outline = outlineOf(workout);
-  const fixes = await listWorkoutFixes(reader);
+  const lastRow = await getLastFixRow(reader);
+  if (!workout || !lastRow) return {};
   return {
-    totals: totalsOf(trackOf(fixes, outline)),
-    lastFixAt: fixes.at(-1)?.t,
-    samples: await getSessionSamples(reader, outline),
+    totals: getRouteTotals(extendCheckpoint(lastRow.checkpoint, lastRow.fixes, workout)),
+    lastFixAt: lastRow.fixes.at(-1)?.t,
   };
 }

@@ -1,5 +1,5 @@
 import { type ActivitySession, activitySessions } from '@health/domain/activities/activitySession';
-import { type Track, trackOf } from '@health/domain/activities/route/track';
+import { type Track, buildTrack } from '@health/domain/activities/route/track';
 import { recoveryAfter } from '@health/domain/heart/recovery';
 import { MINUTE_MS } from '@health/domain/time/durations';
 import type { Reader } from '../store/store';
@@ -16,7 +16,7 @@ export async function getSessionDetail(reader: Reader, id: string): Promise<Sess
   const session = await reader.get(activitySessions, id);
   if (!session) return undefined;
   const { endAt } = session;
-  const track = trackOf(await listFixes(reader, id), session);
+  const track = buildTrack(await listFixes(reader, id), session);
   const heartRate = await listSamples(reader, 'hr', {
     startAt: endAt - MINUTE_MS,
     endAt: endAt + 2 * MINUTE_MS,

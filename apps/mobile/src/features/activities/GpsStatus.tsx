@@ -10,6 +10,9 @@ export const GpsStatus = observer(function GpsStatus({ hasFix }: { hasFix: boole
   const { activities, ports } = useAccount();
   const { backgroundGps } = useUser().profile;
   const icon = 'map-marker-off-outline';
+  const settingsButton = (
+    <Button variant="quiet" label="Open phone settings" onPress={ports.location.openSettings} />
+  );
   switch (activities.workout.gps.get()) {
     case 'off':
       return backgroundGps ? null : <Notice icon={icon} message={GPS_IS_OFF} />;
@@ -19,7 +22,13 @@ export const GpsStatus = observer(function GpsStatus({ hasFix }: { hasFix: boole
           icon={icon}
           message="Location is not allowed, so no route is recorded. Everything else still is."
         >
-          <Button variant="quiet" label="Open phone settings" onPress={ports.location.openSettings} />
+          {settingsButton}
+        </Notice>
+      );
+    case 'approximate':
+      return (
+        <Notice icon={icon} message="A route needs precise location. Everything else is still recorded.">
+          {settingsButton}
         </Notice>
       );
     case 'unavailable':

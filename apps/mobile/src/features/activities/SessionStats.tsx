@@ -21,8 +21,11 @@ export function SessionStats({
       {distanceM !== undefined && (
         <Stat label="Distance" parts={formats.parts(distanceM, formats.units.distance)} />
       )}
-      {distanceM !== undefined && movingS > 0 && (
-        <Stat label={paceLabel(kind)} parts={paceParts(kind, distanceM / movingS, formats)} />
+      {distanceM !== undefined && (
+        <Stat
+          label={paceLabel(kind)}
+          parts={paceParts(kind, movingS > 0 ? distanceM / movingS : 0, formats)}
+        />
       )}
       {kcal !== undefined && (
         <Stat label="Calories" parts={formats.figure('totalKcal', { totalKcal: kcal })} />

@@ -1,3 +1,4 @@
+import { MAX_SESSION_MS } from '@health/domain/activities/activitySession';
 import { LOST_SIGNAL_MS } from '@health/domain/activities/route/believableFixes';
 import { withFigures } from '@health/domain/activities/sessionFigures';
 import { heard, outlineOf, type Workout } from '@health/domain/activities/workout';
@@ -5,7 +6,8 @@ import { maxHrOf, zoneOf } from '@health/domain/heart/zones';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useState } from 'react';
-import { getWorkoutProgress } from '../../data/activities/runningWorkout';
+import { getRouteProgress } from '../../data/activities/runningWorkout';
+import { getSessionSamples } from '../../data/activities/sessionSamples';
 import { getWeightKgOn } from '../../data/profile/profileQueries';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -49,15 +51,22 @@ const LiveRate = observer(function LiveRate(): ReactNode {
   );
 });
 
-export function WorkoutFigures({ workout }: { workout: Workout }): ReactNode {
+export const WorkoutFigures = observer(function WorkoutFigures({ workout }: { workout: Workout }): ReactNode {
+  const isGpsOn = useAccount().activities.workout.gps.get() === 'on';
   const { profile, person, today } = useUser();
   const now = useNow();
-  const progress = useLive(getWorkoutProgress).value;
+  const { startAt } = workout;
+  const progress = useLive(getRouteProgress).value;
+  const samples = useLive(getSessionSamples, { startAt, endAt: startAt + MAX_SESSION_MS }).value;
   const weightKg = useLive(getWeightKgOn, profile, today).value;
-  if (!progress || weightKg === undefined) return <Spinner />;
+  if (!progress || !samples || weightKg === undefined) return <Spinner />;
 
-  const outline = { ...outlineOf(heard(workout, now)), ...progress.totals, weightKg };
-  const session = withFigures(outline, progress.samples, person);
+  const routeTotals = progress.totals ?? (isGpsOn ? { distanceM: 0, movingS: 0 } : undefined);
+  const session = withFigures(
+    { ...outlineOf(heard(workout, now)), ...routeTotals, weightKg },
+    samples,
+    person,
+  );
   return (
     <>
       <Card>
@@ -78,4 +87,4 @@ export function WorkoutFigures({ workout }: { workout: Workout }): ReactNode {
       {workout.withGps && <GpsStatus hasFix={now - (progress.lastFixAt ?? 0) <= LOST_SIGNAL_MS} />}
     </>
   );
-}
+});

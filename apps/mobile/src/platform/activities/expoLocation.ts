@@ -15,7 +15,12 @@ import { defineTask } from 'expo-task-manager';
 import { action, observable, when } from 'mobx';
 import { Linking } from 'react-native';
 import type { CorePorts } from '../../services/account/corePorts';
-import type { FixListener, LocationSource, ReportedFix } from '../../services/activities/ports';
+import type {
+  FixListener,
+  LocationFailure,
+  LocationSource,
+  ReportedFix,
+} from '../../services/activities/ports';
 
 const TASK = 'activity-route';
 const ACCOUNT_WAIT_MS = 15_000;
@@ -23,7 +28,8 @@ const ACCOUNT_WAIT_MS = 15_000;
 // Updates that begin with the app open need only "while using" access on either platform.
 const options: LocationTaskOptions = {
   accuracy: Accuracy.Highest,
-  timeInterval: 2000,
+  // iOS ignores this and also delivers one fix a second. Longer intervals shorten the measured distance.
+  timeInterval: 1000,
   distanceInterval: 0,
   // In the background, fixes come in batches so that the app wakes less often.
   deferredUpdatesInterval: 10_000,
@@ -42,6 +48,14 @@ const toFix = ({ coords, timestamp }: LocationObject): ReportedFix => ({
   t: timestamp,
   accuracyM: coords.accuracy ?? undefined,
 });
+
+async function findAccessFailure(): Promise<LocationFailure | undefined> {
+  // Checked first, because iOS reports the permission as denied while location services are off.
+  if (!(await hasServicesEnabledAsync())) return 'unavailable';
+  const { granted, ios, android } = await getForegroundPermissionsAsync();
+  if (!granted) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : undefined;
+}
 
 /** Must be made while the bundle loads, because the system may start the app only to deliver fixes. */
 export function expoLocation({ inForeground, reportError }: CorePorts): LocationSource {
@@ -66,8 +80,11 @@ export function expoLocation({ inForeground, reportError }: CorePorts): Location
       await requestForegroundPermissionsAsync();
     },
     async start() {
-      if (!(await getForegroundPermissionsAsync()).granted) return stop().then(() => fail('denied'));
-      if (!(await hasServicesEnabledAsync())) return stop().then(() => fail('unavailable'));
+      const failure = await findAccessFailure();
+      if (failure) {
+        await stop();
+        return fail(failure);
+      }
       // Android starts its foreground service only with the app open, and a restored task comes without one.
       if (!startedHere && inForeground.get()) {
         await startLocationUpdatesAsync(TASK, options);

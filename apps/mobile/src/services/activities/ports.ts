@@ -5,7 +5,8 @@ export interface ReportedFix extends Fix {
   accuracyM: number | undefined;
 }
 
-export type LocationFailure = 'denied' | 'unavailable';
+/** `approximate` means that the user granted location access without precise location. */
+export type LocationFailure = 'denied' | 'approximate' | 'unavailable';
 
 export type FixListener = (fixes: readonly ReportedFix[]) => Promise<void>;
 

@@ -5,7 +5,7 @@ import {
 } from '@health/domain/activities/activitySession';
 import { deletedSessions } from '@health/domain/activities/deletedSession';
 import { activityRoutes } from '@health/domain/activities/route/activityRoute';
-import { totalsOf, trackOf } from '@health/domain/activities/route/track';
+import { buildTrack, getRouteTotals } from '@health/domain/activities/route/track';
 import { detectedSessions } from '../../data/activities/detectedSessions';
 import { listFixes } from '../../data/activities/sessionQueries';
 import { measureSession } from '../../data/activities/sessionSamples';
@@ -14,7 +14,7 @@ import type { AccountContext } from '../account/context';
 import type { Undo } from '../account/undoableDeletes';
 import type { ActivityPorts } from './ports';
 import { startWorkouts, type WorkoutService } from './startWorkouts';
-import type { StartHeartRate } from './workoutSensors';
+import type { HeartRateSource } from './workoutSensors';
 
 export interface ActivitiesService {
   workout: WorkoutService;
@@ -24,13 +24,13 @@ export interface ActivitiesService {
 
 export function startActivities(
   context: AccountContext<ActivityPorts>,
-  { liveHeartRate }: { liveHeartRate: { start: StartHeartRate } },
+  { liveHeartRate }: { liveHeartRate: HeartRateSource },
 ): ActivitiesService {
   const { store, derivations, deletes, ports } = context;
   derivations.add(detectedSessions);
 
   return {
-    workout: startWorkouts(context, liveHeartRate.start),
+    workout: startWorkouts(context, liveHeartRate),
 
     changeKind: (id, kind) =>
       store.write(async (transaction) => {
@@ -39,7 +39,7 @@ export function startActivities(
           await getProfile(transaction),
         ];
         if (!session || !profile || session.kind === kind) return;
-        const totals = totalsOf(trackOf(await listFixes(transaction, id), { ...session, kind }));
+        const totals = getRouteTotals(buildTrack(await listFixes(transaction, id), { ...session, kind }));
         const edited = { ...session, ...totals, kind, kindEdited: true };
         // Figures that came from elsewhere stay as they were given.
         const ours = session.weightKg !== undefined;

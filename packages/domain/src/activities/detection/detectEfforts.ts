@@ -1,4 +1,4 @@
-import { EXERCISE_MAX_HR_PCT } from '../../energy/mets';
+import { MODERATE } from '../../energy/mets';
 import { mean } from '../../lists';
 import { MINUTE_MS, SECOND_MS } from '../../time/durations';
 import { MOTION_EPOCH_S, type MotionEpoch } from '../../wearables/motionEpoch';
@@ -64,18 +64,19 @@ function isActive(minute: readonly MotionEpoch[], kind: ActivityKind): boolean {
     : minute.filter(kindByCadence).length >= least;
 }
 
-function exertionTest(heartRate: readonly Sample[], maxHr: number): (startAt: number) => boolean {
+/** The predicate is true if the mean heart rate in the `OPENING_MS` from `startAt` is at least moderate. */
+function createExertionPredicate(heartRate: readonly Sample[], maxHr: number): (startAt: number) => boolean {
   const bpmByMinute = new Map(wornMinutesOf([], heartRate).map(({ at, bpm }) => [at, bpm]));
-  let known = { minuteAt: NaN, raised: false };
+  let cached = { minuteAt: NaN, raised: false };
   return (startAt) => {
     const minuteAt = startOfMinute(startAt);
-    if (minuteAt !== known.minuteAt) {
+    if (minuteAt !== cached.minuteAt) {
       const rates = Array.from({ length: OPENING_MS / MINUTE_MS }, (_, i) =>
         bpmByMinute.get(minuteAt + i * MINUTE_MS),
       ).filter((bpm) => bpm !== undefined);
-      known = { minuteAt, raised: rates.length > 0 && mean(rates) * 100 >= EXERCISE_MAX_HR_PCT * maxHr };
+      cached = { minuteAt, raised: rates.length > 0 && mean(rates) * 100 >= MODERATE.maxHrPct * maxHr };
     }
-    return known.raised;
+    return cached.raised;
   };
 }
 
@@ -89,7 +90,7 @@ export function detectEfforts(
   maxHr: number,
 ): Effort[] {
   // A wrist on a handlebar moves much like one at a keyboard, so a ride also needs a raised pulse.
-  const pulseIsRaised = exertionTest(heartRate, maxHr);
+  const pulseIsRaised = createExertionPredicate(heartRate, maxHr);
   const efforts: Effort[] = [];
   let open: Effort | undefined;
 
