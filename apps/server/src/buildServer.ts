@@ -10,6 +10,7 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { resetRoutes } from './accounts/resetRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
 import type { Dependencies } from './dependencies';
+import { registerDerivedRoutes } from './derived/derivedRoutes';
 import { addressOf } from './http/address';
 import { ApiError, sendError } from './http/errors';
 import { limitRate, requireOwner } from './http/guards';
@@ -72,6 +73,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     requireOwner(owned, options);
     accountRoutes(owned, options);
     changeRoutes(owned, options);
+    registerDerivedRoutes(owned, options);
     for (const entity of entities) entityRoutes(owned, options, entity);
     done();
   });

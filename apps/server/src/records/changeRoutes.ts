@@ -1,4 +1,4 @@
-import { boundedField, choiceField, idField, instantField } from '@health/domain/entities/fields';
+import { choiceField, idField, instantField } from '@health/domain/entities/fields';
 import { acceptPush } from '@health/sync/ledger/acceptPush';
 import { CURSOR_PATTERN, progressAt } from '@health/sync/ledger/cursor';
 import { readChanges } from '@health/sync/ledger/readChanges';
@@ -11,9 +11,8 @@ import { ApiError } from '../http/errors';
 import { userParams } from '../http/guards';
 import { route } from '../http/route';
 import { withLedger } from './postgresLedger';
+import { limitField } from './queryFields';
 import { writeRules } from './writeRules';
-
-export const limitField = boundedField(1, MAX_BATCH_RECORDS).integer();
 
 const cursor = string().matches(CURSOR_PATTERN);
 const stamp = string().matches(STAMP_PATTERN).required();

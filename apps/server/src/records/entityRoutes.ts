@@ -1,5 +1,5 @@
 import type { Entity, Identified } from '@health/domain/entities/definition';
-import { dayField, idField } from '@health/domain/entities/fields';
+import { idField } from '@health/domain/entities/fields';
 import { ALL_DAYS } from '@health/domain/time/localDay';
 import { writeRecords } from '@health/sync/ledger/acceptPush';
 import { stampAfter } from '@health/sync/records/stamp';
@@ -9,10 +9,10 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import { userParams } from '../http/guards';
 import { route } from '../http/route';
-import { limitField } from './changeRoutes';
 import { completeBody } from './completeBody';
 import { withLedger } from './postgresLedger';
-import { checkedRange, getValue, listPage } from './recordQueries';
+import { fromField, limitField, untilField, validateRange } from './queryFields';
+import { getValue, listPage } from './recordQueries';
 import { writeRules } from './writeRules';
 
 const DEFAULT_LIMIT = 200;
@@ -54,8 +54,8 @@ export function entityRoutes(app: FastifyInstance, dependencies: Dependencies, e
     summary: `List ${name}, in order of id`,
     params: userParams,
     query: object({
-      from: dayField.meta({ description: 'The first local day' }),
-      until: dayField.meta({ description: 'The day after the last' }),
+      from: fromField,
+      until: untilField,
       after: idField.meta({ description: 'The `next` of the page before' }),
       limit: limitField,
     }),
@@ -63,7 +63,7 @@ export function entityRoutes(app: FastifyInstance, dependencies: Dependencies, e
     handle({ caller, query: { from, until, after = '', limit = DEFAULT_LIMIT } }) {
       const range =
         (from ?? until)
-          ? checkedRange({ from: from ?? ALL_DAYS.from, until: until ?? ALL_DAYS.until })
+          ? validateRange({ from: from ?? ALL_DAYS.from, until: until ?? ALL_DAYS.until })
           : undefined;
       return listPage(database.query, caller.uid, entity, { range, after, limit });
     },

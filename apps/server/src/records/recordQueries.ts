@@ -1,20 +1,8 @@
 import type { Entity, Identified } from '@health/domain/entities/definition';
-import { type DayRange, daysBetween, isLocalDay } from '@health/domain/time/localDay';
+import type { DayRange } from '@health/domain/time/localDay';
 import { type Entry, recencyOfDay } from '@health/sync/ledger/ledger';
 import type { Query } from '../db/database';
-import { ApiError } from '../http/errors';
 import { pageOf } from './postgresLedger';
-
-export function checkedRange(range: DayRange, maxDays = Infinity): DayRange {
-  const refuse = (message: string): never => {
-    throw new ApiError('invalid', { message });
-  };
-  for (const end of ['from', 'until'] as const)
-    if (!isLocalDay(range[end])) refuse(`${end} is not a real day`);
-  if (range.until <= range.from) refuse('until must be later than from');
-  if (daysBetween(range.from, range.until) > maxDays) refuse(`Ask for at most ${maxDays} days at a time`);
-  return range;
-}
 
 export async function getValue<Value extends Identified>(
   query: Query,

@@ -10,22 +10,25 @@ const isLater = (first: SyncRecord, second: SyncRecord): boolean =>
     ? JSON.stringify(first.data) > JSON.stringify(second.data)
     : first.stamp > second.stamp;
 
-/** The one merge, for phone and server. It returns `held` itself when `incoming` changes nothing. */
+/** The merge function of both phone and server. Returns `stored` itself when `incoming` changes nothing. */
 export function mergeRecords(
-  held: SyncRecord | undefined,
+  stored: SyncRecord | undefined,
   incoming: SyncRecord,
-  entity: Pick<Entity, 'merge'>,
+  { merge, schema }: Partial<Pick<Entity, 'merge' | 'schema'>>,
 ): SyncRecord {
-  if (!held) return incoming;
-  if (held.data === null) return held;
+  if (!stored) return incoming;
+  if (stored.data === null) return stored;
   if (incoming.data === null) return incoming;
-  const later = isLater(incoming, held) ? incoming : held;
-  if (!entity.merge) return later;
-  const earlier = later === held ? incoming : held;
-  // Spreading both keeps the fields of a newer app, which this app's merge does not know.
-  const united = {
+  const [earlier, later] = isLater(incoming, stored) ? [stored, incoming] : [incoming, stored];
+  if (!merge) return later;
+
+  // `merge` decides the fields in `schema`, including their absence. Fields from a newer app version are preserved.
+  const unknownFields = Object.entries({ ...earlier.data, ...later.data }).filter(
+    ([name]) => !schema?.fields[name],
+  );
+  const merged = {
     ...later,
-    data: { ...earlier.data, ...later.data, ...entity.merge(held.data, incoming.data) },
+    data: { ...merge(stored.data, incoming.data), ...Object.fromEntries(unknownFields) },
   };
-  return sameData(united, held) ? held : united;
+  return sameData(merged, stored) ? stored : merged;
 }
