@@ -11,6 +11,8 @@ export const sleepMetrics = [
   'awakenings',
 ] as const satisfies MetricId[];
 
+export const isSleepMetric = (metric: MetricId): boolean => sleepMetrics.some((id) => id === metric);
+
 /** Each day's night. Naps are left out. */
 export const rollUpSleep = (records: readonly SleepNight[]): Rollup[] =>
   [...groupBy(records, ({ date }) => date)].flatMap(([date, own]) => {

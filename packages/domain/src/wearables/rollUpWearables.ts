@@ -59,7 +59,7 @@ interface DayInputs {
   imported(type: MeasurementType): number[];
 }
 
-const HR_PART_MS = 10 * MINUTE_MS;
+export const HR_PART_MS = 10 * MINUTE_MS;
 
 /** A daily total cannot be split into minutes, so it counts only on a day when no wearable counted steps. */
 function stepsOf({ chunks, minutes, imported }: DayInputs, counted: boolean): number[] {

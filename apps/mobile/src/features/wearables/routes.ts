@@ -1,1 +1,1 @@
-export type WearableRoutes = { LiveHeartRate: undefined };
+export type WearableRoutes = { LiveHeartRate: undefined; MaxHeartRate: undefined };

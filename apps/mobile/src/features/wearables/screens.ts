@@ -1,7 +1,9 @@
+import { LiveHeartRateScreen } from '../heart/LiveHeartRateScreen';
+import { MaxHeartRateScreen } from '../heart/MaxHeartRateScreen';
 import type { ScreensFor } from '../shell/navigation';
-import { LiveHeartRateScreen } from './LiveHeartRateScreen';
 import type { WearableRoutes } from './routes';
 
 export const wearableScreens: ScreensFor<WearableRoutes> = {
   LiveHeartRate: { title: 'Live heart rate', component: LiveHeartRateScreen },
+  MaxHeartRate: { title: 'Maximum heart rate', component: MaxHeartRateScreen },
 };

@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export function LiveHeartRateScreen(): ReactNode {
-  return null;
-}
