@@ -72,7 +72,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(dev|apps/[^/]+)/(dist|\\.expo)/' },
+    exclude: { path: '^(dev|apps/[^/]+|bench/screens/baseline)/(dist|\\.expo)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

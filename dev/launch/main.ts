@@ -31,8 +31,9 @@ async function main(): Promise<void> {
     ? await startDevServer({ databaseUrl, port: Number(PORT), appOrigins })
     : undefined;
 
-  const expo = runExpo(['start', '--port', String(appPort)], ['ignore', 'inherit', 'inherit'], {
-    EXPO_PUBLIC_SERVER_URL: server?.url ?? '',
+  const expo = runExpo(['start', '--port', String(appPort)], {
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { EXPO_PUBLIC_SERVER_URL: server?.url ?? '' },
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 

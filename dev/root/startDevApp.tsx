@@ -11,6 +11,7 @@ import { syncKit } from '../sync/kit';
 import { transferKit } from '../transfer/kit';
 import { wearableKit } from '../wearables/kit';
 import { Bench } from './Bench';
+import { TextSizePanel } from './TextSizePanel';
 
 /** The browser's root: the real app and storage, with stand-ins for what only a phone has. */
 export function startDevApp(): void {
@@ -39,6 +40,7 @@ export function startDevApp(): void {
     sync.Panel,
     SamplePanel,
     InsightPanel,
+    TextSizePanel,
     ...[devices, wearables, activities, notifications, doctor, transfer].map(({ Panel }) => Panel),
   ];
   createRoot(document.getElementById('bench') as HTMLElement).render(

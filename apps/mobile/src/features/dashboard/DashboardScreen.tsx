@@ -53,6 +53,11 @@ export function DashboardScreen(): ReactNode {
           message="Readings from your cuff, scale, thermometer or watch will appear here. You can also add them by hand."
         >
           <Button label="Pair a device" onPress={() => navigation.navigate('AddDevice')} />
+          <Button
+            label="Import from another app"
+            variant="quiet"
+            onPress={() => navigation.navigate('Import')}
+          />
         </EmptyState>
       )}
       {cards?.map((card) => (

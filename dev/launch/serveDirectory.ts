@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
-export async function serveFolder(folder: string): Promise<{ url: string; close: () => void }> {
-  const server = createServer(sirv(folder, { single: true, etag: true })).listen(0, '127.0.0.1');
+export async function serveDirectory(directory: string): Promise<{ url: string; close: () => void }> {
+  const server = createServer(sirv(directory, { single: true, etag: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
