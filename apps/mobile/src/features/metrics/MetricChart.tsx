@@ -1,43 +1,44 @@
 import { figureText } from '@health/domain/format/quantityFormats';
 import { type MetricId, titleOf } from '@health/domain/metrics/catalogue';
-import { type ReactNode, useMemo, useState } from 'react';
-import { listChartMarkers } from '../../data/doctor/markerQueries';
-import { getGoalOverlay } from '../../data/goals/goalOverlay';
-import type { MetricPeriod } from '../../data/metrics/metricPeriod';
+import { DAY_MS } from '@health/domain/time/durations';
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import type { MetricChartData } from '../../data/metrics/metricChartData';
 import { Chart } from '../../ui/charts/Chart';
 import { Figure } from '../../ui/Figure';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useUser } from '../shell/contexts';
-import { useLive } from '../shell/useLive';
 import { ChartLegend } from './ChartLegend';
 import { readoutAt, readoutOfPeriod } from './chartReadout';
-import { chartRangesOf, metricChartModel } from './metricChartModel';
+import { buildMetricChartModel, getChartRanges } from './metricChartModel';
 import { spoken } from './wording';
 
-export function MetricChart({ metric, shown }: { metric: MetricId; shown: MetricPeriod }): ReactNode {
-  const user = useUser();
-  const { formats, person, today } = user;
-  const [scrubbedX, setScrubbedX] = useState<number>();
-  const { period, grain, range } = shown;
-  const goal = useLive(getGoalOverlay, metric, { period, grain, range }, today).value;
-  const markers = useLive(listChartMarkers, metric, range).value;
-  const model = useMemo(
-    () => metricChartModel(metric, shown, { ...goal, markers }, user),
-    [metric, shown, goal, markers, user],
-  );
+interface Props {
+  metric: MetricId;
+  data: MetricChartData;
+}
 
-  const whole = readoutOfPeriod(metric, shown, formats);
-  if (!whole)
+export const MetricChart = memo(function MetricChart({ metric, data }: Props): ReactNode {
+  const user = useUser();
+  const { formats, person } = user;
+  const [scrubbedX, setScrubbedX] = useState<number>();
+  const model = useMemo(() => buildMetricChartModel(metric, data, user), [metric, data, user]);
+
+  const periodReadout = readoutOfPeriod(metric, data, formats);
+  if (!periodReadout)
     return (
       <Text color="muted" center style={{ paddingVertical: space.xxl }}>
         Nothing was recorded in this period.
       </Text>
     );
 
-  const readout = readoutAt(scrubbedX, metric, shown, formats) ?? whole;
-  const source = chartRangesOf(metric, person)?.source;
+  // A value that spans the whole day has no position on an hourly axis.
+  const isSingleDailyValue = data.period === 'day' && data.series[0]?.points[0]?.spanMs === DAY_MS;
+  if (isSingleDailyValue) return <Figure parts={periodReadout.parts} />;
+
+  const readout = readoutAt(scrubbedX, metric, data, formats) ?? periodReadout;
+  const source = getChartRanges(metric, data.period, person)?.source;
   return (
     <>
       <Stack gap="none">
@@ -45,7 +46,7 @@ export function MetricChart({ metric, shown }: { metric: MetricId; shown: Metric
           {readout.caption}
         </Text>
         <Figure parts={readout.parts} />
-        {/* A blank line keeps the chart from jumping under the finger. */}
+        {/* The blank line keeps the chart's position constant while scrubbing. */}
         <Text variant="caption" color="muted">
           {readout.spread ?? ' '}
         </Text>
@@ -55,13 +56,13 @@ export function MetricChart({ metric, shown }: { metric: MetricId; shown: Metric
         onScrub={setScrubbedX}
         summary={spoken(
           `${titleOf(metric)} chart`,
-          formats.dayRange(range),
-          whole.caption,
-          figureText(whole.parts),
-          whole.spread,
+          formats.dayRange(data.range),
+          periodReadout.caption,
+          figureText(periodReadout.parts),
+          periodReadout.spread,
         )}
       />
-      <ChartLegend shown={shown.series.map((series) => series.metric)} model={model} />
+      <ChartLegend shown={data.series.map((series) => series.metric)} model={model} />
       {source ? (
         <Text variant="footnote" color="muted">
           Ranges: {source}. They inform and do not diagnose.
@@ -69,4 +70,4 @@ export function MetricChart({ metric, shown }: { metric: MetricId; shown: Metric
       ) : null}
     </>
   );
-}
+});

@@ -2,10 +2,11 @@ import { titleOf } from '@health/domain/metrics/catalogue';
 import { type ChartPeriod, periodDays } from '@health/domain/metrics/chartPeriod';
 import { isMetricAdvisable } from '@health/domain/metrics/judge';
 import { readingKindOf } from '@health/domain/readings/readingKind';
-import { addDays } from '@health/domain/time/localDay';
-import { type ReactNode, useState } from 'react';
+import { addDays, type LocalDay } from '@health/domain/time/localDay';
+import { type ReactNode, useCallback, useState } from 'react';
+import { getMetricChartData } from '../../data/metrics/metricChartData';
 import { listMetricHistory } from '../../data/metrics/metricHistory';
-import { defaultPeriodOf, getMetricPeriod } from '../../data/metrics/metricPeriod';
+import { defaultPeriodOf } from '../../data/metrics/metricPeriod';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Pager } from '../../ui/Pager';
@@ -21,7 +22,7 @@ import { DietActivityNotice } from '../shell/DietActivityNotice';
 import { type ScreenProps, useTitle } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
 import { WearableSections } from '../wearables/WearableSections';
-import { DayRow, SittingRow } from './HistoryRows';
+import { HistoryItem } from './HistoryItem';
 import { LatestReading } from './LatestReading';
 import { MetricChart } from './MetricChart';
 import { describeWindow } from './wording';
@@ -41,40 +42,51 @@ export function MetricDetailScreen({ route, navigation }: ScreenProps<'MetricDet
   const { person, today, formats } = useUser();
   const [period, setPeriod] = useState(defaultPeriodOf(metric));
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const shown = useLive(getMetricPeriod, metric, { period, day }, today).value;
-  const rows = useLive(listMetricHistory, metric, rowCount, shown?.range).value ?? [];
+  const chartData = useLive(getMetricChartData, metric, { period, day }, today).value;
+  const rows = useLive(listMetricHistory, metric, rowCount, chartData?.range).value ?? [];
   const kind = readingKindOf(metric);
   useTitle(titleOf(metric));
 
-  function show(nextPeriod: ChartPeriod, nextDay = day): void {
+  function selectPeriod(nextPeriod: ChartPeriod): void {
     setPeriod(nextPeriod);
     setRowCount(PAGE_SIZE);
-    navigation.setParams({ day: nextDay });
   }
 
-  const header = shown && (
+  function stepPeriod(direction: -1 | 1): void {
+    if (!chartData || period === 'all') return;
+    setRowCount(PAGE_SIZE);
+    navigation.setParams({ day: addDays(chartData.range.until, direction * periodDays[period] - 1) });
+  }
+
+  const selectDay = useCallback(
+    (nextDay: LocalDay) => {
+      setPeriod('day');
+      navigation.setParams({ day: nextDay });
+    },
+    [navigation],
+  );
+
+  const header = chartData && (
     <>
       {kind && <LatestReading metric={metric} kind={kind} />}
       <Card>
-        <Segmented label="Period" choices={periodChoices} value={period} onChange={show} />
+        <Segmented label="Period" choices={periodChoices} value={period} onChange={selectPeriod} />
         <Pager
-          title={describeWindow(shown, formats, today)}
-          hasEarlier={shown.hasEarlier}
-          hasLater={shown.range.until <= today}
-          onStep={(direction) =>
-            period !== 'all' && show(period, addDays(shown.range.until, direction * periodDays[period] - 1))
-          }
+          title={describeWindow(chartData, formats, today)}
+          hasEarlier={chartData.hasEarlier}
+          hasLater={chartData.range.until <= today}
+          onStep={stepPeriod}
         />
         {isMetricAdvisable(metric, person) ? (
-          <MetricChart metric={metric} shown={shown} />
+          <MetricChart metric={metric} data={chartData} />
         ) : (
           <DietActivityNotice />
         )}
       </Card>
-      <WearableSections metric={metric} window={shown} />
-      <FoodSections metric={metric} window={shown} />
-      <GoalSections metric={metric} window={shown} />
-      <DoctorSections metric={metric} window={shown} />
+      <WearableSections metric={metric} window={chartData} />
+      <FoodSections metric={metric} window={chartData} />
+      <GoalSections metric={metric} window={chartData} />
+      <DoctorSections metric={metric} window={chartData} />
       {rows.length > 0 && <Section title={kind ? 'Readings' : 'Days'} />}
     </>
   );
@@ -83,13 +95,9 @@ export function MetricDetailScreen({ route, navigation }: ScreenProps<'MetricDet
     <ListScreen
       header={header ?? <Spinner />}
       items={rows}
-      renderItem={(row) =>
-        'readings' in row ? (
-          <SittingRow metric={metric} sitting={row} />
-        ) : (
-          <DayRow rollup={row} onPress={period === 'day' ? undefined : () => show('day', row.start)} />
-        )
-      }
+      renderItem={(item) => (
+        <HistoryItem metric={metric} item={item} onSelectDay={period === 'day' ? undefined : selectDay} />
+      )}
       onEndReached={() => rows.length > 0 && setRowCount(rowCount + PAGE_SIZE)}
       footer={
         kind && (

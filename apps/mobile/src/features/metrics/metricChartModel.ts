@@ -1,31 +1,27 @@
 import { type MetricId, metrics } from '@health/domain/metrics/catalogue';
+import type { ChartPeriod } from '@health/domain/metrics/chartPeriod';
 import { rangesOf } from '@health/domain/metrics/judge';
 import { pressureChartRanges, type Ranges } from '@health/domain/metrics/ranges';
 import { meanOf } from '@health/domain/metrics/rollup';
 import type { Person } from '@health/domain/profile/person';
 import { DAY_MS } from '@health/domain/time/durations';
-import { type LocalDay, midnightOf } from '@health/domain/time/localDay';
-import type { MetricPeriod } from '../../data/metrics/metricPeriod';
+import { midnightOf } from '@health/domain/time/localDay';
+import type { MetricChartData } from '../../data/metrics/metricChartData';
 import type { ChartModel } from '../../ui/charts/chartModel';
 import type { OnboardedUser } from '../shell/contexts';
 import { appearanceOf } from './appearance';
 import { metricAxisOf } from './metricAxisOf';
 import { timeAxisOf } from './timeAxisOf';
 
-/** What other features draw over a metric's chart, in its stored unit. */
-export interface ChartOverlays {
-  levels?: readonly { value: number; label: string }[];
-  trend?: readonly { day: LocalDay; value: number }[];
-  markers?: readonly { day: LocalDay; label: string }[];
+export function getChartRanges(metric: MetricId, period: ChartPeriod, person: Person): Ranges | undefined {
+  // The ranges of a daily total do not apply to its hourly bars.
+  if (period === 'day' && metrics[metric].aggregation === 'daily') return undefined;
+  return metric === 'systolic' ? pressureChartRanges : rangesOf(metric, person);
 }
 
-export const chartRangesOf = (metric: MetricId, person: Person): Ranges | undefined =>
-  metric === 'systolic' ? pressureChartRanges : rangesOf(metric, person);
-
-export function metricChartModel(
+export function buildMetricChartModel(
   metric: MetricId,
-  { series, range }: MetricPeriod,
-  overlays: ChartOverlays,
+  { series, period, range, levels, trend, markers }: MetricChartData,
   { formats, person }: OnboardedUser,
 ): ChartModel {
   const { toY, ...yAxis } = metricAxisOf(metric, formats);
@@ -42,16 +38,16 @@ export function metricChartModel(
         high: toY(point.max),
       })),
     })),
-    bands: chartRangesOf(metric, person)
+    bands: getChartRanges(metric, period, person)
       ?.bands.filter(({ tone }) => tone !== 'neutral')
       .map((band) => ({ ...band, from: toY(band.from), until: toY(band.until) })),
-    levels: overlays.levels?.map(({ value, label }) => ({ y: toY(value), label })),
-    curves: overlays.trend && [
+    levels: levels.map(({ value, label }) => ({ y: toY(value), label })),
+    curves: trend && [
       {
         color: 'text',
-        points: overlays.trend.map(({ day, value }) => ({ x: midnightOf(day) + DAY_MS / 2, y: toY(value) })),
+        points: trend.map(({ day, value }) => ({ x: midnightOf(day) + DAY_MS / 2, y: toY(value) })),
       },
     ],
-    markers: overlays.markers?.map(({ day, label }) => ({ x: midnightOf(day), label })),
+    markers: markers.map(({ day, label }) => ({ x: midnightOf(day), label })),
   };
 }

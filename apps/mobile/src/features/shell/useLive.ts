@@ -1,4 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal/es6';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { observe } from '../../data/store/observe';
 import type { Reader } from '../../data/store/store';
@@ -22,7 +23,11 @@ export function useLive<Args extends unknown[], Value>(
 
   const start = useEffectEvent(() =>
     observe(store, (reader) => query(reader, ...args), {
-      next: (value) => setLive({ loaded: true, value }),
+      // Most commits leave a result unchanged; keeping the previous object skips the render.
+      next: (value) =>
+        setLive((previous) =>
+          previous.loaded && isDeepEqual(previous.value, value) ? previous : { loaded: true, value },
+        ),
       error: (error) =>
         setLive(() => {
           throw error;
