@@ -149,7 +149,8 @@ test('every suggestion is accepted by the form and by the stored schema', () => 
   const property = fc.property(person, usual, (traits, usual) => {
     for (const { metric, ...choices } of shapes) {
       const setting = { ...base, metric, usual, person: { ...man, ...traits } };
-      const typed = { ...toTypedGoal(setting), ...choices, dueDate: '2026-12-10' };
+      // 52 weeks cover the largest suggested change at 1 kg a week: from 35 kg to 82 kg at 210 cm.
+      const typed = { ...toTypedGoal(setting), ...choices, dueDate: '2027-06-10' };
       const suggestion = suggestionFor(timingOf(typed, setting), setting);
       if (!suggestion) continue;
       for (const name of ['target', 'partnerTarget'])
