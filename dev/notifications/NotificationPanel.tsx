@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { BenchButton, BenchSection, BenchToggle } from '../root/controls';
 import type { BenchNotifier } from './benchNotifier';
 
-const MOST_LISTED = 8;
-
 const permissionWords = { undetermined: 'not asked yet', granted: 'allowed', denied: 'refused' };
 
 const timeFormat = new Intl.DateTimeFormat('en-GB', {
@@ -43,10 +41,10 @@ export const NotificationPanel = observer(function NotificationPanel({
       ))}
       {next && (
         <>
-          <ul aria-label="Scheduled">
-            {scheduled.slice(0, MOST_LISTED).map(({ id, at, title }) => (
+          <ul aria-label="Scheduled" tabIndex={0} style={{ maxHeight: 160, overflowY: 'auto' }}>
+            {scheduled.map(({ id, at, title, body }) => (
               <li key={id}>
-                {timeFormat.format(at)} {title}
+                {timeFormat.format(at)} {title}: {body}
               </li>
             ))}
           </ul>

@@ -1,6 +1,21 @@
 import { advanceClockTo } from '../notifications/steps';
 import { expect, test } from '../support/journey';
+import { pairWatch, walkSteps } from '../wearables/steps';
 import { openGoals, setGoal } from './steps';
+
+test('acceptance 11: 8000 synced steps achieve a daily goal and advance its guidance', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ time: '2026-06-10T15:00:00+01:00' });
+  await phone.startAsNewUser();
+  await pairWatch(phone);
+  await setGoal(phone, 'Steps', { Target: 8000 });
+  await expect(phone.button(/Guidance, step 1 of 7$/)).toBeVisible();
+
+  await walkSteps(phone, 8000);
+  await expect(phone.button(/^Steps goal.* 8,000 of 8,000\ssteps today, Achieved$/)).toBeVisible();
+  await expect(phone.button(/Guidance, step 2 of 7$/)).toBeVisible();
+});
 
 async function startUserWeighing90Kg(newPhone) {
   const phone = await newPhone({ time: '2026-06-01T09:00:00+01:00' });

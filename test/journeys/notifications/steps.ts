@@ -1,6 +1,6 @@
 import type { Phone } from '../support/phone';
 
-/** The bench's list of scheduled notifications, soonest first. Each reads "13 Jun, 10:00 <title>". */
+/** The bench's list of scheduled notifications, soonest first. Each reads "13 Jun, 10:00 <title>: <body>". */
 export const getScheduledNotifications = (phone: Phone) => phone.panel('Notifications').getByRole('listitem');
 
 /** Delivered notifications with this title. Clicking one is a tap on it. */

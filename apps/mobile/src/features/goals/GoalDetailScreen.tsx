@@ -78,7 +78,7 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
   const header = (
     <>
       <GoalStanding status={status} />
-      {ongoing && reminderMinute !== undefined && <ReminderBlockedNotice />}
+      {ongoing && reminderMinute !== undefined && <ReminderBlockedNotice kind="goal_reminder" />}
       <ListGroup>
         {ongoing && guidance && <GuidanceRow guidance={guidance} />}
         {ongoing && kind && (

@@ -25,13 +25,13 @@ export const PermissionNotice = observer(function PermissionNotice(): ReactNode 
   );
 });
 
-/** Says why a goal's reminder would not come. */
-export function ReminderBlockedNotice(): ReactNode {
+/** Renders when reminders of this `kind` are muted or lack permission. */
+export function ReminderBlockedNotice({ kind }: { kind: 'goal_reminder' | 'home_week' }): ReactNode {
   const { notifications } = useAccount();
-  if (!useLive(mutedKinds.get).value?.includes('goal_reminder')) return <PermissionNotice />;
+  if (!useLive(mutedKinds.get).value?.includes(kind)) return <PermissionNotice />;
   return (
-    <Notice icon="bell-off-outline" message="Goal reminders are switched off in Settings.">
-      <Button label="Switch them on" onPress={() => notifications.setEnabled('goal_reminder', true)} />
+    <Notice icon="bell-off-outline" message="These reminders are switched off in Settings.">
+      <Button label="Switch them on" onPress={() => notifications.setEnabled(kind, true)} />
     </Notice>
   );
 }
