@@ -3,7 +3,7 @@ import { nutrientIds, type Nutrition, scaleNutrition } from '@health/domain/food
 import { itemOfRecipe } from '@health/domain/food/ownFoodItems';
 import { groupBy } from '@health/domain/lists';
 import { roundTo } from '@health/domain/metrics/rounding';
-import { type FoodRow, labelOfRow, type LibraryFile } from '@health/food/library/libraryFile';
+import { type FoodRow, labelOfRow, type LibraryFile, NICHE_RANK } from '@health/food/library/libraryFile';
 import { postingsOf } from '@health/food/search/shelf';
 import { wordsIn } from '@health/food/search/words';
 import {
@@ -21,7 +21,6 @@ const CREDIT =
   'recipes are model-labelled.';
 
 const UNCURATED_RANK = 5;
-const NICHE_RANK = 6;
 // Above this a measure is a whole joint or pie, and a poor default.
 const LARGEST_USUAL_GRAMS = 600;
 

@@ -3,6 +3,9 @@ import { nutrientIds, type Nutrition } from '@health/domain/food/nutrition';
 import type { Synonym } from '../search/phrasings';
 import type { Label, Postings } from '../search/shelf';
 
+/** The rank of uncurated brands, baby food and industrial ingredients. */
+export const NICHE_RANK = 6;
+
 export type FoodRow = [
   id: string,
   rank: number,

@@ -20,10 +20,12 @@ export function thesaurusOf(synonyms: readonly Synonym[]): Thesaurus {
   return thesaurus;
 }
 
-function halvesOf(word: string, isKnown: (word: string) => boolean): string[][] {
+/** Each split of `word` into two known words. A known word is not split: "cupcake" is not a cup of cake. */
+function splitCompound(word: string, isKnown: (word: string) => boolean): string[][] {
+  if (isKnown(word)) return [];
   const halves: string[][] = [];
-  for (let cut = SHORTEST_HALF; cut <= word.length - SHORTEST_HALF; cut++) {
-    const pair = [word.slice(0, cut), word.slice(cut)];
+  for (let splitIndex = SHORTEST_HALF; splitIndex <= word.length - SHORTEST_HALF; splitIndex++) {
+    const pair = [word.slice(0, splitIndex), word.slice(splitIndex)];
     if (pair.every(isKnown)) halves.push(pair);
   }
   return halves;
@@ -39,7 +41,7 @@ export function phrasingsOf(words: string[], thesaurus: Thesaurus, shelves: read
 
   words.forEach((word, i) => {
     const pair = [words[i - 1] ?? '', word];
-    const forWord = [[word], ...(thesaurus.get(keyOf([word])) ?? []), ...halvesOf(word, isKnown)];
+    const forWord = [[word], ...(thesaurus.get(keyOf([word])) ?? []), ...splitCompound(word, isKnown)];
     const forPair = [
       ...(thesaurus.get(keyOf(pair)) ?? []),
       ...(isKnown(pair.join('')) ? [[pair.join('')]] : []),

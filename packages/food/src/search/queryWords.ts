@@ -11,10 +11,11 @@ export const EXACT = 1;
 const PREFIX = 0.7;
 const JUST_COOKED = 0.75;
 const BY_EDIT_COUNT = [EXACT, 0.7, 0.55];
+const FIRST_LETTER_TYPO_FACTOR = 0.8;
 
 // "2 slices of fresh bread" is bread, but "peanut butter cup" should still find the cup.
 const AMOUNT = /^\d+(g|ml|oz|x)?$/;
-const ASIDES = new Set(
+const OPTIONAL_TERMS = new Set(
   termsIn(
     'cup glass bowl mug slice piece serving portion handful bottle can pint scoop tbsp tsp tablespoon teaspoon ' +
       'gram g ml oz one two three half small medium large fresh organic homemade regular plain ripe chopped sliced',
@@ -23,44 +24,54 @@ const ASIDES = new Set(
 // Cooking without fat changes little, so the library often has one cooked form for all of these.
 const COOKED_WITHOUT_FAT = new Set(termsIn('baked boiled broiled grilled poached roast roasted steamed'));
 
-/** Two letters that swapped places count as one slip, although they are two edits. */
-function slipsFrom(word: string, { terms }: Shelf): [term: string, quality: number][] {
-  const stem = stemOf(word);
-  const edited = [...new Set([word, stem])].flatMap((form) => [
-    ...terms.fuzzyGet(form, word.length > 5 ? 2 : 1),
-  ]);
-  const swapped = Array.from({ length: word.length - 1 }, (_, i) =>
+/** Terms within a typo of `word`. A transposition counts as one edit, although its Levenshtein distance is 2. */
+function findTypoMatches(word: string, { terms }: Shelf): [term: string, quality: number][] {
+  const maxEditCount = word.length > 5 ? 2 : 1;
+  // The index holds stems, and a typo can hide a suffix from the stemmer ("egss", "celey").
+  const forms = new Set([word, stemOf(word), word.replace(/s$/, '').replace(/y$/, 'i')]);
+  const edited = [...forms].flatMap((form) => [...terms.fuzzyGet(form, maxEditCount)]);
+  const transposed = Array.from({ length: word.length - 1 }, (_, i) =>
     stemOf(word.slice(0, i) + word.charAt(i + 1) + word.charAt(i) + word.slice(i + 2)),
   ).filter((term) => terms.has(term));
   return [
-    ...edited.map(([term, [, edits]]) => ({ term, edits })),
-    ...swapped.map((term) => ({ term, edits: 1 })),
-    // People seldom get the first letter wrong.
-  ].map(({ term, edits }) => [term, (BY_EDIT_COUNT[edits] ?? 0) * (term[0] === word[0] ? 1 : 0.8)]);
+    ...edited.map(([term, [, editCount]]) => ({ term, editCount })),
+    ...transposed.map((term) => ({ term, editCount: 1 })),
+  ].map(({ term, editCount }) => [
+    term,
+    (BY_EDIT_COUNT[editCount] ?? 0) * (term[0] === word[0] ? 1 : FIRST_LETTER_TYPO_FACTOR),
+  ]);
 }
 
-function matchesOf(word: string, shelf: Shelf, forgiveTypos: boolean): Map<string, number> {
+function findMatches(word: string, foodIndex: Shelf, allowTypos: boolean): Map<string, number> {
   const matches = new Map<string, number>();
-  const add = (term: string, quality: number): unknown =>
+  const addMatch = (term: string, quality: number): unknown =>
     matches.set(term, Math.max(quality, matches.get(term) ?? 0));
   const stem = stemOf(word);
-  add(stem, EXACT);
+  addMatch(stem, EXACT);
   if (AMOUNT.test(word)) return matches;
-  for (const term of shelf.terms.atPrefix(word).keys()) add(term, PREFIX);
-  if (COOKED_WITHOUT_FAT.has(stem)) add('cooked', JUST_COOKED);
-  if (forgiveTypos && word.length > 2)
-    for (const [term, quality] of slipsFrom(word, shelf)) add(term, quality);
+  for (const term of foodIndex.terms.atPrefix(word).keys()) addMatch(term, PREFIX);
+  if (COOKED_WITHOUT_FAT.has(stem)) addMatch('cooked', JUST_COOKED);
+  if (allowTypos && word.length > 2)
+    for (const [term, quality] of findTypoMatches(word, foodIndex)) addMatch(term, quality);
   return matches;
 }
 
-export function queryWordsOf(phrasing: readonly string[], shelf: Shelf, forgiveTypos: boolean): QueryWord[] {
-  // The last word may be unfinished: "or" is on its way to "orange".
+export function parseQueryWords(
+  phrasing: readonly string[],
+  foodIndex: Shelf,
+  allowTypos: boolean,
+): QueryWord[] {
+  // The last word may be a prefix: "or" can become "orange".
   const words = phrasing.filter((word, i) => !isJoiningWord(word) || i === phrasing.length - 1);
-  const isAside = (word: string): boolean =>
-    isJoiningWord(word) || AMOUNT.test(word) || ASIDES.has(stemOf(word));
-  const onlyAsides = words.every(isAside);
-  return words.map((word) => {
-    const required = onlyAsides || !isAside(word);
-    return { required, matches: matchesOf(word, shelf, forgiveTypos && required) };
+  const isOptional = (word: string): boolean =>
+    isJoiningWord(word) || AMOUNT.test(word) || OPTIONAL_TERMS.has(stemOf(word));
+  const allOptional = words.every(isOptional);
+  const stems = words.map(stemOf);
+  return words.map((word, wordIndex) => {
+    const required = allOptional || !isOptional(word);
+    const matches = findMatches(word, foodIndex, allowTypos && required);
+    // One term cannot match two words: the "o" of "olive o" is not a prefix of "olive".
+    for (const stem of stems) if (stem !== stems[wordIndex]) matches.delete(stem);
+    return { required, matches };
   });
 }

@@ -23,6 +23,7 @@ test.each([
   ['swapped letters', 'slamon', 'Salmon, cooked'],
   ['a typo that is another word', 'chicken beast', 'Chicken breast, roasted, no skin'],
   ['a missing space', 'peanutbutter', 'Peanut butter, smooth'],
+  ['a compound word before its parts', 'cupcakes', 'Cupcake, chocolate'],
   ['an extra space', 'water melon', 'Watermelon'],
   ['British words', 'tinned sardines', 'Sardines, canned in oil'],
   ['an abbreviation', 'oj', 'Orange juice'],
@@ -31,8 +32,24 @@ test.each([
   ['a drink by its word order', 'chocolate milk', 'Chocolate milk'],
   ['a sweet by its word order', 'milk chocolate', 'Milk chocolate'],
   ['a rare food that is one letter from a common one', 'pike', 'Fish, pike, walleye, raw'],
+  ['the correction of a typo that is a word in a product name', 'turky', 'Turkey breast, roasted'],
+  ['the correction of a typo that is the prefix of a rare word', 'fluor', 'Plain flour (all-purpose)'],
+  ['a brand that is one letter from a common food', 'rolo', 'Candies, ROLO Caramels in Milk Chocolate'],
+  ['a typo before a plural ending', 'egss', 'Egg, boiled'],
+  ['a typo before a final y', 'celey', 'Celery'],
+  ['a second word that is a prefix of the first', 'olive o', 'Olive oil'],
 ])('finds %s first', (_kind, query, name) => {
   expect(first(query)).toBe(name);
+});
+
+test('lists the likely correction second when a rare food matches exactly', () => {
+  const names = search('mungo', 2).items.map(({ name }) => name);
+  expect(names).toEqual(['Mungo beans, mature seeds, raw', 'Mango']);
+});
+
+test('does not correct valid words into a rare food', () => {
+  // "squash" is two edits from the "SPLASH" in "V8 SPLASH Juice Drinks, Berry Blend".
+  expect(search('berry squash', 1).matchedAll).toBe(false);
 });
 
 test('every curated food is among the first three for its own name', () => {

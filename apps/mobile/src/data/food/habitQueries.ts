@@ -3,7 +3,7 @@ import { foodEntries, type FoodEntry } from '@health/domain/food/foodEntry';
 import { usualHelpings } from '@health/domain/food/logging';
 import { type Meal, meals } from '@health/domain/food/meals';
 import { groupBy } from '@health/domain/lists';
-import type { Habits } from '@health/food/search/searchFoods';
+import type { Habits } from '@health/food/search/findHits';
 import { Q } from '@nozbe/watermelondb';
 import type { Reader } from '../store/store';
 import { getOwnItems } from './ownFoodQueries';
