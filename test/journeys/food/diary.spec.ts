@@ -53,7 +53,7 @@ test('meals are logged on an earlier day, copied, changed and held against the g
   await phone.tap('Save');
   await expect(phone.text('365 kcal left of 2,000 kcal')).toBeVisible();
   await addQuickCalories(phone, 5001);
-  await expect(phone.text('Calories must be between 1 kcal and 5,000 kcal')).toBeVisible();
+  await expect(phone.text('Calorie count must be between 1 kcal and 5,000 kcal')).toBeVisible();
   await phone.fill({ Calories: 345 });
   await phone.tap('Save');
   await expectDayTotal(phone, '1,980');
@@ -66,6 +66,18 @@ test('meals are logged on an earlier day, copied, changed and held against the g
   await expect(phone.text('1,950 kcal left of 1,950 kcal')).toBeVisible();
   await phone.tap('Earlier');
   await expect(phone.text('20 kcal left of 2,000 kcal')).toBeVisible();
+});
+
+test('a meal is not copied onto itself', async ({ newPhone }) => {
+  const phone = await newPhone({ time: TUESDAY_MORNING });
+  await phone.startAsNewUser();
+  await phone.openTab('Food');
+  await addQuickCalories(phone, 100);
+
+  await phone.tap('Copy breakfast');
+  await phone.tap('Copy');
+
+  await expect(phone.text('Choose another day or meal')).toBeVisible();
 });
 
 for (const [timezoneId, offset] of [

@@ -8,12 +8,13 @@ export const expectDayTotal = (phone: Phone, kcal: string | number) =>
     `Day total, ${kcal} kcal`,
   );
 
-/** Types in Food Search and takes the first result, which must have this name. */
-export async function chooseFood(phone: Phone, query: string, name: string) {
+/** Selects the first result for `query`, which must be `expectedName`, and waits for its amount fields. */
+export async function chooseFood(phone: Phone, query: string, expectedName: string) {
   await phone.fill({ 'Search foods': query });
-  const first = phone.app.getByRole('group', { name: 'Search results' }).getByRole('button').first();
-  await expect(first.getByText(name, { exact: true })).toBeVisible();
-  await first.click();
+  const firstResult = phone.app.getByRole('group', { name: 'Search results' }).getByRole('button').first();
+  await expect(firstResult.getByText(expectedName, { exact: true })).toBeVisible();
+  await firstResult.click();
+  await phone.button(`Remove ${expectedName}`).waitFor();
 }
 
 /** From the Food tab. */

@@ -15,7 +15,7 @@ import { helpingsInput, readHelping, type TypedHelping } from './helpingInput';
 import { type Meal, meals } from './meals';
 
 export const quickKcalRule: QuantityRule = {
-  label: 'Calories',
+  label: 'Calorie count',
   unit: plainUnit('kcal'),
   bounds: QUICK_KCAL_BOUNDS,
   whole: true,

@@ -25,18 +25,6 @@ export const OUNCE: Portion = { label: 'oz', grams: 28.35 };
 
 export const weightRule: QuantityRule = { label: 'Weight', unit: plainUnit('g'), bounds: GRAMS_BOUNDS };
 
-const FRACTION = /^(?:(\d+) )?(\d+)[/⁄]([1-9]\d*)$/;
-
-/** Reads "1.5", "1,5", "1 1/2" and "1½". */
-function countIn(text: string): number | undefined {
-  const spelledOut = text
-    .replace(/ ?([¼-¾⅓-⅞])/, ' $1')
-    .normalize('NFKC')
-    .trim();
-  const [, whole = 0, numerator, denominator] = FRACTION.exec(spelledOut) ?? [];
-  return numerator ? Number(whole) + Number(numerator) / Number(denominator) : meaningsOfNumber(text)[0];
-}
-
 function weightText(grams: number, formats: QuantityFormats): TypedQuantity {
   return { text: formats.editableNumber(roundTo(grams, 2)) };
 }
@@ -65,7 +53,7 @@ export function toTypedHelping(
 }
 
 export function withCount(typed: TypedHelping, text: string, formats: QuantityFormats): TypedHelping {
-  const count = countIn(text);
+  const [count] = meaningsOfNumber(text);
   const weight =
     count === undefined || !typed.portion ? { text: '' } : weightText(count * typed.portion.grams, formats);
   return { ...typed, countText: text, weight, leading: 'count' };

@@ -64,7 +64,7 @@ export function ownFoodFormSchema(formats: QuantityFormats): ObjectSchema<OwnFoo
   return object({
     name: foodNameInput.required('Name is needed'),
     grams: quantityInput(weightRule, formats),
-    kcal: quantityInput(figureRule({ label: 'Calories', unit: 'kcal' }), formats),
+    kcal: quantityInput(figureRule({ label: 'Calorie count', unit: 'kcal' }), formats),
     ...byNutrient((id) => optionalQuantityInput(figureRule(nutrients[id]), formats)),
     portions: array(portion)
       .required()
@@ -102,7 +102,7 @@ export const recipeFormSchema = (formats: QuantityFormats): ObjectSchema<RecipeV
     name: foodNameInput.required('Name is needed'),
     ingredients: helpingsInput(formats),
     servings: quantityInput(
-      { label: 'Servings', unit: plainUnit(''), bounds: SERVINGS_BOUNDS, whole: true },
+      { label: 'Number of servings', unit: plainUnit(''), bounds: SERVINGS_BOUNDS, whole: true },
       formats,
     ),
     cookedGrams: optionalQuantityInput({ ...weightRule, bounds: COOKED_GRAMS_BOUNDS, whole: true }, formats),

@@ -97,7 +97,9 @@ export function FoodScreen(): ReactNode {
         <Spinner />
       )}
       {choosingDay && <ChooseDaySheet day={day} onChoose={show} onClose={() => setChoosingDay(false)} />}
-      {copying && <CopySheet {...copying} onCopied={show} onClose={() => setCopying(undefined)} />}
+      {copying && (
+        <CopySheet {...copying} sourceDay={day} onCopied={show} onClose={() => setCopying(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { mealLabels, meals } from '@health/domain/food/meals';
 import { dailyKcalOf, loggedDayCount } from '@health/domain/food/nutrientTotals';
 import { foodMetrics } from '@health/domain/food/rollUpFood';
+import { slicesOf } from '@health/domain/lists';
 import { metrics } from '@health/domain/metrics/catalogue';
 import { dietActivityEnabled } from '@health/domain/profile/eligibility';
 import { addDays, daysIn, type LocalDay } from '@health/domain/time/localDay';
@@ -20,6 +21,8 @@ import { useAppNavigation } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
 import { NutrientTotals } from './NutrientTotals';
 
+const MEALS_PER_ROW = 2;
+
 function Breakdown({ days, byMeal }: { days: LocalDay[]; byMeal: boolean }): ReactNode {
   const { formats } = useUser();
   const entries = useLive(listFoodEntriesOn, days).value ?? [];
@@ -31,15 +34,17 @@ function Breakdown({ days, byMeal }: { days: LocalDay[]; byMeal: boolean }): Rea
       {byMeal && (
         <Section title={averaged ? 'Daily average by meal' : 'By meal'}>
           <Card>
-            <Row wrap>
-              {meals.map((meal) => (
-                <Stat
-                  key={meal}
-                  label={mealLabels[meal]}
-                  parts={formats.figure('intakeKcal', { intakeKcal: dailyKcalOf(meal, entries) })}
-                />
-              ))}
-            </Row>
+            {slicesOf(meals, MEALS_PER_ROW).map((rowMeals) => (
+              <Row key={rowMeals[0]} wrap>
+                {rowMeals.map((meal) => (
+                  <Stat
+                    key={meal}
+                    label={mealLabels[meal]}
+                    parts={formats.figure('intakeKcal', { intakeKcal: dailyKcalOf(meal, entries) })}
+                  />
+                ))}
+              </Row>
+            ))}
             {averaged && (
               <Text variant="caption" color="muted">
                 From {dayCount === 1 ? 'the one day' : `the ${dayCount} days`} with food logged, leaving out

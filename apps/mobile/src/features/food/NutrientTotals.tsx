@@ -14,7 +14,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useUser } from '../shell/contexts';
-import { itemCountText, joinDetails } from './wording';
+import { itemCountText } from './wording';
 
 const MOST_NAMED = 2;
 
@@ -23,14 +23,14 @@ function totalText({ id, amount, knownCount, unknownCount }: DailyNutrient, form
   return `${unknownCount > 0 ? 'At least ' : ''}${formats.number(amount)} ${nutrients[id].unit}`;
 }
 
-function rangeText({ id, guideline, energyPct }: DailyNutrient, formats: Formats): string | undefined {
+function formatRange({ id, guideline, energyPct }: DailyNutrient, formats: Formats): string | undefined {
   if (!guideline) return undefined;
   if (guideline.kind !== 'energyShare')
-    return `Range: ${guideline.kind === 'under' ? 'under' : 'at least'} ${formats.number(guideline.amount)} ${nutrients[id].unit}`;
+    return `Range: ${guideline.kind === 'under' ? 'under' : 'at least'} ${formats.number(guideline.amount)}\u00a0${nutrients[id].unit}`;
   const range = `${guideline.fromPct}–${guideline.toPct}%`;
   return energyPct === undefined
     ? `Range: ${range} of calories`
-    : joinDetails(`${energyPct}% of calories`, `range\u00a0${range}`);
+    : `${energyPct}% of calories\nRange: ${range}`;
 }
 
 function unknownText({ id, unknownCount }: DailyNutrient, entries: readonly FoodEntry[]): string {
@@ -59,7 +59,7 @@ export function NutrientTotals({
             {total.guideline && (
               <Row wrap justify="space-between">
                 <Text variant="caption" color="muted" style={{ flexGrow: 1, flexBasis: '50%' }}>
-                  {rangeText(total, formats)}
+                  {formatRange(total, formats)}
                 </Text>
                 {total.verdict && <Badge {...total.verdict} />}
               </Row>

@@ -15,19 +15,22 @@ import { energyText, itemCountText, joinDetails, mealChoices, mealInSentence } f
 
 interface Props {
   entries: readonly FoodEntry[];
+  sourceDay: LocalDay;
   /** Left out when a whole day is copied. */
   meal?: Meal;
   onCopied: (day: LocalDay) => void;
   onClose: () => void;
 }
 
-export function CopySheet({ entries, meal, onCopied, onClose }: Props): ReactNode {
+export function CopySheet({ entries, sourceDay, meal, onCopied, onClose }: Props): ReactNode {
   const { today, formats } = useUser();
   const { food } = useAccount();
   const offerUndo = useOfferUndo();
   const form = useValidatedForm(dayFormSchema(today), { day: today, meal });
 
   async function copy(target: { day: LocalDay; meal?: Meal }): Promise<void> {
+    if (target.day === sourceDay && target.meal === meal)
+      return form.setError('day', { message: meal ? 'Choose another day or meal' : 'Choose another day' });
     offerUndo(`${itemCountText(entries.length)} copied`, await food.copy(entries, target.day, target.meal));
     onCopied(target.day);
     onClose();

@@ -1,11 +1,10 @@
 import { mealFormSchema } from '@health/domain/food/entryForms';
-import { isWeighed, type WeighedHelping } from '@health/domain/food/food';
-import { exceptFoodsIn, foodKeyOf } from '@health/domain/food/logging';
+import type { WeighedHelping } from '@health/domain/food/food';
+import { foodKeyOf } from '@health/domain/food/logging';
 import { type Meal, mealLabels } from '@health/domain/food/meals';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { listRecentHelpings } from '../../../data/food/habitQueries';
-import { listPortionsOf } from '../../../data/food/libraryQueries';
+import { listRecentFoodsWithPortions } from '../../../data/food/libraryQueries';
 import { ChoiceField } from '../../../ui/forms/ChoiceField';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { useValidatedForm } from '../../../ui/forms/useValidatedForm';
@@ -15,7 +14,7 @@ import { useAccount, useUser } from '../../shell/contexts';
 import type { ScreenProps } from '../../shell/navigation';
 import { useLive } from '../../shell/useLive';
 import type { Chosen } from '../picking/ChosenFood';
-import { type ChooseHelping, FoodPicker } from '../picking/FoodPicker';
+import { FoodPicker } from '../picking/FoodPicker';
 import { RecentRow } from '../RecentRow';
 import { joinDetails, mealChoices, mealInSentence } from '../wording';
 
@@ -23,28 +22,21 @@ const RECENT_COUNT = 12;
 
 export function FoodSearchScreen({ route, navigation }: ScreenProps<'FoodSearch'>): ReactNode {
   const { day } = route.params;
-  const { food, store } = useAccount();
+  const { food } = useAccount();
   const { today, formats } = useUser();
   const form = useValidatedForm(mealFormSchema(formats), {
     helpings: [] as Chosen[],
     meal: route.params.meal,
   });
   const [chosen, meal] = useWatch({ control: form.control, name: ['helpings', 'meal'] });
-  const recent = exceptFoodsIn(
-    useLive(listRecentHelpings, meal).value ?? [],
-    chosen.map(({ original }) => original),
-  )
-    .filter(isWeighed)
+  const chosenFoodKeys = chosen.map(({ original }) => foodKeyOf(original));
+  const recent = (useLive(listRecentFoodsWithPortions, meal).value ?? [])
+    .filter(({ recentFood }) => !chosenFoodKeys.includes(foodKeyOf(recentFood)))
     .slice(0, RECENT_COUNT);
 
   async function save(values: { helpings: WeighedHelping[]; meal: Meal }): Promise<void> {
     await food.log(values.helpings, { day, meal: values.meal });
     navigation.goBack();
-  }
-
-  async function chooseAgain(helping: WeighedHelping, choose: ChooseHelping): Promise<void> {
-    const [portions = []] = await listPortionsOf(store, [helping.foodId]);
-    choose(helping, portions);
   }
 
   return (
@@ -59,17 +51,17 @@ export function FoodSearchScreen({ route, navigation }: ScreenProps<'FoodSearch'
             : 'A few letters are enough. You can add several foods before you save.'
         }
         autoFocus
-        renderSuggestions={(choose) => (
+        renderSuggestions={(addFood) => (
           <>
             <ChoiceField form={form} name="meal" label="Meal" choices={mealChoices} />
             {recent.length > 0 && (
               <Section title={`Recent for ${mealInSentence(meal)}`}>
                 <ListGroup>
-                  {recent.map((helping) => (
+                  {recent.map(({ recentFood, portions }) => (
                     <RecentRow
-                      key={foodKeyOf(helping)}
-                      helping={helping}
-                      onPress={() => chooseAgain(helping, choose)}
+                      key={foodKeyOf(recentFood)}
+                      helping={recentFood}
+                      onPress={() => addFood(recentFood, portions)}
                     />
                   ))}
                 </ListGroup>

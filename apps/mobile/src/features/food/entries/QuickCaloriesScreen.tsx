@@ -40,7 +40,7 @@ export function QuickCaloriesScreen({ route, navigation }: ScreenProps<'QuickCal
       <QuantityField
         form={form}
         name="kcal"
-        label={quickKcalRule.label}
+        label="Calories"
         hint={entry || day === today ? undefined : `For ${formats.day(day, 'longDay')}`}
         unit={quickKcalRule.unit}
         autoFocus={!entry}

@@ -1,6 +1,7 @@
-import { type FoodItem, type Portion, type WeighedHelping } from '@health/domain/food/food';
+import { type FoodItem, helpingOf, type Portion, type WeighedHelping } from '@health/domain/food/food';
 import { MAX_FOOD_NAME_LENGTH } from '@health/domain/food/foodFields';
 import { readHelping, toTypedHelping } from '@health/domain/food/helpingInput';
+import type { Formats } from '@health/domain/format/formats';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { getFoodSearch } from '../../../data/food/libraryQueries';
@@ -12,15 +13,24 @@ import { ListGroup } from '../../../ui/ListGroup';
 import { Spinner } from '../../../ui/Spinner';
 import { useAccount, useUser } from '../../shell/contexts';
 import { useLive } from '../../shell/useLive';
+import { energyText, itemCountText, joinDetails } from '../wording';
 import { type Chosen, ChosenFood } from './ChosenFood';
 import { SearchResults } from './SearchResults';
 
-export type ChooseHelping = (helping: WeighedHelping, portions: readonly Portion[], origin?: string) => void;
+type AddFood = (food: WeighedHelping, portions: readonly Portion[]) => void;
 
 interface Props {
   autoFocus?: boolean;
   /** Shown while nothing is typed. */
-  renderSuggestions?: (choose: ChooseHelping) => ReactNode;
+  renderSuggestions?: (addFood: AddFood) => ReactNode;
+}
+
+/** Undefined for fewer than two valid rows, since each row shows its own energy. */
+function formatTotal(rows: readonly Chosen[], formats: Formats): string | undefined {
+  const foods = rows
+    .map((row) => readHelping(row, formats))
+    .flatMap((result) => (result.ok ? result.value : []));
+  return foods.length < 2 ? undefined : joinDetails(itemCountText(foods.length), energyText(foods, formats));
 }
 
 /** A search box and the foods chosen with it, of which one at a time shows its amount. Validate it with `helpingsInput`. */
@@ -44,21 +54,32 @@ export function FoodPicker<Typed extends FieldValues, Valid>(
     setOpenKey(unreadable[0].key);
   }
 
-  const choose: ChooseHelping = (helping, portions, origin) => {
+  const getRows = (): Chosen[] => props.form.getValues(props.name) as Chosen[];
+
+  function appendRow(row: Omit<Chosen, 'key'>): string {
     const key = ports.randomId();
-    const current = props.form.getValues(props.name) as Chosen[];
-    onChange([...current, { ...toTypedHelping(helping, portions, formats), key, origin }]);
-    setOpenKey(key);
+    onChange([...getRows(), { ...row, key }]);
     setText('');
-  };
-  const chooseItem = async (item: FoodItem): Promise<void> =>
-    choose(await food.offer(item), item.portions, item.origin);
+    return key;
+  }
+
+  const addSuggestion: AddFood = (suggestion, portions) =>
+    setOpenKey(appendRow(toTypedHelping(suggestion, portions, formats)));
+
+  /** Appends the row before querying the last amount, so that a save during the query includes the food. */
+  async function addSearchResult(item: FoodItem): Promise<void> {
+    const defaultAmount = toTypedHelping(helpingOf(item, item.usualAmount), item.portions, formats);
+    const key = appendRow({ ...defaultAmount, origin: item.origin });
+    const lastAmount = toTypedHelping(await food.offer(item), item.portions, formats);
+    onChange(getRows().map((row) => (row.key === key ? { ...row, ...lastAmount } : row)));
+    setOpenKey(key);
+  }
 
   return (
     <>
       <FieldFrame
         label={props.label}
-        hint={query ? undefined : props.hint}
+        hint={query ? undefined : (formatTotal(chosen, formats) ?? props.hint)}
         error={unreadable.length > 0 ? undefined : error}
       >
         <Input
@@ -77,7 +98,7 @@ export function FoodPicker<Typed extends FieldValues, Valid>(
         />
       </FieldFrame>
       {query !== '' &&
-        (search ? <SearchResults search={search} query={query} onChoose={chooseItem} /> : <Spinner />)}
+        (search ? <SearchResults search={search} query={query} onChoose={addSearchResult} /> : <Spinner />)}
       {chosen.length > 0 && (
         <ListGroup>
           {[...chosen].reverse().map((one) => (
@@ -97,7 +118,7 @@ export function FoodPicker<Typed extends FieldValues, Valid>(
           ))}
         </ListGroup>
       )}
-      {query === '' && props.renderSuggestions?.(choose)}
+      {query === '' && props.renderSuggestions?.(addSuggestion)}
     </>
   );
 }
