@@ -8,7 +8,7 @@ import { isAppleHealth, readAppleHealth } from './apple/readAppleHealth';
 import { remembering } from './cells/zones';
 import type { Found } from './found';
 import type { ReadContext } from './report';
-import { csvTables } from './tables/csvTables';
+import { readCsvTables } from './tables/csvTables';
 import { jsonTables } from './tables/jsonTables';
 import { readTables } from './tables/readTables';
 import type { TablePart } from './tables/table';
@@ -99,7 +99,7 @@ async function* readDocument(
   if (/^(<|%PDF)/.test(opening)) throw new Refusal(`${file} is not a CSV, JSON, Excel or Apple Health file.`);
   const isJson = /^(\{|\[\s*[[\]{"\d])/.test(opening);
   const open = (): AsyncIterable<TablePart> =>
-    isJson ? jsonTables(content, opening.startsWith('[')) : csvTables(content);
+    isJson ? jsonTables(content, opening.startsWith('[')) : readCsvTables(content);
   yield* readTables({ file, archived, open }, context);
 }
 

@@ -1,7 +1,16 @@
 import type { Zone } from '@health/domain/time/clock';
 import type { Role } from './vocabulary/roles';
 
-export type Topic = 'weightUnit' | 'dateOrder' | 'person' | 'height' | 'decimalMark' | 'clock' | 'meaning';
+export type Topic =
+  | 'weightUnit'
+  | 'distanceUnit'
+  | 'dateOrder'
+  | 'blankDate'
+  | 'person'
+  | 'height'
+  | 'decimalMark'
+  | 'clock'
+  | 'meaning';
 
 /** The answer that keeps every person's rows. */
 export const EVERYONE = '*';

@@ -26,6 +26,16 @@ const wordings: Record<Topic, Wording> = {
     doubt: (file, example) => `${file} has weights such as ${example}, with no unit.`,
     labelOf: labels({ kg: 'Kilograms', lb: 'Pounds', st: 'Stones' }),
   },
+  distanceUnit: {
+    title: 'Which unit are the distances in?',
+    doubt: (file, example) => `${file} has distances such as ${example}, with no unit.`,
+    labelOf: labels({ km: 'Kilometres', mi: 'Miles', m: 'Metres' }),
+  },
+  blankDate: {
+    title: 'Which day are the rows with no date from?',
+    doubt: (file, example) => `${file} has rows with a time, such as ${example}, but no date.`,
+    labelOf: labels({ inherit: 'The same day as the row above', skip: 'Leave them out' }),
+  },
   dateOrder: {
     title: 'Which comes first in the dates?',
     doubt: (file, example) => `${file} has dates such as ${example}.`,

@@ -53,8 +53,12 @@ function stageOf(value = ''): FoundSleepStage['stage'] {
 /** Reads the export file alone. The phone's health store is never asked. */
 export async function* readAppleHealth(content: Content, context: ReadContext): AsyncGenerator<Found[]> {
   const { homeZone, now, report } = context;
-  // A record with no unit is skipped before its figure is read, so no weight is left to convention.
-  const conventions: Conventions = { weightUnit: () => 'kg', decimalMark: () => '.' };
+  // Apple Health states every unit, so only the decimal mark is used.
+  const conventions: Conventions = {
+    weightUnit: () => 'kg',
+    distanceUnit: () => 'km',
+    decimalMark: () => '.',
+  };
   const found: Found[] = [];
   let outer: Required<Entry> | undefined;
   let inCorrelation = false;

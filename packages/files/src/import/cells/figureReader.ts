@@ -16,6 +16,7 @@ export type Cells = Partial<Record<Role, Cell>>;
 /** Each is called only when a cell leaves it open, and may put a question to the user. */
 export interface Conventions {
   weightUnit(example: string): FileUnit;
+  distanceUnit(example: string): FileUnit;
   decimalMark(example: string): string;
 }
 
@@ -45,8 +46,9 @@ export class FigureReader {
     );
     if (!quantity) return this.reject(role, 'is not a number');
     if (quantity.meanings[0] === 0 && min > 0) return undefined;
-    const unit = quantity.unit ?? this.unitOf(role, cell, quantity.meanings) ?? to;
-    if (!takesUnit(role, unit)) return this.reject(role, 'is in the wrong kind of unit');
+    const unit = quantity.unit ?? this.resolveUnit(role, cell, quantity.meanings) ?? to;
+    const usesWeightUnit = !quantity.unit && cell.unit === 'mass';
+    if (!usesWeightUnit && !takesUnit(role, unit)) return this.reject(role, 'is in the wrong kind of unit');
     if ((unit === '%') !== (to === '%') && !this.weight) return this.reject(role, 'needs a weight beside it');
 
     const values = quantity.meanings
@@ -60,13 +62,19 @@ export class FigureReader {
     return value;
   }
 
-  private unitOf(role: Role, { text, unit }: Cell, [value = 0]: readonly number[]): FileUnit | undefined {
+  private resolveUnit(
+    role: Role,
+    { text, unit }: Cell,
+    [value = 0]: readonly number[],
+  ): FileUnit | undefined {
     if (unit === 'mass') {
-      const ofWeight = this.weight?.unit ?? (this.cells.weight ? 'kg' : this.conventions.weightUnit(text));
-      return ofWeight === 'st' ? 'lb' : ofWeight;
+      const headingUnit = this.cells.weight?.unit === 'mass' ? undefined : this.cells.weight?.unit;
+      const weightUnit = this.weight?.unit ?? headingUnit ?? this.conventions.weightUnit(text);
+      return weightUnit === 'st' ? 'lb' : weightUnit;
     }
     if (unit) return unit;
     if (role === 'weight') return this.conventions.weightUnit(text);
+    if (role === 'distance') return this.conventions.distanceUnit(text);
     return role === 'temperature' && value >= FAHRENHEIT_FROM ? 'degF' : undefined;
   }
 

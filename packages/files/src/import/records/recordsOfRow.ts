@@ -59,8 +59,10 @@ function figuresOf(figures: FigureReader, { start, end, day, stepIntervals }: Ro
   return found;
 }
 
-function sleepOf(figures: FigureReader, { start, end, day }: RowSetting): Found[] {
+function readSleep(figures: FigureReader, { start, end, day }: RowSetting): Found[] {
   const { bounds } = metrics.asleepMin;
+  // Fitbit's sleep scores list only the deep sleep, which is not the night's total.
+  if (!figures.cells.asleep && !figures.cells.lightSleep) return [];
   const asleepMin =
     figures.read('asleep', 'min', bounds) ??
     sum(sleepStageRoles.map((role) => figures.read(role, 'min', bounds) ?? 0));
@@ -99,12 +101,16 @@ function foodOf(figures: FigureReader, { start }: RowSetting): Found[] {
   ];
 }
 
-function sessionOf(figures: FigureReader, { start, end }: RowSetting, activity: string): Found[] {
+function readSession(figures: FigureReader, { start, end }: RowSetting, activity: string): Found[] {
   const { cells, problems } = figures;
-  // A bare number could be in any unit, and is not guessed at.
-  for (const role of ['duration', 'distance'] as const)
-    if (cells[role] && !cells[role].unit && !parseQuantity(cells[role].text)?.unit) delete cells[role];
-  const kind = activityNamed(activity);
+  if (start.dateOnly) {
+    problems.push('The activity has no start time');
+    return [];
+  }
+  // A duration with no unit is ambiguous, so the span from `start` to `end` is used instead.
+  if (cells.duration && !cells.duration.unit && !parseQuantity(cells.duration.text)?.unit)
+    delete cells.duration;
+  const kind = activityNamed(activity.replace(/[,(].*/, ''));
   const spanS = end && (end.at - start.at) / SECOND_MS;
   const durationS = Math.round(figures.read('duration', 's', SESSION_SECONDS) ?? spanS ?? 0);
   const lengthS = spanS ?? durationS;
@@ -131,7 +137,7 @@ function sessionOf(figures: FigureReader, { start, end }: RowSetting, activity: 
 /** Everything that one row of cells records, whichever kind of file it is from. */
 export function recordsOfRow(figures: FigureReader, setting: RowSetting): Found[] {
   // A workout's steps and heart rate are not the day's.
-  if (figures.cells.activity) return sessionOf(figures, setting, figures.cells.activity.text);
+  if (figures.cells.activity) return readSession(figures, setting, figures.cells.activity.text);
   const { start, partial, row } = setting;
   const label = textIn(figures, 'marker', MAX_MARKER_LENGTH);
   return [
@@ -143,7 +149,7 @@ export function recordsOfRow(figures: FigureReader, setting: RowSetting): Found[
       row,
     })),
     ...figuresOf(figures, setting),
-    ...sleepOf(figures, setting),
+    ...readSleep(figures, setting),
     ...foodOf(figures, setting),
     ...(label ? [{ is: 'marker', ...start, label } as const] : []),
   ];

@@ -1,10 +1,12 @@
 import { parseQuantity } from '../cells/quantity';
-import { looksLikeDate } from '../cells/writtenTime';
+import { looksLikeDate, parseWrittenTime } from '../cells/writtenTime';
+import type { ColumnOverride } from '../vocabulary/dialects';
 import { roleOfUnit, type Term } from '../vocabulary/headings';
 import { readHeading, repeatableRoles } from '../vocabulary/readHeading';
 import { type Role, roles, sleepStageRoles, takesUnit } from '../vocabulary/roles';
+import { wordsOf } from '../vocabulary/spelling';
 import { type FileUnit, POUNDS_A_STONE } from '../vocabulary/units';
-import { isBlank } from '../vocabulary/words';
+import { birthDateWords, isBlank, sittingWords } from '../vocabulary/words';
 import type { TablePart } from './table';
 
 export interface Column {
@@ -33,6 +35,11 @@ const largestIn = (columns: readonly Column[]): number =>
 
 export const withRole = (columns: readonly Column[], ...wanted: Role[]): Column[] =>
   columns.filter(({ role }) => wanted.includes(role));
+
+const containsDates = ({ examples }: Column): boolean => examples.some((cell) => parseWrittenTime(cell)?.day);
+
+const hasHeadingWord = ({ heading }: Column, words: ReadonlySet<string>): boolean =>
+  wordsOf(heading).some((word) => words.has(word));
 
 function byHeadings({ head, rows }: TablePart): Column[] {
   const meanings = head.headings.map(readHeading);
@@ -64,29 +71,52 @@ function byHeadings({ head, rows }: TablePart): Column[] {
   });
 }
 
-/** Dates, times and 120/80 speak for themselves. A unit in the cells does so only where there is no heading. */
-function recogniseByCells(columns: Column[]): void {
-  const lacks = (...wanted: Role[]): boolean => withRole(columns, ...wanted).length === 0;
-  for (const column of columns) {
-    const examples = column.examples.slice(0, 20);
-    const allIn = (unit: FileUnit): boolean => mostly(examples, (cell) => parseQuantity(cell)?.unit === unit);
-    // "Día" is Spanish for the day.
-    if (column.role === 'diastolic' && mostly(examples, looksLikeDate)) column.role = 'date';
-    // "Day" may hold weekdays, or count the days of a diary.
-    if (column.role === 'date' && !examples.some(looksLikeDate)) column.rank += 1;
-    if (column.role !== 'ignored') continue;
-    column.rank = UNNAMED_RANK;
-    const dated = withRole(columns, 'date', 'start', 'time').some((when) =>
-      when.examples.some(looksLikeDate),
+/** Cells override headings: "Día" holds dates, "Day" may hold weekdays and "Data" may hold JSON. */
+function recogniseDateColumn(columns: readonly Column[]): void {
+  for (const column of withRole(columns, 'diastolic'))
+    if (mostly(column.examples, looksLikeDate)) column.role = 'date';
+
+  if (!withRole(columns, 'date', 'start', 'time').some(containsDates)) {
+    const dateColumn = withRole(columns, 'ignored').find(
+      (column) => column.examples.slice(0, 20).some(looksLikeDate) && !hasHeadingWord(column, birthDateWords),
     );
-    if (!dated && lacks('date', 'start') && examples.some(looksLikeDate)) column.role = 'date';
-    else if (lacks('systolic', 'pressure') && mostly(examples, (cell) => /^\d{2,3} ?\/ ?\d{2,3}$/.test(cell)))
+    if (!dateColumn) return;
+    dateColumn.role = 'date';
+  }
+  for (const column of withRole(columns, 'date')) {
+    if (containsDates(column)) continue;
+    column.role = mostly(column.examples, (cell) => /^\d\d?:\d\d/.test(cell)) ? 'time' : 'ignored';
+  }
+}
+
+/** Assigns roles to unrecognised columns from their cells. Only 120/80 overrides an unknown heading. */
+function recogniseByCells(columns: readonly Column[]): void {
+  const lacksRole = (...candidates: Role[]): boolean => withRole(columns, ...candidates).length === 0;
+  for (const column of withRole(columns, 'ignored')) {
+    const examples = column.examples.slice(0, 20);
+    const matchesPattern = (pattern: RegExp): boolean => mostly(examples, (cell) => pattern.test(cell));
+    const hasUnit = (unit: FileUnit): boolean =>
+      mostly(examples, (cell) => parseQuantity(cell)?.unit === unit);
+    column.rank = UNNAMED_RANK;
+    if (lacksRole('systolic', 'pressure') && matchesPattern(/^\d{2,3} ?\/ ?\d{2,3}$/))
       column.role = 'pressure';
     else if (column.heading) continue;
-    else if (mostly(examples, (cell) => /^\d\d?:\d\d/.test(cell))) column.role = 'time';
-    else if (allIn('mmHg') && lacks('diastolic')) column.role = lacks('systolic') ? 'systolic' : 'diastolic';
-    else column.role = Object.entries(roleOfUnit).find(([unit]) => allIn(unit as FileUnit))?.[1] ?? 'ignored';
+    else if (matchesPattern(/^\d\d?:\d\d/)) column.role = 'time';
+    else if (hasUnit('mmHg') && lacksRole('diastolic'))
+      column.role = lacksRole('systolic') ? 'systolic' : 'diastolic';
+    else
+      column.role = Object.entries(roleOfUnit).find(([unit]) => hasUnit(unit as FileUnit))?.[1] ?? 'ignored';
   }
+}
+
+/** In a table of activities whose dates include the time of day, "Time" is the duration. */
+function recogniseActivityDuration(columns: readonly Column[]): void {
+  const datesIncludeTime = withRole(columns, 'date').some(({ examples }) =>
+    mostly(examples, (cell) => Boolean(parseWrittenTime(cell)?.clockMs)),
+  );
+  if (!datesIncludeTime || withRole(columns, 'activity').length === 0) return;
+  for (const column of withRole(columns, 'time'))
+    if (mostly(column.examples, (cell) => /^\d+:\d\d:\d\d/.test(cell))) column.role = 'duration';
 }
 
 function joinStonesAndPounds(columns: readonly Column[]): void {
@@ -106,38 +136,60 @@ function settleSleepUnits(columns: readonly Column[]): void {
   }
 }
 
-/** Only a blood-pressure diary repeats columns on purpose. Elsewhere a second column restates the first. */
-function dropRestatements(columns: readonly Column[]): void {
-  const isDiary = withRole(columns, 'systolic').length > 1 || withRole(columns, 'pressure').length > 1;
-  const taken = new Set<Role>();
-  const rankOf = ({ rank, examples }: Column): number => rank + (examples.length > 0 ? 0 : LOOSE_RANK / 2);
-  for (const column of [...columns].sort((a, b) => rankOf(a) - rankOf(b) || a.index - b.index)) {
-    if (taken.has(column.role) && !(isDiary && repeatableRoles.includes(column.role)))
+/** True for a diary such as "AM systolic, PM systolic" or "Morning weight, Evening weight". */
+function hasSeveralReadingsPerRow(columns: readonly Column[]): boolean {
+  const labelledColumns = columns.filter((column) => hasHeadingWord(column, sittingWords));
+  return [
+    withRole(columns, 'systolic'),
+    withRole(columns, 'pressure'),
+    withRole(labelledColumns, 'weight'),
+    withRole(labelledColumns, 'temperature'),
+  ].some((group) => group.length > 1);
+}
+
+/** Keeps the best-ranked column of each role. A diary also keeps its repeated columns in the same unit. */
+function ignoreRedundantColumns(columns: readonly Column[]): void {
+  const isDiary = hasSeveralReadingsPerRow(columns);
+  const bestByRole = new Map<Role, Column>();
+  const getRank = ({ rank, examples }: Column): number => rank + (examples.length > 0 ? 0 : LOOSE_RANK / 2);
+  for (const column of [...columns].sort((a, b) => getRank(a) - getRank(b) || a.index - b.index)) {
+    const best = bestByRole.get(column.role);
+    if (!best) bestByRole.set(column.role, column);
+    else if (!isDiary || !repeatableRoles.includes(column.role) || (column.unit ?? best.unit) !== best.unit)
       column.role = 'ignored';
-    taken.add(column.role);
   }
 }
 
-/** What each column means, going by its heading, its cells and its neighbours. The user's choice comes first. */
-export function recogniseColumns(part: TablePart, chosenRole: (index: number) => Role | undefined): Column[] {
+function applyOverride(column: Column, { role, unit }: ColumnOverride): void {
+  if (role !== column.role) {
+    const headingUnit = readHeading(column.heading).unit;
+    const defaultUnit = role === 'bone' ? 'mass' : undefined;
+    column.unit = headingUnit && takesUnit(role, headingUnit) ? headingUnit : defaultUnit;
+  }
+  Object.assign(column, { role, unit: column.unit ?? unit, rank: -LOOSE_RANK });
+}
+
+/** Assigns each column a role from its heading, cells and neighbours. `getOverride` takes precedence. */
+export function recogniseColumns(
+  part: TablePart,
+  getOverride: (column: Column) => ColumnOverride | undefined,
+): Column[] {
   const columns = byHeadings(part);
+  recogniseDateColumn(columns);
   recogniseByCells(columns);
+  recogniseActivityDuration(columns);
   joinStonesAndPounds(columns);
-  // What a cuff or a scale calls the heart rate is the pulse of that reading.
+  // The "heart rate" of a cuff or a scale is the pulse of that reading.
   if (
     withRole(columns, 'pulse').length === 0 &&
     withRole(columns, 'systolic', 'pressure', 'weight').length > 0
   )
     for (const column of withRole(columns, 'heartRate')) column.role = 'pulse';
   for (const column of columns) {
-    const role = chosenRole(column.index);
-    if (!role) continue;
-    const { unit } = readHeading(column.heading);
-    const usual = role === 'bone' ? 'mass' : undefined;
-    if (role !== column.role) column.unit = (takesUnit(role, unit) ? unit : undefined) ?? usual;
-    Object.assign(column, { role, rank: -LOOSE_RANK });
+    const override = getOverride(column);
+    if (override) applyOverride(column, override);
   }
   settleSleepUnits(columns);
-  dropRestatements(columns);
+  ignoreRedundantColumns(columns);
   return columns;
 }

@@ -3,6 +3,7 @@ import { limits } from '../../source/limits';
 import { Refusal } from '../../source/refusal';
 import { type Content, firstOf, textOf } from '../../source/sourceFile';
 import { looksLikeDate } from '../cells/writtenTime';
+import { expandSeries } from './expandSeries';
 import { countHeadings, splitTables } from './splitTables';
 import type { Row, TablePart } from './table';
 
@@ -60,7 +61,9 @@ async function* csvRows(content: Content, delimiter: string): AsyncGenerator<Row
   yield takeRows(false);
 }
 
-export async function* csvTables(content: Content): AsyncGenerator<TablePart> {
+export async function* readCsvTables(content: Content): AsyncGenerator<TablePart> {
   const separator = separatorOf((await firstOf(textOf(content))) ?? '');
-  yield* splitTables(content.name, csvRows(content, separator), separator === ',' ? '.' : undefined);
+  const decimalMark = separator === ',' ? '.' : undefined;
+  for await (const part of splitTables(content.name, csvRows(content, separator), decimalMark))
+    yield expandSeries(part);
 }

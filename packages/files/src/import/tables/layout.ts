@@ -1,7 +1,7 @@
 import { weightUnits } from '@health/domain/units/preferences';
 import type { Conventions } from '../cells/figureReader';
 import type { ReadContext, TableSummary, Topic } from '../report';
-import { type Habit, habitOf } from '../vocabulary/habits';
+import { detectDialect, type Dialect, findColumnOverride } from '../vocabulary/dialects';
 import { roleOfUnit } from '../vocabulary/headings';
 import { readHeading, termNamed } from '../vocabulary/readHeading';
 import { type Role, roles, takesUnit } from '../vocabulary/roles';
@@ -19,7 +19,7 @@ export interface TableSource {
 /** How to read one table. */
 export interface Layout {
   columns: Column[];
-  habit: Habit;
+  dialect: Dialect;
   conventions: Conventions;
   summary: TableSummary;
   /** Gives the user's answer. Until there is one, it notes the question and gives the first option. */
@@ -49,16 +49,20 @@ function decimalMarkIn(columns: readonly Column[]): string | undefined {
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
-export function layoutOf(part: TablePart, source: TableSource, { choices, report }: ReadContext): Layout {
+export function createLayout(part: TablePart, source: TableSource, { choices, report }: ReadContext): Layout {
   const { headings, preamble, json = false } = part.head;
   const { file, archived } = source;
-  // Loose files with like names may still be in different units, so each is asked about by itself.
+  // Separately picked files may use different units, so each has its own id and questions.
   const id = JSON.stringify([archived || json ? stemOf(file) : file, ...headings]);
-  const habit = habitOf(headings, json);
-  const columns = recogniseColumns(
-    part,
-    (index) => choices.roles[`${id}/${index}`] ?? (habit.ignored ? 'ignored' : undefined),
-  );
+  const dialect = detectDialect(headings, json);
+  const fileNameRole = termNamed(stemOf(file))?.role;
+  const columns = recogniseColumns(part, ({ index, heading, role }) => {
+    const chosenRole = choices.roles[`${id}/${index}`];
+    if (chosenRole) return { role: chosenRole };
+    // In Google Takeout, only the file name distinguishes resting heart rate from heart rate.
+    if (role === 'heartRate' && fileNameRole === 'restingHr') return { role: fileNameRole };
+    return findColumnOverride(dialect, heading);
+  });
 
   const ask: Layout['ask'] = (topic, example, options) => {
     const questionId = `${id}/${topic}/${options.join()}`;
@@ -68,15 +72,16 @@ export function layoutOf(part: TablePart, source: TableSource, { choices, report
     return answer ?? options[0];
   };
 
-  function meaningOfValue({ heading, unit }: Column): Role {
-    const stated = unit === 'mass' ? undefined : unit;
-    const named = habit.value ?? termNamed(stemOf(file))?.role;
-    if (named && roles[named].units && takesUnit(named, stated)) return named;
-    if (archived || columns.some(({ role }) => roles[role].units)) return 'ignored';
-    return (stated && roleOfUnit[stated]) ?? ask('meaning', heading, VALUE_MEANINGS);
+  function resolveValueRole({ heading, unit }: Column): Role {
+    const statedUnit = unit === 'mass' ? undefined : unit;
+    const namedRole = dialect.valueRole ?? fileNameRole;
+    if (namedRole && roles[namedRole].units && takesUnit(namedRole, statedUnit)) return namedRole;
+    if (columns.some(({ role }) => roles[role].units)) return 'ignored';
+    const unitRole = statedUnit && roleOfUnit[statedUnit];
+    return unitRole ?? (archived ? 'ignored' : ask('meaning', heading, VALUE_MEANINGS));
   }
   if (withRole(columns, 'metric').length === 0)
-    for (const column of withRole(columns, 'value')) column.role = meaningOfValue(column);
+    for (const column of withRole(columns, 'value')) column.role = resolveValueRole(column);
 
   const summary = report.tables.get(id) ?? {
     id,
@@ -93,11 +98,12 @@ export function layoutOf(part: TablePart, source: TableSource, { choices, report
   };
   report.tables.set(id, summary);
 
-  const weightUnit = statedWeightUnit(preamble) ?? habit.weightUnit;
+  const weightUnit = statedWeightUnit(preamble) ?? dialect.weightUnit;
   const decimalMark = decimalMarkIn(columns) ?? part.head.decimalMark;
   const conventions: Conventions = {
     weightUnit: (example) => weightUnit ?? ask('weightUnit', example, weightUnits),
+    distanceUnit: (example) => ask('distanceUnit', example, ['km', 'mi', 'm']),
     decimalMark: (example) => decimalMark ?? ask('decimalMark', example, ['.', ',']),
   };
-  return { columns, habit, conventions, summary, ask };
+  return { columns, dialect, conventions, summary, ask };
 }

@@ -1,14 +1,17 @@
 import { HOUR_MS } from '@health/domain/time/durations';
 import { localDayOf } from '@health/domain/time/localDay';
+import { Refusal } from '../../source/refusal';
 import { type Cells, FigureReader } from '../cells/figureReader';
+import { looksLikeDate } from '../cells/writtenTime';
 import type { Found } from '../found';
 import { recordsOfRow } from '../records/recordsOfRow';
 import { EVERYONE, type ReadContext } from '../report';
 import { roles } from '../vocabulary/roles';
+import { signNamed } from '../vocabulary/words';
 import { withRole } from './columns';
-import { type Layout, layoutOf, type TableSource } from './layout';
-import { cellsOf, namedCell, sittingsOf } from './rowCells';
-import { timeReader } from './rowTimes';
+import { type Layout, createLayout, type TableSource } from './layout';
+import { selectCells, namedCell, groupColumnsByReading } from './rowCells';
+import { createTimeReader, type TimeReader } from './rowTimes';
 import { fillSurvey, needsSurvey, personColumnOf, personIn, type Survey } from './survey';
 import type { Row, TableHead } from './table';
 
@@ -25,32 +28,28 @@ const holdsFigures = ({ columns }: Layout): boolean =>
   columns.some(({ role }) => roles[role].units !== undefined || role === 'metric' || role === 'activity');
 
 /** Several counts on one day are parts of it, unless they stand beside readings, as in a diary. */
-function countsStepsByInterval(
-  rows: readonly Row[],
-  layout: Layout,
-  timesOf: ReturnType<typeof timeReader>,
-): boolean {
+function countsStepsByInterval(rows: readonly Row[], layout: Layout, timesOf: TimeReader): boolean {
   if (withRole(layout.columns, 'systolic', 'pressure', 'weight').length > 0) return false;
   const days = rows.flatMap((row) => {
-    const cells = cellsOf(row, layout.columns);
+    const cells = selectCells(row, layout.columns);
     const times = cells.steps && timesOf(cells);
     return times?.ok && !times.value.start.dateOnly ? [localDayOf(times.value.start)] : [];
   });
   return new Set(days).size <= days.length * 0.75 && days.length > 0;
 }
 
-function rowReader(
+function createRowReader(
   layout: Layout,
   sample: readonly Row[],
   survey: Survey,
   context: ReadContext,
 ): (row: Row) => Outcome {
-  const { columns, conventions, ask } = layout;
-  const sittings = sittingsOf(columns);
+  const { columns, dialect, conventions, ask } = layout;
+  const columnGroups = groupColumnsByReading(columns);
   const personColumn = personColumnOf(layout);
   const partial = withRole(columns, 'metric').length > 0;
-  const byInterval = countsStepsByInterval(sample, layout, timeReader(layout, survey, context));
-  const timesOf = timeReader(layout, survey, context);
+  const byInterval = countsStepsByInterval(sample, layout, createTimeReader(layout, survey, context));
+  const readTimes = createTimeReader(layout, survey, context);
   const lastColumn = columns.at(-1);
 
   function isSomeoneElse(row: Row): boolean {
@@ -64,8 +63,11 @@ function rowReader(
   }
 
   function readCells(cells: Cells, row: number): Outcome {
-    const times = timesOf(cells);
+    if (cells.deleted && signNamed(cells.deleted.text) === 'raised') return refused('Deleted in that app');
+    const times = readTimes(cells);
     if (!times.ok) return refused(times.failure);
+    if (cells.activity)
+      cells.activity.text = dialect.activityCodes?.[cells.activity.text] ?? cells.activity.text;
     if (cells.metric && cells.value) {
       const named = namedCell(cells.metric.text, cells.value.text, cells.unit?.text);
       if (!named.ok) return refused(named.failure);
@@ -86,7 +88,7 @@ function rowReader(
     if (surplus.length > 0 && lastColumn?.role !== 'note')
       return refused('More cells than there are headings');
     if (surplus.length > 0) row.cells.push([row.cells.pop(), ...surplus].filter(Boolean).join(', '));
-    const outcomes = sittings.map((sitting) => readCells(cellsOf(row, sitting), row.number));
+    const outcomes = columnGroups.map((group) => readCells(selectCells(row, group), row.number));
     return {
       found: outcomes.flatMap(({ found }) => found),
       problems: outcomes.flatMap(({ problems }) => problems),
@@ -103,7 +105,7 @@ export async function* readTables(source: TableSource, context: ReadContext): As
 
   for await (const part of source.open()) {
     if (table?.head !== part.head) {
-      table = { head: part.head, layout: layoutOf(part, source, context) };
+      table = { head: part.head, layout: createLayout(part, source, context) };
       if (!holdsFigures(table.layout)) {
         report.skip(table.layout.summary.file, 'file', 'No column holds something that the app keeps');
         // An archive can hold gigabytes of such files.
@@ -119,7 +121,7 @@ export async function* readTables(source: TableSource, context: ReadContext): As
       surveyed = true;
       yield* fillSurvey(survey, source, context);
     }
-    const read = (table.read ??= rowReader(layout, part.rows, survey, context));
+    const read = (table.read ??= createRowReader(layout, part.rows, survey, context));
     yield part.rows.flatMap((row) => {
       const { found, problems } = read(row);
       if (found.length > 0) {
@@ -130,10 +132,12 @@ export async function* readTables(source: TableSource, context: ReadContext): As
       return found;
     });
   }
+  if (!table) throw new Refusal(`${source.file} has no rows of data.`);
 }
 
-/** A section's title, a legend or a date above its times: one cell on a line that is shorter than the table. */
+/** True for a section title, a legend or a date above its times: a single cell in a row shorter than the table. */
 const isCaption = ({ cells }: Row, { columns }: Layout): boolean =>
   cells.length < columns.length &&
   cells.filter(Boolean).length === 1 &&
+  !withRole(columns, 'date').some(({ index }) => looksLikeDate(cells[index] ?? '')) &&
   (cells.join('').match(/\d+/g)?.length ?? 0) <= 3;

@@ -9,31 +9,33 @@ import { type Column, withRole } from './columns';
 import type { Row } from './table';
 
 const MAX_REMEMBERED_NAMES = 1000;
-const SHARED_BY_SITTINGS: Role[] = ['date', 'start', 'time', 'zone', 'source'];
+const PRIMARY_ROLES: Role[] = ['systolic', 'pressure', 'weight', 'temperature'];
+const SHARED_ROLES: Role[] = ['date', 'start', 'time', 'zone', 'source', 'unit', 'deleted'];
 
-/** A diary with morning and evening columns has several readings to a row. Any other table has one. */
-export function sittingsOf(columns: readonly Column[]): Column[][] {
-  const used = columns.filter(({ role }) => role !== 'ignored');
-  const byRole = [...groupBy(used, ({ role }) => role).values()];
-  const count = Math.max(1, withRole(used, 'systolic').length, withRole(used, 'pressure').length);
-  return Array.from({ length: count }, (_, i) =>
-    byRole.flatMap((same) => {
-      // Two times for four readings: each time serves the two readings that follow it.
-      const share = (i * same.length) / count;
-      const serves = Number.isInteger(share) || SHARED_BY_SITTINGS.includes(same[0].role);
-      return (serves ? same[Math.floor(share)] : undefined) ?? [];
+/** Returns one group per reading in a row: several for a diary with morning and evening columns, otherwise one. */
+export function groupColumnsByReading(columns: readonly Column[]): Column[][] {
+  const usedColumns = columns.filter(({ role }) => role !== 'ignored');
+  const roleGroups = [...groupBy(usedColumns, ({ role }) => role).values()];
+  const readingCount = Math.max(1, ...PRIMARY_ROLES.map((role) => withRole(columns, role).length));
+  return Array.from({ length: readingCount }, (_, readingIndex) =>
+    roleGroups.flatMap((group) => {
+      // With two time columns and four readings, each time applies to two consecutive readings.
+      const position = (readingIndex * group.length) / readingCount;
+      const isApplicable = Number.isInteger(position) || SHARED_ROLES.includes(group[0].role);
+      return (isApplicable ? group[Math.floor(position)] : undefined) ?? [];
     }),
   );
 }
 
-export function cellsOf(row: Row, columns: readonly Column[]): Cells {
+export function selectCells(row: Row, columns: readonly Column[]): Cells {
   const cells: Cells = {};
   for (const { index, role, unit } of columns) {
     const text = row.cells[index] ?? '';
     if (role === 'note' ? !/^(-*|null)$/.test(text) : !isBlank(text)) cells[role] = { text, unit };
   }
   if (cells.weight && cells.pounds) cells.weight.text += ` st ${cells.pounds.text}`;
-  if (cells.weight && cells.unit) cells.weight.unit ??= unitNamed(cells.unit.text);
+  const cellWithRowUnit = cells.weight ?? cells.distance;
+  if (cellWithRowUnit && cells.unit) cellWithRowUnit.unit ??= unitNamed(cells.unit.text);
   return cells;
 }
 

@@ -1,11 +1,13 @@
 import { fail, type Result, succeed } from '@health/domain/result';
+import type { Zone } from '@health/domain/time/clock';
 import { DAY_MS, SECOND_MS } from '@health/domain/time/durations';
-import type { WallTime } from '@health/domain/time/moment';
+import type { Moment, WallTime } from '@health/domain/time/moment';
 import { type Cells, quoted } from '../cells/figureReader';
 import { isLikely, placeTime, UNLIKELY_DATE } from '../cells/placeTime';
 import {
   type DateOrder,
   dateOrders,
+  parseOffset,
   parseTimeOfDay,
   parseWrittenTime,
   type WrittenTime,
@@ -13,74 +15,120 @@ import {
 import { zoneNamed } from '../cells/zones';
 import type { RowSetting } from '../records/recordsOfRow';
 import type { ReadContext } from '../report';
-import { withRole } from './columns';
+import { fold } from '../vocabulary/spelling';
+import { sittingWords } from '../vocabulary/words';
+import { type Column, withRole } from './columns';
 import type { Layout } from './layout';
 import type { Survey } from './survey';
 
-export type RowTimes = Pick<RowSetting, 'start' | 'end' | 'day'>;
+export type TimeReader = (cells: Cells) => Result<Pick<RowSetting, 'start' | 'end' | 'day'>, string>;
 
-type Written = WrittenTime & { text: string };
+type TimeRole = 'start' | 'date' | 'time' | 'end';
+type ParsedCell = WrittenTime & { text: string };
+
+const MIN_BLANK_DATE_COUNT = 2;
+const MIN_BLANK_DATE_SHARE = 0.25;
 
 function orderInHeading(heading = ''): DateOrder | undefined {
   if (/\b(dd|tt|jj)\W?mm/i.test(heading)) return 'DMY';
   return /(^|[ ([])mm\W?dd/i.test(heading) ? 'MDY' : undefined;
 }
 
-/** Gives a function that places each row of one table in time. It must see the rows in order. */
-export function timeReader(
-  { columns, habit, ask }: Layout,
+/** The offset that a heading such as `timestampGMT` or "Time (UTC+1)" states. */
+const parseHeadingOffset = (heading: string): number | undefined =>
+  parseOffset(/(?:utc|gmt)(?: ?[+-][\d:]+)?(?![a-z])/i.exec(heading)?.[0] ?? '');
+
+/** True for a diary that writes each date once, beside the first of that day's times. */
+function hasManyBlankDates(columns: readonly Column[]): boolean {
+  const dateCount = withRole(columns, 'date')[0]?.examples.length ?? 0;
+  const timeCount = withRole(columns, 'time')[0]?.examples.length ?? 0;
+  return timeCount - dateCount >= Math.max(MIN_BLANK_DATE_COUNT, MIN_BLANK_DATE_SHARE * timeCount);
+}
+
+/** The reader keeps the previous row's date, so it must be given the rows of one table in order. */
+export function createTimeReader(
+  { columns, dialect, ask }: Layout,
   { provenOrders }: Survey,
   { homeZone, now, report }: ReadContext,
-): (cells: Cells) => Result<RowTimes, string> {
-  const whenColumns = withRole(columns, 'start', 'date', 'time');
-  const oneColumn = whenColumns.length === 1;
-  const statedOrder = habit.dateOrder ?? orderInHeading(withRole(columns, 'date')[0]?.heading);
-  let dateAbove: Written | undefined;
+): TimeReader {
+  const hasOneTimeColumn = withRole(columns, 'start', 'date', 'time').length === 1;
+  const mayInheritDates = hasManyBlankDates(columns);
+  const statedOrder = dialect.dateOrder ?? orderInHeading(withRole(columns, 'date')[0]?.heading);
+  const headingOffsets = new Map(columns.map(({ role, heading }) => [role, parseHeadingOffset(heading)]));
+  let previousDate: ParsedCell | undefined;
 
-  function midnightOf({ day, dotted, text }: Written): WallTime | undefined {
-    if (!day || day.DMY === day.MDY) return day?.DMY;
-    const [proven, contrary] = provenOrders;
-    const known = contrary ? undefined : (proven ?? statedOrder ?? (dotted ? 'DMY' : undefined));
-    return day[known ?? ask('dateOrder', text, dateOrders)];
+  const isTimeOfDay = (role: TimeRole): boolean => role === 'time' && !hasOneTimeColumn;
+
+  function parseCell(role: TimeRole, text: string): ParsedCell | undefined {
+    const time = isTimeOfDay(role) ? parseTimeOfDay(text) : parseWrittenTime(text);
+    return time && { ...time, offsetMin: time.offsetMin ?? headingOffsets.get(role), text };
   }
 
-  function clockOf({ clockMs, offsetMin, text }: Written): WrittenTime {
-    if (habit.lastSecondIsNoTime && clockMs === DAY_MS - SECOND_MS) return {};
-    const doubtful = habit.doubtfulClock && !habit.value && clockMs !== undefined && offsetMin === undefined;
-    return { clockMs, offsetMin: doubtful && ask('clock', text, ['local', 'utc']) === 'utc' ? 0 : offsetMin };
+  function getMidnight({ day, dotted, text }: ParsedCell): WallTime | undefined {
+    if (!day || day.DMY === day.MDY) return day?.DMY;
+    const [provenOrder, conflictingOrder] = provenOrders;
+    const order = conflictingOrder ? undefined : (provenOrder ?? statedOrder ?? (dotted ? 'DMY' : undefined));
+    return day[order ?? ask('dateOrder', text, dateOrders)];
+  }
+
+  function getClock({ clockMs, offsetMin, text }: ParsedCell): WrittenTime {
+    if (dialect.lastSecondIsNoTime && clockMs === DAY_MS - SECOND_MS) return {};
+    const isAmbiguous = dialect.hasAmbiguousClock && !dialect.valueRole && offsetMin === undefined;
+    return {
+      clockMs,
+      offsetMin: isAmbiguous && ask('clock', text, ['local', 'utc']) === 'utc' ? 0 : offsetMin,
+    };
+  }
+
+  function inheritsDate(cells: Cells, hasClock: boolean): boolean {
+    // Garmin gives each date a row of its own, above that day's times.
+    if (hasOneTimeColumn) return hasClock;
+    const text = cells.time?.text ?? '';
+    const namesTime = hasClock || sittingWords.has(fold(text));
+    return mayInheritDates && namesTime && ask('blankDate', text, ['inherit', 'skip']) === 'inherit';
+  }
+
+  /** An end with no date is on the day of the start, and is dropped if that puts it before the start. */
+  function readEnd(text: string, start: Moment, startMidnight: WallTime, zone: Zone): Moment | undefined {
+    const cell = parseCell('end', text);
+    if (cell?.clockMs === undefined) return undefined;
+    const midnight = cell.day ? getMidnight(cell) : startMidnight;
+    if (midnight === undefined) return undefined;
+    const end = placeTime(midnight, getClock(cell), zone);
+    return cell.day || end.at >= start.at ? end : undefined;
   }
 
   return (cells) => {
-    const written: Written[] = [];
+    const parsedCells: ParsedCell[] = [];
     for (const role of ['start', 'date', 'time'] as const) {
       const text = cells[role]?.text;
       if (text === undefined) continue;
-      const isTime = role === 'time' && !oneColumn;
-      const time = isTime ? parseTimeOfDay(text) : parseWrittenTime(text);
-      if (time) written.push({ ...time, text });
-      // A word such as "morning" leaves the date standing alone.
-      else if (!isTime || /\d/.test(text))
-        return fail(`${quoted(text)} is not a ${isTime ? 'time' : 'date'}`);
+      const cell = parseCell(role, text);
+      if (cell) parsedCells.push(cell);
+      else if (!isTimeOfDay(role)) {
+        previousDate = undefined;
+        return fail(`${quoted(text)} is not a date`);
+      }
+      // A word such as "morning" makes the row date-only.
+      else if (/\d/.test(text)) return fail(`${quoted(text)} is not a time`);
+      if (cell?.day) previousDate = cell;
     }
-    // Garmin gives each date a row of its own, above that day's times.
-    const date = written.find(({ day }) => day) ?? (oneColumn && written.length > 0 ? dateAbove : undefined);
+    const hasDate = parsedCells.some(({ day }) => day) || inheritsDate(cells, parsedCells.length > 0);
+    const date = hasDate ? (parsedCells.find(({ day }) => day) ?? previousDate) : undefined;
     if (!date) return fail('No date');
-    dateAbove = { ...date, clockMs: undefined };
-    const midnight = midnightOf(date);
+    const midnight = getMidnight(date);
     if (midnight === undefined) return fail(`${quoted(date.text)} has its day and month the other way round`);
 
     const zone = cells.zone ? zoneNamed(cells.zone.text) : homeZone;
     if (!zone) return fail(`${quoted(cells.zone?.text ?? '')} is not a time zone`);
-    const timed = written.find(({ clockMs }) => clockMs) ?? written.find(({ clockMs }) => clockMs === 0);
-    const clock = timed ? clockOf(timed) : {};
+    const clockCell =
+      parsedCells.find(({ clockMs }) => clockMs) ?? parsedCells.find(({ clockMs }) => clockMs === 0);
+    const clock = clockCell ? getClock(clockCell) : {};
     const start = placeTime(midnight, clock, zone);
     if (!isLikely(start.at, now)) return fail(UNLIKELY_DATE);
     report.usedHomeZone ||= !cells.zone && !start.dateOnly && !clock.offsetMin;
 
-    const ending = cells.end && { ...parseWrittenTime(cells.end.text), text: cells.end.text };
-    const lastMidnight = ending?.clockMs === undefined || start.dateOnly ? undefined : midnightOf(ending);
-    const end =
-      ending && lastMidnight !== undefined ? placeTime(lastMidnight, clockOf(ending), zone) : undefined;
+    const end = cells.end && !start.dateOnly ? readEnd(cells.end.text, start, midnight, zone) : undefined;
     return succeed({ start, end, day: clock.clockMs === 0 ? placeTime(midnight, {}, zone) : start });
   };
 }

@@ -2,7 +2,7 @@ import { type DateOrder, dateOrders, parseWrittenTime, type WrittenTime } from '
 import { type ReadContext, Report } from '../report';
 import { isBlank } from '../vocabulary/words';
 import { type Column, withRole } from './columns';
-import { type Layout, layoutOf, type TableSource } from './layout';
+import { type Layout, createLayout, type TableSource } from './layout';
 import type { Row, TableHead } from './table';
 
 /** What only the whole of a file can tell. */
@@ -38,7 +38,7 @@ function numericDatesIn(rows: readonly Row[], { columns }: Layout): NonNullable<
 
 export const needsSurvey = (rows: readonly Row[], layout: Layout): boolean =>
   personColumnOf(layout) !== undefined ||
-  (!layout.habit.dateOrder && numericDatesIn(rows, layout).length > 0);
+  (!layout.dialect.dateOrder && numericDatesIn(rows, layout).length > 0);
 
 /** Reads the file once more to fill in `survey`, pausing after each part. */
 export async function* fillSurvey(
@@ -49,7 +49,7 @@ export async function* fillSurvey(
   let current: { head: TableHead; layout: Layout } | undefined;
   for await (const part of source.open()) {
     if (current?.head !== part.head)
-      current = { head: part.head, layout: layoutOf(part, source, { ...context, report: new Report() }) };
+      current = { head: part.head, layout: createLayout(part, source, { ...context, report: new Report() }) };
     for (const day of numericDatesIn(part.rows, current.layout)) {
       const [order, other] = dateOrders.filter((candidate) => day[candidate] !== undefined);
       if (order && !other) survey.provenOrders.add(order);

@@ -19,7 +19,7 @@ const diary = ['food', 'meal', 'carbsG'] as const;
 export const terms: readonly Term[] = [
   {
     role: 'date',
-    names: `date|day|date time|time date|timestamp|timestamp unix ms|timestamp unix|timestamp ms|unix time|epoch|when
+    names: `date|day|date time|time date|timestamp|timestamp unix|unix time|epoch|when
       time measurement|measurement time|measure time|measured|measured time|recorded|taken|logged|calendar date
       measurement date|date measurement|measure date|measurement date time|record time|record date|date taken
       date recorded|reading date|date sleep|sleep date|day time|formatted timestamp|iso time
@@ -37,11 +37,12 @@ export const terms: readonly Term[] = [
   {
     role: 'start',
     names: `start|from|start time|start date|begin|bedtime|bedtime start|sleep start|von|beginn|startzeit|début|de
-      desde|inicio|van|da|inizio`,
+      desde|inicio|van|da|inizio|sleep start timestamp`,
   },
   {
     role: 'end',
-    names: 'end|to|stop|finish|end time|end date|bedtime end|sleep end|bis|ende|endzeit|fin|à|hasta|tot|fine',
+    names: `end|to|stop|finish|end time|end date|bedtime end|sleep end|sleep end timestamp|bis|ende|endzeit|fin|à
+      hasta|tot|fine`,
   },
   {
     role: 'zone',
@@ -77,7 +78,8 @@ export const terms: readonly Term[] = [
   {
     role: 'heartRate',
     names: `heart rate|hr|heartbeat|beats per minute|herzfrequenz|herzschlag|hf|fréquence cardiaque|rythme cardiaque|fc
-      frecuencia cardíaca|ritmo cardíaco|frequenza cardiaca|frequência cardíaca|hartslag|hjärtfrekvens|чсс|心拍数|心率|심박수`,
+      frecuencia cardíaca|ritmo cardíaco|frequenza cardiaca|frequência cardíaca|hartslag|hjärtfrekvens|чсс|心拍数|心率|심박수
+      raw hr hr|raw tracker hr`,
   },
   {
     role: 'restingHr',
@@ -158,7 +160,7 @@ export const terms: readonly Term[] = [
   {
     role: 'steps',
     names: `steps|step|total steps|schritte|pas|pasos|passi|passos|stappen|steg|skridt|skritt|askeleet|kroki|шаги
-      歩数|步数|步數|걸음 수`,
+      歩数|步数|步數|걸음 수|raw tracker steps`,
   },
   {
     role: 'asleep',
@@ -169,7 +171,10 @@ export const terms: readonly Term[] = [
   { role: 'lightSleep', names: 'light|light sleep|shallow sleep time|leicht|léger|ligero|leggero|licht' },
   { role: 'deepSleep', names: 'deep|deep sleep|deep sleep time|tief|profond|profundo|profondo|diep' },
   { role: 'remSleep', names: 'rem|rem sleep|rem time|paradoxal' },
-  { role: 'awakenings', names: 'awakenings|wake up|wake ups|times woken|aufwachen|réveils|despertares' },
+  {
+    role: 'awakenings',
+    names: 'awakenings|wake up|wake ups|times woken|aufwachen|réveils|réveillé|risvegli|despertares',
+  },
   { role: 'food', names: 'food|food name|food item|lebensmittel|aliment|alimento|食品名' },
   { role: 'food', beside: ['meal', 'carbsG'], names: 'name|item|product|description' },
   { role: 'meal', names: 'meal|meal type|mahlzeit|repas|comida|pasto|refeição|maaltijd|måltid' },
@@ -217,12 +222,13 @@ export const terms: readonly Term[] = [
     role: 'irregularPulse',
     names: `irregular heartbeat|irregular pulse|irregular|ihb|arrhythmia|unregelmäßiger herzschlag|arrhythmie
       herzrhythmusstörung|latido arrítmico|latido irregular|arritmia|onregelmatige hartslag|rythme cardiaque irrégulier
-      battements cardiaques irréguliers|battito irregolare|oregelbunden hjärtrytm|不規則脈波検出|不規則脈波`,
+      battements cardiaques irréguliers|battito irregolare|oregelbunden hjärtrytm|不規則脈波検出|不規則脈波
+      battito cardiaco irregolare|偵測到不規則心跳|不規則心跳|不规则脉波`,
   },
   {
     role: 'bodyMovement',
     names: `body movement|körperbewegung|movimiento corporal|lichaamsbeweging|mouvement corporel|movimento corporeo
-      kroppsrörelse|体動検出`,
+      movimento corpo|kroppsrörelse|体動検出`,
   },
   {
     role: 'cuffLoose',
@@ -241,13 +247,14 @@ export const terms: readonly Term[] = [
   },
   { role: 'height', beside: ['weight'], names: 'height|größe|körpergröße|altura|altezza|lengte|身長|身高' },
   { role: 'source', names: 'source|data source|source name|device|gerät|dispositivo|apparaat|appareil|機種' },
+  { role: 'deleted', names: 'deleted|is deleted' },
   {
     role: 'metric',
     beside: ['value'],
     names: 'metric|type|measurement|measure|parameter|biometric|typ|tipo',
   },
   { role: 'value', names: 'value|amount|reading|result|actual|wert|messwert|valeur|valor|valore|waarde|値' },
-  { role: 'unit', names: 'unit|units|weight unit|einheit|unité|unidad|unità|eenheid|単位' },
+  { role: 'unit', names: 'unit|units|weight unit|distance unit|einheit|unité|unidad|unità|eenheid|単位' },
 ];
 
 /** What a column is when its heading, or each of its cells, gives only a unit. */

@@ -1,5 +1,5 @@
 import { groupBy } from '@health/domain/lists';
-import { lastNameOf } from './habits';
+import { stripKeyPath } from './dialects';
 import { roleOfUnit, type Term, terms } from './headings';
 import { type Role, takesUnit } from './roles';
 import { spellingsIn, wordsOf } from './spelling';
@@ -20,6 +20,8 @@ export const repeatableRoles: readonly Role[] = [
   'pressure',
   'pulse',
   'heartRate',
+  'weight',
+  'temperature',
   'time',
 ];
 
@@ -60,7 +62,7 @@ function termsFor(words: readonly string[], unit: FileUnit | undefined): Term[] 
 }
 
 export function readHeading(heading: string): HeadingMeaning {
-  const text = lastNameOf(
+  const text = stripKeyPath(
     heading
       .slice(0, MAX_HEADING_LENGTH)
       .replace(/[°º]\s?(?=[CF]\b)/i, ' deg')

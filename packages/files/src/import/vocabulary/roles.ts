@@ -8,7 +8,7 @@ interface RoleSpec {
 
 const pressure = ['mmHg', 'kPa'] as const;
 const bodyPart = ['%', 'kg', 'lb', 'st'] as const;
-const duration = ['min', 'h', 's'] as const;
+const duration = ['min', 'h', 's', 'ms'] as const;
 const energy = ['kcal', 'kJ'] as const;
 const nutrient = ['g', 'mg'] as const;
 
@@ -69,6 +69,7 @@ const specs = {
   person: { label: 'Person' },
   height: { label: 'Height, to tell people apart' },
   source: { label: 'Device or app' },
+  deleted: { label: 'Deleted in that app' },
   metric: { label: 'What the row measures' },
   value: { label: 'The row’s value' },
   unit: { label: 'The row’s unit' },

@@ -21,6 +21,7 @@ const sizes = {
   degF: 1,
   kcal: 1,
   kJ: 1 / 4.184,
+  ms: 1e-3,
   s: 1,
   min: 60,
   h: 3600,
@@ -47,13 +48,14 @@ export const unitNamed = dictionaryOf<FileUnit>({
   degF: 'F|degF|fahrenheit',
   kcal: 'kcal|cal|ккал',
   kJ: 'kJ',
+  ms: 'ms|milliseconds',
   s: 's|sec|secs|seconds',
   min: 'min|mins|minutes|minuten|minutos',
   h: 'h|hrs|hour|hours|std|stunden|heures|horas',
   cm: 'cm',
   m: 'm|meters|metres',
-  km: 'km',
-  mi: 'mi|miles',
+  km: 'km|kilometer|kilometers|kilometre|kilometres',
+  mi: 'mi|mile|miles',
 });
 
 export function convert(value: number, from: FileUnit, to: FileUnit): number {

@@ -23,6 +23,11 @@ export const sittingWords =
 /** In brackets after a heading, they make it something other than a measurement. */
 export const derivedWords = setOf(`min|max|goal|target|trend|change|diff|lost|arm|arms|leg|legs|trunk|ziel`);
 
+/** A column whose heading has one of these is never the date of a record. */
+export const birthDateWords =
+  setOf(`birth|birthday|birthdate|dob|born|geburtstag|geburtsdatum|naissance|nacimiento
+  nascita|nascimento|geboortedatum|生年月日`);
+
 const blanks = setOf('null|nil|none|nan|n/a|na|n.a.|k.a.|?');
 
 export const isBlank = (text: string): boolean =>
@@ -45,7 +50,7 @@ export const activityNamed = dictionaryOf({
 /** `raised` answers "was it detected?"; `wrong` answers "was it right?". */
 export const signNamed = dictionaryOf({
   raised: `1|x|y|yes|true|detected|irregular|ja|erkannt|oui|détecté|sí|detectado|se detectó|rilevato|gedetecteerd
-    upptäckt|検出|あり|有`,
+    upptäckt|wykryto|検出|あり|有|偵測到|检测到|감지됨`,
   wrong: `ng|not ok|loose|too loose|incorrect|low|high|too low|too high|locker|zu locker|flojo|incorrecto|te los
     ゆるい|低い|高い`,
 });
@@ -53,6 +58,7 @@ export const signNamed = dictionaryOf({
 const monthsByLanguage = `january february march april may june july august september october november december
   januar februar marz april mai juni juli august september oktober november dezember
   janner feber mrz
+  januar februar marts
   janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre
   enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre
