@@ -8,7 +8,7 @@ const toSourceFile = (file: File): SourceFile => ({
 });
 
 /** The browser's file picker and downloads, in place of the phone's picker and share sheet. */
-export function browserFiles(): FileExchange {
+export function createBrowserFileExchange(): FileExchange {
   const downloads: string[] = [];
   return {
     pick: ({ multiple }) =>
@@ -35,6 +35,7 @@ export function browserFiles(): FileExchange {
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
 
-    removeCopies: () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
+    removePickedFiles: () => undefined,
+    removeSharedFiles: () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
   };
 }

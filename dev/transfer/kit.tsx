@@ -1,9 +1,9 @@
 import type { CorePorts } from '@health/mobile/src/services/account/corePorts';
 import type { TransferPorts } from '@health/mobile/src/services/transfer/ports';
 import type { Kit } from '../root/kit';
-import { browserFiles } from './browserFiles';
+import { createBrowserFileExchange } from './browserFiles';
 
 export const transferKit = (_core: CorePorts): Kit<TransferPorts> => ({
-  ports: { fileExchange: browserFiles() },
+  ports: { fileExchange: createBrowserFileExchange(), acquireWakeLock: () => () => undefined },
   Panel: () => null,
 });

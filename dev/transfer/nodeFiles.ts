@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
-import { open } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { open, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import type { SourceFile } from '@health/files/source/sourceFile';
-import type { FileExchange } from '@health/mobile/src/services/transfer/ports';
+import type { TransferPorts } from '@health/mobile/src/services/transfer/ports';
 
 export const fileAt = (path: string, name = basename(path)): SourceFile => ({
   name,
@@ -14,21 +14,33 @@ export const fileAt = (path: string, name = basename(path)): SourceFile => ({
   },
 });
 
-export interface Outbox extends FileExchange {
-  shared: { name: string; text: string }[];
+export interface NodeTransferPorts extends TransferPorts {
+  /** Paths of the files that reached the share sheet, oldest first. */
+  sharedPaths: string[];
+  wakeLocks: Set<symbol>;
 }
 
-/** A share sheet that keeps what it is given, for tests and scripts. */
-export function outbox(): Outbox {
-  const shared: Outbox['shared'] = [];
+/** For tests and benchmarks. Shared files are written to `outputDirectory`, which the caller removes. */
+export function createNodeTransferPorts(outputDirectory: string): NodeTransferPorts {
+  const sharedPaths: string[] = [];
+  const wakeLocks = new Set<symbol>();
   return {
-    shared,
-    pick: () => Promise.resolve([]),
-    async share({ name, text: pieces }) {
-      let text = '';
-      for await (const piece of pieces) text += piece;
-      shared.push({ name, text });
+    sharedPaths,
+    wakeLocks,
+    fileExchange: {
+      pick: () => Promise.resolve([]),
+      async share({ name, text }) {
+        const path = join(outputDirectory, name);
+        await writeFile(path, text);
+        sharedPaths.push(path);
+      },
+      removePickedFiles: () => undefined,
+      removeSharedFiles: () => undefined,
     },
-    removeCopies: () => void shared.splice(0),
+    acquireWakeLock() {
+      const lock = Symbol();
+      wakeLocks.add(lock);
+      return () => wakeLocks.delete(lock);
+    },
   };
 }

@@ -53,20 +53,32 @@ async function* linesOf(content: Content): AsyncGenerator<string> {
   yield rest;
 }
 
-function isValid({ entity: name, automatic = [], edited = [], deleted = [] }: RecordPage): boolean {
-  const schema = entitiesByName.get(name)?.schema;
-  return (
-    schema !== undefined &&
-    [automatic, edited, deleted].every(Array.isArray) &&
-    [...automatic, ...edited].every((value) => schema.isValidSync(value, { strict: true })) &&
-    deleted.every((id) => idField.isValidSync(id, { strict: true }))
-  );
+interface ValidatedPage {
+  /** Undefined for an entity that this app version does not have. */
+  page: Required<RecordPage> | undefined;
+  /** Records dropped from `page` because this app version's schema rejects them. */
+  invalidCount: number;
 }
 
-/** Gives pages as it checks them. Nothing may be stored until it has ended without a `Refusal`. */
+/** Drops invalid records instead of failing, so that one of them never blocks the rest of a backup. */
+function validatePage({ entity, automatic = [], edited = [], deleted = [] }: RecordPage): ValidatedPage {
+  const recordCount = automatic.length + edited.length;
+  const schema = entitiesByName.get(entity)?.schema;
+  if (!schema) return { page: undefined, invalidCount: recordCount };
+  const isValid = (value: Identified): boolean => schema.isValidSync(value, { strict: true });
+  const page = {
+    entity,
+    automatic: automatic.filter(isValid),
+    edited: edited.filter(isValid),
+    deleted: deleted.filter((id) => idField.isValidSync(id, { strict: true })),
+  };
+  return { page, invalidCount: recordCount - page.automatic.length - page.edited.length };
+}
+
+/** Yields each page as it is validated. The checksum comes last, so store nothing until this ends without throwing. */
 export async function* readBackup(
   content: Content,
-): AsyncGenerator<{ created: Moment; page: RecordPage; fraction: number }> {
+): AsyncGenerator<ValidatedPage & { created: Moment; fraction: number }> {
   const refusal = (fault: string): Refusal => new Refusal(`${content.name} ${fault}`);
   const damaged = refusal('is incomplete or has been changed. Use another copy of the backup.');
   const tooNew = refusal('was made by a newer version of the app. Update the app, then try again.');
@@ -74,7 +86,7 @@ export async function* readBackup(
     throw refusal('is not a backup from this app. For other files, use “Import from another app”.');
 
   let created: Moment | undefined;
-  const seen = { checksum: 0, length: 0, ended: false, allValid: true };
+  const seen = { checksum: 0, length: 0, ended: false };
   for await (const untrimmed of linesOf(content)) {
     const line = untrimmed.trim();
     if (!line) continue;
@@ -91,10 +103,11 @@ export async function* readBackup(
       if (Number(value.version) > BACKUP_VERSION) throw tooNew;
       if (!Number.isFinite(value.created?.at)) throw damaged;
       created = value.created;
-    } else if (value.checksum === undefined && (seen.allValid &&= isValid(value)))
-      yield { created, page: value, fraction: seen.length / content.size };
+    } else if (value.checksum === undefined) {
+      const { automatic = [], edited = [], deleted = [] } = value;
+      if (![automatic, edited, deleted].every(Array.isArray)) throw damaged;
+      yield { ...validatePage(value), created, fraction: seen.length / content.size };
+    }
   }
   if (!seen.ended) throw damaged;
-  // The checksum holds, so these records are as some app wrote them.
-  if (!seen.allValid) throw tooNew;
 }

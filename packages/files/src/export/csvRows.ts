@@ -8,8 +8,9 @@ import type { Marker } from '@health/domain/doctor/marker';
 import type { Entity, Identified } from '@health/domain/entities/definition';
 import { type FoodEntry, momentEaten } from '@health/domain/food/foodEntry';
 import { mealLabels } from '@health/domain/food/meals';
+import { type Goal, goals } from '@health/domain/goals/goal';
 import { groupBy } from '@health/domain/lists';
-import { titleOf } from '@health/domain/metrics/catalogue';
+import { metrics, titleOf } from '@health/domain/metrics/catalogue';
 import type { Rollup } from '@health/domain/metrics/rollup';
 import { cuffFlagLabels, type Measurement, momentTaken } from '@health/domain/readings/measurement';
 import type { Reading } from '@health/domain/readings/reading';
@@ -111,21 +112,31 @@ export const markerRow = ({ day, label }: Marker): RecordRow => ({
 
 const inWords = (name: string): string => wordsOf(name).join(' ');
 
-function describe(value: unknown, name = ''): string {
-  if (Array.isArray(value)) return value.map((item) => `(${describe(item)})`).join(' ');
+// Ids mean nothing in a spreadsheet, and a consent code unlocks a device's stored readings.
+const OMITTED_FIELD = /^id$|Id$|^consentCode$/;
+
+function formatDetails(value: unknown, name = ''): string {
+  if (Array.isArray(value)) return value.map((item) => `(${formatDetails(item)})`).join(' ');
   if (typeof value === 'number' && name.endsWith('At')) return new Date(value).toISOString();
   if (typeof value !== 'object' || value === null) return String(value);
   return Object.entries(value)
-    .filter(([key]) => !/^id$|Id$/.test(key))
-    .map(([key, field]) => `${inWords(key)}: ${describe(field, key)}`)
+    .filter(([key]) => !OMITTED_FIELD.test(key))
+    .map(([key, field]) => `${inWords(key)}: ${formatDetails(field, key)}`)
     .join('; ');
 }
 
-/** For records that are not a series in time, such as the profile, goals, devices and recipes. */
-export const detailsRow = ({ name }: Entity, value: Identified): RecordRow => ({
-  record: inWords(name).replace(/^(.)(.*)s$/, (_, first: string, rest: string) => first.toUpperCase() + rest),
-  details: describe(value),
-});
+/** For records that are not part of a time series, such as the profile, goals, devices and recipes. */
+export function createDetailsRow({ name }: Entity, value: Identified): RecordRow {
+  // Other entities name the unit in each field, as in `weightKg`.
+  const fields = name === goals.name ? { ...value, unit: metrics[(value as Goal).metric].unit } : value;
+  return {
+    record: inWords(name).replace(
+      /^(.)(.*)s$/,
+      (_, first: string, rest: string) => first.toUpperCase() + rest,
+    ),
+    details: formatDetails(fields),
+  };
+}
 
 export const sampleRows = (steps: readonly Sample[], heartRates: readonly Sample[]): CsvRow<SampleKey>[] =>
   inTimeOrder([

@@ -8,7 +8,7 @@ import { listIds } from './importQueries';
 
 const PAGE_LENGTH = 256 * 1024;
 const MAX_PAGE_VALUES = 500;
-const WINDOW_DAYS = 180;
+const WINDOW_DAYS = 30;
 
 /** Every value of a table. Pages are sized by their text, since a route is a thousand times a reading. */
 export async function* pagesOf<Value extends Identified>(
@@ -31,7 +31,7 @@ export async function* pagesOf<Value extends Identified>(
   }
 }
 
-/** Ranges that together cover all days, each with at most some months of data. */
+/** Ranges that together cover all days, each with at most `WINDOW_DAYS` days of data. */
 export async function listHistoryWindows(reader: Reader): Promise<DayRange[]> {
   const edge = async (order: Q.SortOrder): Promise<LocalDay | undefined> =>
     (await reader.list(rollups, Q.where('grain', 'day'), Q.sortBy('start', order), Q.take(1)))[0]?.start;

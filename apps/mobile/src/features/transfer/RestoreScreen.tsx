@@ -43,17 +43,11 @@ function Heading({ preview, landed }: { preview?: RestorePreview; landed?: Lande
       <EmptyState
         icon="shield-check-outline"
         title="This backup is complete"
-        message={`Made: ${formats.relativeMoment(preview.created, today)}. Restoring adds all that it holds to this account, and replaces your profile and units with its own.`}
+        message={`Made: ${formats.relativeMoment(preview.created, today)}. Restoring adds its records to this account, and replaces your profile and units with its own.`}
       />
     );
   if (landed.deleted === 0)
-    return (
-      <EmptyState
-        icon="check"
-        title="Backup restored"
-        message="Everything in the backup is now in this account."
-      />
-    );
+    return <EmptyState icon="check" title="Backup restored" message="Your history is now in this account." />;
   return (
     <Notice
       kind="warning"
@@ -94,6 +88,13 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
     <Screen footer={mainAction()}>
       {refusal ? <Notice kind="problem" title="The backup was not restored" message={refusal} /> : null}
       <Heading {...state} />
+      {preview?.invalidCount ? (
+        <Notice
+          kind="warning"
+          title={`${counted(formats, preview.invalidCount, 'entry', 'entries')} cannot be read`}
+          message="Keep the backup file. After updating the app, restore it again to add what was left out."
+        />
+      ) : null}
       <ListGroup>
         {listed.flatMap(([{ name }, label]) => {
           const count = preview?.counts[name];

@@ -10,7 +10,7 @@ import { Refusal } from '@health/files/source/refusal';
 import { contentOf, type SourceFile } from '@health/files/source/sourceFile';
 import { type Author, parseStamp } from '@health/sync/records/stamp';
 import type { Reader } from '../../data/store/store';
-import { tombstones } from '../../data/store/systemTables';
+import { heldDeletes, tombstones } from '../../data/store/systemTables';
 import { pagesOf } from '../../data/transfer/exportQueries';
 import { orderedId, stagedPages } from '../../data/transfer/tables';
 import type { AccountContext } from '../account/context';
@@ -21,12 +21,17 @@ export interface RestorePreview {
   created: Moment;
   /** Records by the name of their entity, except that the values of one reading count once. */
   counts: Partial<Record<string, number>>;
+  /** Records that this app version cannot read, and that the restore skips. */
+  invalidCount: number;
 }
 
 /** Every entity as it is stored, so that fields and entities added later need no change here. */
-export async function* backupPages(reader: Reader, pause: Pause): AsyncGenerator<RecordPage> {
+export async function* generateBackupPages(reader: Reader, pause: Pause): AsyncGenerator<RecordPage> {
   const total = sum(await Promise.all([tombstones, ...entities].map((table) => reader.count(table))));
   let done = 0;
+  // A delete that is still in its undo window has no tombstone yet.
+  for (const { entity, recordIds } of await reader.list(heldDeletes))
+    yield { entity, deleted: [...recordIds] };
   for await (const page of pagesOf(reader, tombstones)) {
     for (const [entity, own] of groupBy(page, (tombstone) => tombstone.entity))
       yield { entity, deleted: own.map(({ recordId }) => recordId) };
@@ -60,16 +65,17 @@ export async function previewRestore(
   let serial = 0;
   const readings = new Set<string>();
   await pause('reading', 0);
-  for await (const { created, page, fraction } of readBackup(contentOf(file))) {
-    const { entity, automatic = [], edited = [], deleted } = page;
-    const { counts } = (preview ??= { id: ports.randomId(), created, counts: {} });
+  for await (const { created, page, invalidCount, fraction } of readBackup(contentOf(file))) {
+    preview ??= { id: ports.randomId(), created, counts: {}, invalidCount: 0 };
+    preview.invalidCount += invalidCount;
+    if (!page) continue;
+    const { entity, automatic, edited } = page;
+    const { counts } = preview;
     const values = [...automatic, ...edited];
     if (entity === measurements.name)
       for (const { id, pairId } of values as Measurement[]) readings.add(pairId ?? id);
     counts[entity] = entity === measurements.name ? readings.size : (counts[entity] ?? 0) + values.length;
-    await store.write((transaction) =>
-      transaction.put(stagedPages, [{ id: orderedId(serial++), entity, automatic, edited, deleted }]),
-    );
+    await store.write((transaction) => transaction.put(stagedPages, [{ id: orderedId(serial++), ...page }]));
     await pause('reading', fraction);
   }
   if (!preview) throw new Refusal(`${file.name} holds no records.`);

@@ -59,7 +59,7 @@ export async function* recordLines(
   }
   for (const entity of entities.filter((other) => !dated.includes(other) && !elsewhere.includes(other)))
     for await (const page of pagesOf(reader, entity))
-      yield lines(page.map((value) => csv.detailsRow(entity, value)));
+      yield lines(page.map((value) => csv.createDetailsRow(entity, value)));
 }
 
 export async function* sampleLines(reader: Reader, pause: Pause): AsyncGenerator<string> {

@@ -1,5 +1,6 @@
 import { fail, type Result, succeed } from '@health/domain/result';
 import { Refusal } from '@health/files/source/refusal';
+import type { TransferPorts } from './ports';
 
 export type Stage = 'reading' | 'comparing' | 'importing' | 'undoing' | 'restoring' | 'writing';
 
@@ -36,14 +37,22 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-/** Jobs take turns, so that a backup never holds half an import. */
-export function startJobs(): Jobs {
+/** Runs jobs one at a time, so that a backup never contains a partial import. */
+export function startJobs(ports: TransferPorts): Jobs {
   let previous: Promise<unknown> = Promise.resolve();
   let closing = false;
+  let releaseWakeLock: (() => void) | undefined;
 
-  function pauseFor({ signal, onProgress }: Watcher): Pause {
+  function finishJob(): void {
+    releaseWakeLock?.();
+    releaseWakeLock = undefined;
+  }
+
+  function createPause({ signal, onProgress }: Watcher): Pause {
     let last: { stage?: Stage; at: number } = { at: 0 };
     return async (stage, fraction) => {
+      // A job that no screen observes may be running in the background, where the lock is unavailable.
+      if (onProgress) releaseWakeLock ??= ports.acquireWakeLock();
       if (stage !== last.stage || performance.now() - last.at > WORK_BETWEEN_FRAMES_MS) {
         onProgress?.({ stage, fraction });
         await new Promise((resolve) => setTimeout(resolve, 0));
@@ -62,7 +71,10 @@ export function startJobs(): Jobs {
 
   return {
     run(watcher, work) {
-      const outcome = previous.then(() => work(pauseFor(watcher))).then(succeed, toStop);
+      const outcome = previous
+        .then(() => work(createPause(watcher)))
+        .finally(finishJob)
+        .then(succeed, toStop);
       previous = Promise.allSettled([outcome]);
       return outcome;
     },

@@ -11,10 +11,14 @@ export interface FileExchange {
   /** Gives no files if the user backs out. */
   pick(options: { multiple: boolean }): Promise<SourceFile[]>;
   share(file: OutgoingFile): Promise<void>;
-  /** Removes the app's copies of picked and shared files. */
-  removeCopies(): void;
+  /** Deletes the app's cached copies of the files that `pick` returned. */
+  removePickedFiles(): void;
+  /** Deletes the cached files that `share` wrote. */
+  removeSharedFiles(): void;
 }
 
 export interface TransferPorts {
   fileExchange: FileExchange;
+  /** Keeps the screen on, because a locked phone suspends the app. Returns the function that releases the lock. */
+  acquireWakeLock(): () => void;
 }

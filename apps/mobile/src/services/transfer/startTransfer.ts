@@ -10,7 +10,7 @@ import type { SourceFile } from '@health/files/source/sourceFile';
 import { listFixes } from '../../data/activities/sessionQueries';
 import { getPullFraction } from '../../data/sync/syncQueries';
 import type { AccountContext } from '../account/context';
-import { backupPages, previewRestore, type RestorePreview } from './backups';
+import { generateBackupPages, previewRestore, type RestorePreview } from './backups';
 import { recordLines, sampleLines } from './csvExports';
 import { Closing, type Jobs, type Outcome, type Pause, startJobs, type Watcher } from './jobs';
 import { dropStaged, finishInterrupted, type Landed, landImport, landRestore, undoImport } from './landing';
@@ -35,7 +35,7 @@ export interface TransferService {
 export function startTransfer(context: AccountContext<TransferPorts>): TransferService {
   const { store, ports } = context;
   const { clock, fileExchange } = ports;
-  const jobs = startJobs();
+  const jobs = startJobs(ports);
   let stagedId: string | undefined;
 
   const run: Jobs['run'] = (watcher, work) =>
@@ -53,6 +53,11 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
   async function unstage(): Promise<void> {
     stagedId = undefined;
     await dropStaged(store);
+  }
+
+  function removeCachedFiles(): void {
+    fileExchange.removePickedFiles();
+    fileExchange.removeSharedFiles();
   }
 
   const stage = <Preview extends { id: string }>(
@@ -93,10 +98,13 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
       });
     });
 
-  const discard = (): Outcome<void> => run({}, () => unstage().then(fileExchange.removeCopies));
+  const discard = (): Outcome<void> => run({}, () => unstage().then(fileExchange.removePickedFiles));
 
-  discard().catch(ports.reportError);
-  context.onClose(() => jobs.stop().then(fileExchange.removeCopies));
+  run({}, async () => {
+    await unstage();
+    removeCachedFiles();
+  }).catch(ports.reportError);
+  context.onClose(() => jobs.stop().then(removeCachedFiles));
 
   return {
     discard,
@@ -111,6 +119,7 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
       }),
     undoImport: (importId, watcher = {}) =>
       run(watcher, async (pause) => {
+        await refuseWhilePulling();
         // A preview has counted this import's records as duplicates.
         await unstage();
         await undoImport(store, importId, pause);
@@ -132,7 +141,7 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
       share('health-samples.csv', watcher, (pause) => sampleLines(store, pause)),
     backUp: (watcher = {}) =>
       share('health-backup.jsonl', watcher, (pause) =>
-        backupLines(currentMoment(clock), backupPages(store, pause)),
+        backupLines(currentMoment(clock), generateBackupPages(store, pause)),
       ),
     async shareRoute(sessionId) {
       const session = await store.get(activitySessions, sessionId);
