@@ -81,8 +81,7 @@ export class Phone {
     await this.tap('Sign in');
   }
 
-  /** Ends on the Devices tab, as a man of 175 cm and 70 kg unless told otherwise. */
-  async onboard({
+  async fillProfile({
     age = 40,
     heightCm = 175,
     weightKg = 70,
@@ -102,6 +101,11 @@ export class Phone {
     await this.choose(pregnant ? 'Female' : sex);
     if (pregnant) await this.choose('Yes', 'pregnant');
     if (type1Diabetes) await this.choose('Yes', 'diabetes');
+  }
+
+  /** Ends on the Devices tab. */
+  async onboard(answers?: Parameters<Phone['fillProfile']>[0]) {
+    await this.fillProfile(answers);
     await this.tap('Continue');
     await this.app.getByRole('checkbox', { name: 'I understand and accept' }).click();
     await this.tap('Finish');

@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { type Feedback, FeedbackContext, type Question, type ToastAction } from './feedback';
-import { Toast } from './Toast';
+import { type Feedback, FeedbackContext, type Question } from './feedback';
+import { CurrentToast, type ToastProps } from './Toast';
 
 const TOAST_MS = 4000;
 const FAILURE_MS = 10_000;
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function FeedbackProvider({ reportError, children }: Props): ReactNode {
-  const [toast, setToast] = useState<{ message: string; action?: ToastAction; durationMs: number }>();
+  const [toast, setToast] = useState<ToastProps & { durationMs: number }>();
   const [question, setQuestion] = useState<Question & { resolve: (answer: boolean) => void }>();
 
   useEffect(() => {
@@ -30,17 +30,18 @@ export function FeedbackProvider({ reportError, children }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const feedback = useMemo<Feedback>(
-    () => ({
-      toast: (message, action, durationMs = TOAST_MS) => setToast({ message, action, durationMs }),
+  const feedback = useMemo((): Feedback => {
+    const showToast: Feedback['toast'] = (message, action, durationMs = TOAST_MS) =>
+      setToast({ message, action, durationMs, onDismiss: () => setToast(undefined) });
+    return {
+      toast: showToast,
       confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
       failed(error) {
-        setToast({ message: failureMessage(error), durationMs: FAILURE_MS });
+        showToast(failureMessage(error), undefined, FAILURE_MS);
         reportError(error);
       },
-    }),
-    [reportError],
-  );
+    };
+  }, [reportError]);
 
   function answer(confirmed: boolean): void {
     question?.resolve(confirmed);
@@ -49,8 +50,7 @@ export function FeedbackProvider({ reportError, children }: Props): ReactNode {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {toast && <Toast message={toast.message} action={toast.action} onDone={() => setToast(undefined)} />}
+      <CurrentToast value={toast}>{children}</CurrentToast>
       {question && (
         <Sheet title={question.title} onClose={() => answer(false)}>
           <Text color="muted">{question.message}</Text>

@@ -1,28 +1,24 @@
-import type { ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { MIN_TARGET, radius, space, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
 import type { ToastAction } from './feedback';
 
-// Clear of both the tab bar and a screen's footer button.
-const LIFT = 92;
-
-export function Toast({
-  message,
-  action,
-  onDone,
-}: {
+export interface ToastProps {
   message: string;
   action?: ToastAction;
-  onDone: () => void;
-}): ReactNode {
+  onDismiss: () => void;
+}
+
+export const CurrentToast = createContext<ToastProps | undefined>(undefined);
+
+function Toast({ message, action, onDismiss }: ToastProps): ReactNode {
   const { colors } = useTheme();
-  const bottom = useSafeAreaInsets().bottom + LIFT;
   return (
-    <Row role="status" style={[styles.toast, { bottom, backgroundColor: colors.text }]}>
+    <Row role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
       <Text color="ground" grow style={styles.message}>
         {message}
       </Text>
@@ -31,7 +27,7 @@ export function Toast({
           label={action.label}
           style={styles.action}
           onPress={() => {
-            onDone();
+            onDismiss();
             return action.run();
           }}
         >
@@ -44,11 +40,24 @@ export function Toast({
   );
 }
 
+function FocusedScreenToast(props: ToastProps): ReactNode {
+  return useIsFocused() && <Toast {...props} />;
+}
+
+/** Each screen renders the toast itself, which keeps it above that screen's footer, tab bar and keyboard. */
+export function ToastOutlet(): ReactNode {
+  const toast = use(CurrentToast);
+  const isInNavigator = use(NavigationContext) !== undefined;
+  if (!toast) return null;
+  return isInNavigator ? <FocusedScreenToast {...toast} /> : <Toast {...toast} />;
+}
+
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     left: space.l,
     right: space.l,
+    bottom: space.m,
     borderRadius: radius.control,
     pointerEvents: 'box-none',
   },

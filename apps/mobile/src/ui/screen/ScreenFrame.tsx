@@ -3,6 +3,7 @@ import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/eleme
 import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastOutlet } from '../feedback/Toast';
 import { Stack } from '../layout';
 import { space, useTheme } from '../theme';
 
@@ -16,7 +17,10 @@ export function ScreenFrame({ footer, children }: { footer?: ReactNode; children
   return (
     <View style={[styles.fill, { backgroundColor: colors.ground, paddingTop, paddingBottom }]}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
-        {children}
+        <View style={styles.fill}>
+          {children}
+          <ToastOutlet />
+        </View>
         {footer ? (
           <Stack gap="s" style={[styles.footer, { borderColor: colors.divider }]}>
             {footer}
