@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { DeviceKit } from '../devices/kit';
 import { BenchButton, BenchNumber, BenchSection, BenchToggle } from '../root/controls';
 import type { Kit } from '../root/kit';
-import { exercise, liveSinceLastNight, sleepLastNight, walkSteps } from './routines';
+import { exercise, liveSinceLastNight, sleepLastNight, walkSteps, wearForWeek } from './routines';
 import { simulatedBand } from './simulatedBand';
 import { simulatedStrap } from './simulatedStrap';
 import type { SimulatedWearable } from './simulatedWearable';
@@ -45,6 +45,7 @@ export function wearableKit({ clock }: CorePorts, { radio }: DeviceKit): Kit {
             label="Wear since last night"
             onClick={awayWith(watch, () => liveSinceLastNight(watch, clock))}
           />
+          <BenchButton label="Wear for a week" onClick={awayWith(watch, () => wearForWeek(watch, clock))} />
           <BenchButton label="Sleep a night" onClick={awayWith(watch, () => sleepLastNight(watch, clock))} />
           <BenchNumber label="Steps" value={steps} onChange={setSteps} />
           <BenchButton label="Take steps" onClick={awayWith(watch, () => walkSteps(watch, steps))} />

@@ -1,5 +1,5 @@
 import type { Clock } from '@health/domain/time/clock';
-import { MINUTE_MS } from '@health/domain/time/durations';
+import { DAY_MS, MINUTE_MS } from '@health/domain/time/durations';
 import { addDays, currentDay, momentOnDay } from '@health/domain/time/localDay';
 import { currentMoment, minuteOfDay } from '@health/domain/time/moment';
 import type { SimulatedWatch } from './watch/simulatedWatch';
@@ -40,6 +40,12 @@ export const sleepLastNight = (watch: SimulatedWatch, clock: Clock): void =>
 
 export const liveSinceLastNight = (watch: SimulatedWatch, clock: Clock): void =>
   wearUntilNow(watch, clock, [...night, ...day], lastBedtimeAt(clock));
+
+/** Repeats the daily routine from seven nights ago until `clock.now()`. */
+export function wearForWeek(watch: SimulatedWatch, clock: Clock): void {
+  const week = Array.from({ length: 7 }, () => [...night, ...day]).flat();
+  wearUntilNow(watch, clock, week, lastBedtimeAt(clock) - 6 * DAY_MS);
+}
 
 export const walkSteps = (watch: SimulatedWatch, steps: number): void =>
   watch.wear([{ doing: 'walk', minutes: Math.ceil(steps / patterns.walk.stepsPerMin), steps }]);

@@ -1,4 +1,4 @@
-// Written by `npm run build:watch`.
+// Written by `npm run generate:watch`.
 export const watchApp = {
   "version": 1,
   "files": {

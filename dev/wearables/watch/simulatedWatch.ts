@@ -87,15 +87,17 @@ export function simulatedWatch(
         clearInterval(beats);
         firmware.emit('disconnect');
       });
-      function write(bytes: Uint8Array): void {
-        const lines = (typed + String.fromCharCode(...bytes)).split('\n');
+      function receivePacket(bytes: Uint8Array): void {
+        const text = String.fromCharCode(...bytes);
+        // As in the real firmware, Ctrl-C also discards the rest of its packet.
+        const lines = text.includes(control.clearLine) ? [] : (typed + text).split('\n');
         typed = lines.pop() ?? '';
         for (const line of lines) {
           inThePresent(() => firmware.run(line.slice(line.lastIndexOf(control.noEcho) + 1)));
           hardware.print('>');
         }
       }
-      return [{ attribute: uart.toWatch, write }, { attribute: uart.fromWatch }];
+      return [{ attribute: uart.toWatch, write: receivePacket }, { attribute: uart.fromWatch }];
     },
   );
 

@@ -3,6 +3,7 @@ import { dayActivity } from '../energy/dayActivity';
 import { heartRateParts } from '../heart/heartRateParts';
 import { recoveryAfter } from '../heart/recovery';
 import { restingHeartRate } from '../heart/restingRate';
+import { maxHrOf } from '../heart/zones';
 import { groupBy } from '../lists';
 import type { MetricId } from '../metrics/catalogue';
 import { dayRollup, type Rollup, rollupOf } from '../metrics/rollup';
@@ -48,8 +49,8 @@ export interface WearableRecords {
 export interface WearableDay {
   day: LocalDay;
   rollups: Rollup[];
-  /** Set where the day has steps or a session. Its figure is null until there is a profile. */
-  restingBurn?: { wholeDayKcal: number | null; partial: boolean };
+  /** The inputs of the calorie rollups, set when the day has steps or a session. `wholeDayKcal` is null without a profile. */
+  restingBurn?: { wholeDayKcal: number | null; maxHr?: number; partial: boolean };
 }
 
 interface DayInputs {
@@ -125,6 +126,6 @@ export function rollUpWearables(
       ...dayRollup('activeKcal', day, [Math.round(activeKcal)]),
       ...dayRollup('totalKcal', day, [Math.round(activeKcal) + Math.round(wholeDayKcal * share)]),
     );
-    return { day, rollups, restingBurn: { wholeDayKcal, partial: share < 1 } };
+    return { day, rollups, restingBurn: { wholeDayKcal, maxHr: maxHrOf(body.person), partial: share < 1 } };
   });
 }

@@ -1,4 +1,5 @@
 import { activitySessions } from '@health/domain/activities/activitySession';
+import { maxHrOf } from '@health/domain/heart/zones';
 import { measurements } from '@health/domain/readings/measurement';
 import type { Clock } from '@health/domain/time/clock';
 import { addDays, type DayRange, daysBetween, isInRange, type LocalDay } from '@health/domain/time/localDay';
@@ -13,21 +14,25 @@ import type { Transaction } from '../store/store';
 import { type RestingBurn, restingBurns } from './tables';
 import { getWearableRecords, listWeightsBefore } from './wearableRecords';
 
-const WIDEST_GAP_READ_DAYS = 7;
+/** Bounds the synchronous work between two reads, so that a large backlog does not block the UI thread. */
+const MAX_DAYS_PER_READ = 10;
 const OUTDATED_DAYS_PER_TURN = 31;
 
-/** Days close together are read in one go. */
-function rangesAround(days: readonly LocalDay[]): DayRange[] {
+/** Covers the sorted `days` with ranges of at most MAX_DAYS_PER_READ days. */
+function groupIntoRanges(days: readonly LocalDay[]): DayRange[] {
   const ranges: DayRange[] = [];
   for (const day of days) {
     const last = ranges.at(-1);
-    if (last && daysBetween(last.until, day) <= WIDEST_GAP_READ_DAYS) last.until = addDays(day, 1);
+    if (last && daysBetween(last.from, day) < MAX_DAYS_PER_READ) last.until = addDays(day, 1);
     else ranges.push({ from: day, until: addDays(day, 1) });
   }
   return ranges;
 }
 
-/** If the next day with a total used another resting burn, it and those after it go stale. Their turn checks on from there. */
+/**
+ * Marks a batch of days stale if the first day at or after `from` was computed with an outdated resting burn or
+ * maximum heart rate. Recomputing that batch checks the day after it, so the invalidation propagates.
+ */
 export async function markOutdatedBurns(transaction: Transaction, from: LocalDay): Promise<void> {
   const following = (count: number): Promise<RestingBurn[]> =>
     transaction.list(restingBurns, Q.where('id', Q.gte(from)), Q.sortBy('id'), Q.take(count));
@@ -35,7 +40,7 @@ export async function markOutdatedBurns(transaction: Transaction, from: LocalDay
   const profile = next && (await getProfile(transaction));
   if (!profile) return;
   const body = bodyOn(next.id, profile, await listWeightsBefore(transaction, addDays(next.id, 1)));
-  if (wholeDayRestingKcal(body) === next.wholeDayKcal) return;
+  if (wholeDayRestingKcal(body) === next.wholeDayKcal && maxHrOf(body.person) === next.maxHr) return;
   transaction.markStale(
     restingBurns,
     (await following(OUTDATED_DAYS_PER_TURN)).map(({ id }) => id),
@@ -54,7 +59,7 @@ export async function markPartialBurns(transaction: Transaction): Promise<void> 
 export const wearableRollups = (clock: Clock): Derivation => ({
   sources: [sampleChunks, activitySessions, measurements, restingBurns],
   async recompute(transaction, staleDays) {
-    for (const range of rangesAround(staleDays)) {
+    for (const range of groupIntoRanges(staleDays)) {
       const days = staleDays.filter((day) => isInRange(day, range));
       const rolled = rollUpWearables(days, await getWearableRecords(transaction, range), clock.now());
       replaceDayRollups(

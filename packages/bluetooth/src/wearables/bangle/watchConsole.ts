@@ -3,7 +3,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { BluetoothError, failedWith } from '../../gatt/failure';
 import type { Link } from '../../gatt/radio';
 import type { Attribute } from '../../gatt/uuids';
-import { within } from '../../gatt/waiting';
+import { pause, within } from '../../gatt/waiting';
 import type { WatchMessage } from './protocol';
 
 const uartUuid = (part: number): string => `6e40000${part}-b5a3-f393-e0a9-e50e24dcca9e`;
@@ -18,6 +18,7 @@ export const PACKET_BYTES = 20;
 export const control = { clearLine: '\x03', noEcho: '\x10', resume: '\x11', pause: '\x13' };
 
 const QUIET_MS = 10 * SECOND_MS;
+const CLEAR_LINE_DELAY_MS = 100;
 
 /** The watch's JavaScript console. It takes one request at a time. */
 export interface WatchConsole {
@@ -67,8 +68,15 @@ export function openWatchConsole(link: Link, onMessage: (message: WatchMessage) 
     for (const line of lines) hear(line.trim());
   });
 
-  async function write(code: string): Promise<void> {
-    const bytes = utf8ToBytes(`${mustClearLine ? control.clearLine : ''}${control.noEcho}${code}\n`);
+  /** The firmware handles Ctrl-C after the input that it has already buffered, and discards that input too. */
+  async function clearInputLine(): Promise<void> {
+    await link.write(uart.toWatch, utf8ToBytes(control.clearLine));
+    await pause(CLEAR_LINE_DELAY_MS);
+  }
+
+  async function writeLine(code: string): Promise<void> {
+    if (mustClearLine) await clearInputLine();
+    const bytes = utf8ToBytes(`${control.noEcho}${code}\n`);
     mustClearLine = true;
     for (let from = 0; from < bytes.length; from += PACKET_BYTES) {
       if (resumed) await within(link, QUIET_MS, resumed);
@@ -88,7 +96,7 @@ export function openWatchConsole(link: Link, onMessage: (message: WatchMessage) 
         if (failedWith(error, 'timedOut') && lines.length > heard) return whileLinesArrive(lines.length);
         throw error;
       });
-    await write(codeFor(request));
+    await writeLine(codeFor(request));
     const { value, failed } = await whileLinesArrive(0);
     mustClearLine = false;
     pending = undefined;
