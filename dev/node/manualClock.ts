@@ -1,4 +1,5 @@
 import type { Clock } from '@health/domain/time/clock';
+import { createIntlZone } from '@health/domain/time/intlZone';
 
 export interface ManualClock extends Clock {
   set(time: string | number): void;
@@ -7,20 +8,14 @@ export interface ManualClock extends Clock {
   moveTo(timeZone: string): void;
 }
 
-const offsetFormat = (timeZone: string): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
-
 export function manualClock(time: string | number, timeZone = 'UTC'): ManualClock {
   let now = new Date(time).getTime();
-  let format = offsetFormat(timeZone);
+  let zone = createIntlZone(timeZone);
   return {
     now: () => now,
-    utcOffsetMinAt(at) {
-      const [, sign, hours = 0, minutes = 0] = /GMT([+-])(\d\d):(\d\d)/.exec(format.format(at)) ?? [];
-      return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
-    },
+    utcOffsetMinAt: (at) => zone.utcOffsetMinAt(at),
     set: (next) => void (now = new Date(next).getTime()),
     advance: (ms) => void (now += ms),
-    moveTo: (next) => void (format = offsetFormat(next)),
+    moveTo: (nextTimeZone) => void (zone = createIntlZone(nextTimeZone)),
   };
 }

@@ -1,8 +1,8 @@
-import { systemClock } from '@health/domain/time/clock';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { CorePorts } from '../../services/account/corePorts';
 import { expoDatabases } from './expoDatabases';
+import { createPhoneClock } from './phoneClock';
 import { watchForeground, watchNetwork } from './phoneStates';
 import { unitConverter } from './unitConverter';
 
@@ -14,7 +14,7 @@ function logWithoutValues(error: unknown): void {
 }
 
 export const corePorts = (): CorePorts => ({
-  clock: systemClock,
+  clock: createPhoneClock(),
   locale: getLocales()[0].languageTag,
   databases: expoDatabases,
   unitConverter,
