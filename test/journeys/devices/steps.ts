@@ -52,3 +52,19 @@ export async function takeMeasurement(
   }
   await panel.getByRole('button', { name: 'Take measurement' }).click();
 }
+
+export async function pressBenchButton(phone: Phone, panel: BenchDevice | 'Bluetooth', name: string) {
+  await phone.panel(panel).getByRole('button', { name, exact: true }).click();
+}
+
+export async function setRadioSwitch(phone: Phone, label: string, checked: boolean) {
+  await phone.panel('Bluetooth').getByLabel(label).setChecked(checked);
+}
+
+/** A device with that characteristic must be paired. */
+export async function sendRawPacket(phone: Phone, characteristic: string, hex: string) {
+  const panel = phone.panel('Raw packet');
+  await panel.getByLabel('Characteristic').selectOption(characteristic);
+  await panel.getByLabel('Hex').fill(hex);
+  await panel.getByRole('button', { name: 'Send' }).click();
+}
