@@ -1,5 +1,12 @@
 import type { Channel } from '@health/bluetooth/packets/rawPacket';
 
+/** The 16-bit UUIDs of the vendor service on a Beurer or Sanitas scale. */
+export interface VendorService {
+  service: number;
+  userList: number;
+  weighNow: number;
+}
+
 /** The ways in which a simulated device is awkward, each as documented for the model that it stands for. */
 export interface Behaviour {
   name: string;
@@ -14,6 +21,7 @@ export interface Behaviour {
   memory: 'erases' | 'resends' | 'none';
   /** What it waits for, beyond the subscription, before it sends its memory. */
   gate?: 'recordAccess' | 'consent';
+  vendorService?: VendorService;
   /** After its last packet. */
   hangsUpAfterMs: number;
   batteryPct?: number;
@@ -59,6 +67,7 @@ export const behaviours = {
     clock: 'settable',
     memory: 'erases',
     gate: 'consent',
+    vendorService: { service: 0xffff, userList: 0x0001, weighNow: 0x0006 },
     hangsUpAfterMs: 1000,
     batteryPct: 64,
   },

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@health/domain/time/durations';
 import { currentMoment, wallTimeOf } from '@health/domain/time/moment';
 import { type IObservableValue, observable } from 'mobx';
 import { batteryLevel, deviceInformation } from '../radio/deviceInformation';
-import type { SimulatedCharacteristic, SimulatedPeripheral } from '../radio/peripheral';
+import { refuseOperation, type SimulatedCharacteristic, type SimulatedPeripheral } from '../radio/peripheral';
 import type { Behaviour } from './behaviours';
 import type { Use } from './encodePackets';
 import { type Hardware, serveMemory } from './serveMemory';
@@ -18,8 +18,6 @@ export interface MeasuringDevice extends SimulatedPeripheral, Hardware {
   inRange: IObservableValue<boolean>;
   /** It advertises without end until it is paired. */
   inPairingMode: boolean;
-  /** How its protected operations fail, where the phone's bond with it is missing or stale. */
-  bondFailure: 'notBonded' | 'staleBond' | undefined;
   measure(use: Use): void;
   wake(): void;
   /** The clock starts again from 1970, and a scale forgets its users. */
@@ -36,11 +34,18 @@ export function measuringDevice(
   let aheadMs = wallTimeOf(currentMoment(clock)) - clock.now();
   let awake: ReturnType<typeof setTimeout> | undefined;
 
-  function unbonded({ attribute }: SimulatedCharacteristic): SimulatedCharacteristic {
-    const deny = (): never => {
-      throw new BluetoothError(device.bondFailure ?? 'notBonded');
+  /** Checks `bondFailure` on each operation, because bonding can complete during a connection. */
+  function requireBond(characteristic: SimulatedCharacteristic): SimulatedCharacteristic {
+    function getIfBonded(): SimulatedCharacteristic {
+      if (device.bondFailure) throw new BluetoothError(device.bondFailure);
+      return characteristic;
+    }
+    return {
+      attribute: characteristic.attribute,
+      read: () => (getIfBonded().read ?? refuseOperation)(),
+      write: (bytes) => (getIfBonded().write ?? refuseOperation)(bytes),
+      onSubscribe: () => getIfBonded().onSubscribe?.(),
     };
-    return { attribute, read: deny, write: deny, onSubscribe: deny };
   }
 
   const device: MeasuringDevice = {
@@ -81,7 +86,7 @@ export function measuringDevice(
       return [
         ...deviceInformation({ model: name, serial, firmware: '1.0.4' }),
         ...(batteryPct === undefined ? [] : [batteryLevel(batteryPct)]),
-        ...(device.bondFailure ? served.map(unbonded) : served),
+        ...served.map(requireBond),
       ];
     },
   };

@@ -6,7 +6,7 @@ import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/per
 import type { Behaviour } from './behaviours';
 import { clockCharacteristics, type ClockFace } from './clockCharacteristics';
 import type { Packet } from './encodePackets';
-import { type ScaleState, userDataService } from './userDataService';
+import { createUserDataService, type ScaleState } from './userDataService';
 
 const PACKET_INTERVAL_MS = 20;
 const TIME_DEADLINE_MS = 5 * SECOND_MS;
@@ -21,6 +21,8 @@ export interface Hardware {
   face: ClockFace;
   scale: ScaleState;
   memory: Set<StoredRecord>;
+  /** The error that protected operations throw while the bond is missing or stale. */
+  bondFailure: 'notBonded' | 'staleBond' | undefined;
   sleep(): void;
 }
 
@@ -50,6 +52,8 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
   }
 
   function tick(): void {
+    // The device's timeouts start once the link is encrypted.
+    if (hardware.bondFailure) return;
     if (!met.subscription) return idle(behaviour.clock === 'demanded' ? TIME_DEADLINE_MS : Infinity);
     if (!met.gate) return;
     if (!sending?.unsent.length) {
@@ -84,10 +88,15 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
   return [
     ...behaviour.channels.map((channel) => ({
       attribute: attributes[channel],
-      onSubscribe: () => void (met.subscription = met.time),
+      onSubscribe() {
+        met.subscription = met.time;
+        idleMs = 0;
+      },
     })),
     ...clockCharacteristics(behaviour, hardware.face, connection, () => (met.time = true)),
     ...(behaviour.gate === 'recordAccess' ? [{ attribute: omronRecordAccess, write: accessRecords }] : []),
-    ...(behaviour.gate === 'consent' ? userDataService(hardware.scale, connection, admit) : []),
+    ...(behaviour.gate === 'consent'
+      ? createUserDataService(hardware.scale, behaviour.vendorService, connection, admit)
+      : []),
   ];
 }

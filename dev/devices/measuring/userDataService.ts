@@ -3,6 +3,7 @@ import { BluetoothError } from '@health/bluetooth/gatt/failure';
 import { attributeAt, attributes } from '@health/bluetooth/gatt/uuids';
 import { userOpcodes, userResults } from '@health/bluetooth/measuring/userData';
 import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/peripheral';
+import type { VendorService } from './behaviours';
 
 const SLOTS = 8;
 const profileFields = ['birthDate', 'sex', 'height', 'changeCounter'] as const;
@@ -18,8 +19,9 @@ export interface ScaleState {
 }
 
 /** The User Data service, and the two vendor characteristics that Beurer puts beside it. */
-export function userDataService(
+export function createUserDataService(
   scale: ScaleState,
+  vendorService: VendorService | undefined,
   connection: PeripheralConnection,
   onConsent: (slot: number) => void,
 ): SimulatedCharacteristic[] {
@@ -51,13 +53,21 @@ export function userDataService(
     );
   }
 
-  return [
-    { attribute: attributes.userControl, write: control },
+  const createVendorCharacteristics = ({
+    service,
+    userList,
+    weighNow,
+  }: VendorService): SimulatedCharacteristic[] => [
     {
-      attribute: attributeAt(0xffff, 1),
+      attribute: attributeAt(service, userList),
       write: ([byte = 0]) => void (scale.displayedCode = scale.users[byte - 0x11]?.code),
     },
-    { attribute: attributeAt(0xffff, 6), write: () => void (scale.weighsNextAs = consented) },
+    { attribute: attributeAt(service, weighNow), write: () => void (scale.weighsNextAs = consented) },
+  ];
+
+  return [
+    { attribute: attributes.userControl, write: control },
+    ...(vendorService ? createVendorCharacteristics(vendorService) : []),
     ...profileFields.map((field): SimulatedCharacteristic => ({
       attribute: attributes[field],
       read: () => Uint8Array.from(consentedUser()[field] ?? []),

@@ -1,3 +1,4 @@
+import { BluetoothError } from '@health/bluetooth/gatt/failure';
 import type { Advert, Link } from '@health/bluetooth/gatt/radio';
 import type { Attribute } from '@health/bluetooth/gatt/uuids';
 
@@ -7,6 +8,10 @@ export interface SimulatedCharacteristic {
   read?(): Uint8Array | Promise<Uint8Array>;
   write?(bytes: Uint8Array): void | Promise<void>;
   onSubscribe?(): void;
+}
+
+export function refuseOperation(): never {
+  throw new BluetoothError('refused');
 }
 
 /** The device's end of a link. */

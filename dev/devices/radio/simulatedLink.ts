@@ -2,16 +2,12 @@ import { BluetoothError } from '@health/bluetooth/gatt/failure';
 import { type LinkEnding } from '@health/bluetooth/gatt/linkEnding';
 import type { Link } from '@health/bluetooth/gatt/radio';
 import { type Attribute, keyOf } from '@health/bluetooth/gatt/uuids';
-import type { SimulatedCharacteristic, SimulatedPeripheral } from './peripheral';
+import { refuseOperation, type SimulatedCharacteristic, type SimulatedPeripheral } from './peripheral';
 
 interface Subscription {
   key: string;
   active: boolean;
   onValue(bytes: Uint8Array): void;
-}
-
-function refuse(): never {
-  throw new BluetoothError('refused');
 }
 
 export function simulatedLink(peripheral: SimulatedPeripheral, ending: LinkEnding): Link {
@@ -40,7 +36,7 @@ export function simulatedLink(peripheral: SimulatedPeripheral, ending: LinkEndin
   ): Promise<Value> {
     const result = queue.then(async () => {
       failIfEnded();
-      const value = await operation(characteristics.get(keyOf(attribute)) ?? refuse());
+      const value = await operation(characteristics.get(keyOf(attribute)) ?? refuseOperation());
       failIfEnded();
       return value;
     });
@@ -50,8 +46,9 @@ export function simulatedLink(peripheral: SimulatedPeripheral, ending: LinkEndin
 
   return {
     has: (attribute) => characteristics.has(keyOf(attribute)),
-    read: (attribute) => operate(attribute, (entry) => (entry.read ? entry.read() : refuse())),
-    write: (attribute, bytes) => operate(attribute, (entry) => (entry.write ? entry.write(bytes) : refuse())),
+    read: (attribute) => operate(attribute, (entry) => (entry.read ? entry.read() : refuseOperation())),
+    write: (attribute, bytes) =>
+      operate(attribute, (entry) => (entry.write ? entry.write(bytes) : refuseOperation())),
     subscribe(attribute, onValue) {
       const subscription = { key: keyOf(attribute), active: false, onValue };
       subscriptions.add(subscription);

@@ -28,6 +28,7 @@ export interface Advert {
 /** One connection, with its services discovered. Operations reject with a `BluetoothError`. */
 export interface Link {
   has(attribute: Attribute): boolean;
+  /** Resolves only after every earlier subscription has taken effect. */
   read(attribute: Attribute): Promise<Uint8Array>;
   /** Waits for the device's acknowledgement where the characteristic offers one. */
   write(attribute: Attribute, bytes: Uint8Array): Promise<void>;

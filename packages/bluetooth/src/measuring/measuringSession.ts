@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@health/domain/time/durations';
 import { BluetoothError, failedWith, type FailureReason, optional } from '../gatt/failure';
 import type { Link } from '../gatt/radio';
 import { attributes } from '../gatt/uuids';
-import { within } from '../gatt/waiting';
+import { pause, within } from '../gatt/waiting';
 import { readIdentity } from '../lifecycle/deviceInformation';
 import type { DeviceSession, PairingDialog } from '../lifecycle/driver';
 import { channels } from '../packets/rawPacket';
@@ -13,6 +13,8 @@ import { modelNamed } from './models';
 import { typesByChannel } from './recognise';
 
 const FIRST_READING_WAIT_MS = 2 * MINUTE_MS;
+/** Android can deliver the last packet after the disconnection event. */
+const LATE_PACKET_TIMEOUT_MS = 100;
 
 /** One connection to a cuff, scale or thermometer. `restAfter` is told how many new readings it brought. */
 export function measuringSession(
@@ -27,12 +29,15 @@ export function measuringSession(
   let endedBy: FailureReason | undefined;
   link.onClose((reason) => (endedBy = reason));
 
-  /** Many devices hang up as soon as they have sent everything, even in mid-handshake. That is success. */
-  async function attempt({ reception }: Handshake, steps: Promise<void>): Promise<void> {
+  /** A disconnection after at least one packet is success: many devices disconnect as soon as they have sent. */
+  async function awaitSteps({ reception }: Handshake, steps: Promise<void>): Promise<void> {
     try {
       await steps;
     } catch (error) {
-      if (reception.count > 0 && failedWith(error, 'disconnected')) return;
+      if (failedWith(error, 'disconnected')) {
+        if (reception.count === 0) await pause(LATE_PACKET_TIMEOUT_MS);
+        if (reception.count > 0) return;
+      }
       await link.close();
       await reception.finished();
       throw error;
@@ -68,8 +73,8 @@ export function measuringSession(
           `You chose “${deviceTypeLabels[device.type]}”, but this is another kind of device. Go back and choose its kind.`,
         );
       const handshake = prepareHandshake(link, host, device.id, model);
-      await attempt(handshake, handshake.run(model.pairingSteps ?? model.steps, dialog));
-      await attempt(handshake, confirmSubscription(handshake, dialog));
+      await awaitSteps(handshake, handshake.run(model.pairingSteps ?? model.steps, dialog));
+      await awaitSteps(handshake, confirmSubscription(handshake, dialog));
       paired = handshake;
     },
 
@@ -83,7 +88,7 @@ export function measuringSession(
       if (!paired) {
         // Not while pairing: a button woke the device then, so even its last reading may be old.
         reception.expectLiveReadings();
-        await attempt(handshake, handshake.run(model.steps));
+        await awaitSteps(handshake, handshake.run(model.steps));
       } else if (model.pairingSteps) await link.close();
 
       reception.closeWhenQuiet();

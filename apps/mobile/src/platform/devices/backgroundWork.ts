@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 import foregroundService from 'react-native-background-actions';
 import type { BackgroundWork } from '../../services/devices/ports';
 
-const TASK = 'background-sync';
-const SHORTEST_INTERVAL_MIN = 15;
-const ACCOUNT_WAIT_MS = 8 * SECOND_MS;
+const TASK_NAME = 'background-sync';
+const MINIMUM_INTERVAL_MIN = 15;
+const ACCOUNT_OPEN_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** iOS needs nothing here: it wakes the app for a pending connection. */
 async function keepListening(on: boolean): Promise<void> {
@@ -26,12 +26,12 @@ async function keepListening(on: boolean): Promise<void> {
 }
 
 /** Must be called while the bundle loads, because the system may have started the app for this task alone. */
-export function backgroundWork(reportError: (error: unknown) => void): BackgroundWork {
+export function createBackgroundWork(reportError: (error: unknown) => void): BackgroundWork {
   const scheduled = observable.box<Parameters<BackgroundWork['schedule']>[0]>(undefined, { deep: false });
 
-  defineTask(TASK, async () => {
+  defineTask(TASK_NAME, async () => {
     try {
-      await when(() => scheduled.get() !== undefined, { timeout: ACCOUNT_WAIT_MS });
+      await when(() => scheduled.get() !== undefined, { timeout: ACCOUNT_OPEN_TIMEOUT_MS });
       await scheduled.get()?.();
       return BackgroundTaskResult.Success;
     } catch (error) {
@@ -45,8 +45,8 @@ export function backgroundWork(reportError: (error: unknown) => void): Backgroun
     schedule(run) {
       runInAction(() => scheduled.set(run));
       return run
-        ? registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MIN })
-        : unregisterTaskAsync(TASK);
+        ? registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MIN })
+        : unregisterTaskAsync(TASK_NAME);
     },
   };
 }

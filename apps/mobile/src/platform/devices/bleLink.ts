@@ -5,41 +5,52 @@ import { type Attribute, keyOf } from '@health/bluetooth/gatt/uuids';
 import { pause, within } from '@health/bluetooth/gatt/waiting';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { BleManager, Characteristic, Subscription } from 'react-native-ble-plx';
-import { BONDING_PAUSES_MS, reasonOf } from './bleErrors';
+import type { BleManager, Characteristic } from 'react-native-ble-plx';
+import { getFailureReason } from './bleErrors';
+import { BOND_RETRY_DELAYS_MS, createBleSubscriptions } from './bleSubscriptions';
 
-/** iOS holds an operation back for as long as its pairing request is open. */
+/** iOS blocks an operation while its pairing dialog is open, which is up to 30 seconds. */
 const OPERATION_TIMEOUT_MS = 40 * SECOND_MS;
 
-/** Android keeps a failed connection's slot until it is cancelled, and cancelling an ended one is an error. */
-export const disconnect = async (manager: BleManager, bleId: string): Promise<void> =>
-  void (await Promise.allSettled([manager.cancelDeviceConnection(bleId)]));
+/** Never rejects. Android leaks a failed connection until it is cancelled, and cancelling a closed one throws. */
+export async function cancelConnection(manager: BleManager, bleId: string): Promise<void> {
+  await Promise.allSettled([manager.cancelDeviceConnection(bleId)]);
+}
 
-async function discover(manager: BleManager, bleId: string): Promise<Characteristic[]> {
+async function discoverCharacteristics(manager: BleManager, bleId: string): Promise<Characteristic[]> {
   await manager.discoverAllServicesAndCharacteristicsForDevice(bleId);
   const services = await manager.servicesForDevice(bleId);
   return (await Promise.all(services.map((service) => service.characteristics()))).flat();
 }
 
-/** Makes a `Link` of a connection that the manager has just made. */
+function writeCharacteristic(characteristic: Characteristic, bytes: Uint8Array): Promise<unknown> {
+  return characteristic.isWritableWithoutResponse && !characteristic.isWritableWithResponse
+    ? characteristic.writeWithoutResponse(fromByteArray(bytes))
+    : characteristic.writeWithResponse(fromByteArray(bytes));
+}
+
+/** Discovers the services of the connected device `bleId` and wraps the connection as a `Link`. */
 export async function openBleLink(manager: BleManager, bleId: string, ending: LinkEnding): Promise<Link> {
   const characteristics = new Map<string, Characteristic>();
-  const hangUps = manager.onDeviceDisconnected(bleId, (error) =>
-    ending.end(error && reasonOf(error) === 'staleBond' ? 'staleBond' : 'disconnected'),
+  const subscriptions = createBleSubscriptions(ending);
+  const disconnectListener = manager.onDeviceDisconnected(bleId, (error) =>
+    ending.end(error && getFailureReason(error) === 'staleBond' ? 'staleBond' : 'disconnected'),
   );
-  let disconnected: Promise<void> | undefined;
+  let cancellation: Promise<void> | undefined;
   ending.onClose(() => {
-    hangUps.remove();
-    disconnected = disconnect(manager, bleId);
+    disconnectListener.remove();
+    cancellation = cancelConnection(manager, bleId);
   });
 
-  /** Operations that a hang-up cuts short are reported as cancelled. */
-  const whyFailed = (error: unknown): FailureReason =>
-    ending.reason ?? (reasonOf(error) === 'cancelled' ? 'disconnected' : reasonOf(error));
+  /** The library reports an operation interrupted by a disconnection as cancelled. */
+  function getOperationFailure(error: unknown): FailureReason {
+    const reason = getFailureReason(error);
+    return ending.reason ?? (reason === 'cancelled' ? 'disconnected' : reason);
+  }
 
-  async function operate<Value>(
+  async function runOperation<Value>(
     attribute: Attribute,
-    operation: (on: Characteristic) => Promise<Value>,
+    operation: (characteristic: Characteristic) => Promise<Value>,
   ): Promise<Value> {
     const characteristic = characteristics.get(keyOf(attribute));
     for (let attempt = 0; ; attempt++) {
@@ -47,65 +58,45 @@ export async function openBleLink(manager: BleManager, bleId: string, ending: Li
       try {
         return await within(link, OPERATION_TIMEOUT_MS, operation(characteristic));
       } catch (error) {
-        const pauseMs = BONDING_PAUSES_MS[attempt];
-        if (whyFailed(error) !== 'notBonded' || pauseMs === undefined)
-          throw new BluetoothError(whyFailed(error));
-        await pause(pauseMs);
-        // Declining the request makes Android hang up.
+        const reason = getOperationFailure(error);
+        const delayMs = BOND_RETRY_DELAYS_MS[attempt];
+        if (reason !== 'notBonded' || delayMs === undefined) throw new BluetoothError(reason);
+        await pause(delayMs);
+        // Android disconnects when the user declines the pairing dialog.
         if (ending.reason === 'disconnected') throw new BluetoothError('notBonded');
       }
     }
   }
 
-  const subscribe: Link['subscribe'] = (attribute, onValue) => {
-    let subscription: Subscription | undefined;
-    let stopped = false;
-    function monitor(attempt: number): void {
-      if (stopped || ending.reason) return;
-      function onError(reason: FailureReason): void {
-        const pauseMs = BONDING_PAUSES_MS[attempt];
-        if (reason === 'notBonded' && pauseMs !== undefined) setTimeout(() => monitor(attempt + 1), pauseMs);
-        else if (reason !== 'cancelled') ending.end(reason);
-      }
-      // Not removed when the link ends: Android can report the hang-up before the last value.
-      subscription = characteristics.get(keyOf(attribute))?.monitor(
-        (error, changed) =>
-          error ? onError(reasonOf(error)) : stopped || onValue(toByteArray(changed?.value ?? '')),
-        undefined,
-        // Falls back to notifications. Where both are offered, only indications are acknowledged.
-        'indication',
-      );
-    }
-    monitor(0);
-    return () => {
-      stopped = true;
-      subscription?.remove();
-    };
-  };
-
   const link: Link = {
     has: (attribute) => characteristics.has(keyOf(attribute)),
-    read: async (attribute) => toByteArray((await operate(attribute, (on) => on.read())).value ?? ''),
-    async write(attribute, bytes) {
-      const value = fromByteArray(bytes);
-      await operate(attribute, (on) =>
-        on.isWritableWithoutResponse && !on.isWritableWithResponse
-          ? on.writeWithoutResponse(value)
-          : on.writeWithResponse(value),
-      );
+    async read(attribute) {
+      const { value } = await runOperation(attribute, (characteristic) => characteristic.read());
+      if (subscriptions.pendingRetries.size === 0) return toByteArray(value ?? '');
+      // A completed read must prove that earlier subscriptions are active, so it is repeated after their retries.
+      await Promise.all(subscriptions.pendingRetries);
+      return link.read(attribute);
     },
-    subscribe,
+    async write(attribute, bytes) {
+      await runOperation(attribute, (characteristic) => writeCharacteristic(characteristic, bytes));
+    },
+    subscribe(attribute, onValue) {
+      const characteristic = characteristics.get(keyOf(attribute));
+      if (characteristic) return subscriptions.add(characteristic, onValue);
+      ending.end('refused');
+      return () => undefined;
+    },
     onClose: ending.onClose,
     async close() {
       ending.end('disconnected');
-      await disconnected;
+      await cancellation;
     },
   };
 
-  for (const found of await within(link, OPERATION_TIMEOUT_MS, discover(manager, bleId)))
-    characteristics.set(
-      keyOf({ service: found.serviceUUID, characteristic: found.uuid }).toLowerCase(),
-      found,
-    );
+  const discovered = await within(link, OPERATION_TIMEOUT_MS, discoverCharacteristics(manager, bleId));
+  for (const characteristic of discovered) {
+    const key = keyOf({ service: characteristic.serviceUUID, characteristic: characteristic.uuid });
+    characteristics.set(key.toLowerCase(), characteristic);
+  }
   return link;
 }

@@ -1,19 +1,19 @@
 import { BluetoothError } from '@health/bluetooth/gatt/failure';
-import { linkEnding } from '@health/bluetooth/gatt/linkEnding';
+import { type LinkEnding, linkEnding } from '@health/bluetooth/gatt/linkEnding';
 import type { Advert, Radio } from '@health/bluetooth/gatt/radio';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { toByteArray } from 'base64-js';
 import { reaction, when } from 'mobx';
 import type { BleManager, Device } from 'react-native-ble-plx';
-import { bleCodes, codeOf, reasonOf } from './bleErrors';
-import { disconnect, openBleLink } from './bleLink';
+import { bleErrorCodes, getErrorCode, getFailureReason } from './bleErrors';
+import { cancelConnection, openBleLink } from './bleLink';
 import { type BleSystem, watchBleState } from './bleState';
 
-/** Long enough to stay within Android's ration of scan starts. */
-const SCAN_RETRY_MS = 15 * SECOND_MS;
+/** Keeps retries under Android's limit of five scan starts in 30 seconds. */
+const SCAN_RETRY_DELAY_MS = 15 * SECOND_MS;
 const androidScanModes = { balanced: 1, lowLatency: 2 };
 
-/** `name` is the phone's cached one, and loses the prefix by which some makers are recognised. */
+/** `localName` comes first: `name` is cached by the system and can lack the prefix that identifies a model. */
 const toAdvert = ({ id, localName, name, serviceUUIDs, manufacturerData }: Device): Advert => ({
   bleId: id,
   name: localName ?? name ?? undefined,
@@ -21,8 +21,22 @@ const toAdvert = ({ id, localName, name, serviceUUIDs, manufacturerData }: Devic
   manufacturerData: manufacturerData ? toByteArray(manufacturerData) : undefined,
 });
 
+async function connectDevice(manager: BleManager, bleId: string, timeoutMs?: number): Promise<void> {
+  try {
+    await manager.connectToDevice(bleId, timeoutMs === undefined ? {} : { timeout: timeoutMs });
+  } catch (error) {
+    // On Android the library reports an expired `timeout` as a cancellation.
+    if (getErrorCode(error) === bleErrorCodes.cancelled) throw new BluetoothError('timedOut');
+    // iOS may have restored the connection when it relaunched the app.
+    if (getErrorCode(error) !== bleErrorCodes.alreadyConnected) throw error;
+  }
+}
+
+const rejectOnClose = (ending: LinkEnding): Promise<never> =>
+  new Promise((_, reject) => ending.onClose((reason) => reject(new BluetoothError(reason))));
+
 /** The GATT port over react-native-ble-plx. */
-export function bleRadio(manager: BleManager, system: BleSystem): Radio {
+export function createBleRadio(manager: BleManager, system: BleSystem): Radio {
   const state = watchBleState(manager, system);
 
   const scan: Radio['scan'] = (services, onAdvert) => {
@@ -31,68 +45,58 @@ export function bleRadio(manager: BleManager, system: BleSystem): Radio {
       allowDuplicates: true,
       scanMode: androidScanModes[filtered ? 'balanced' : 'lowLatency'],
     };
-    let retry: ReturnType<typeof setTimeout> | undefined;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let stopped = false;
-    function halt(): void {
-      clearTimeout(retry);
+    function stopScan(): void {
+      clearTimeout(retryTimer);
       void Promise.allSettled([manager.stopDeviceScan()]);
     }
-    function onError(error: unknown): void {
+    function handleError(error: unknown): void {
       if (stopped) return;
-      halt();
-      retry = setTimeout(start, SCAN_RETRY_MS);
-      if (codeOf(error) === bleCodes.locationOff) state.noteLocationOff();
+      stopScan();
+      retryTimer = setTimeout(startScan, SCAN_RETRY_DELAY_MS);
+      if (getErrorCode(error) === bleErrorCodes.locationOff) state.setLocationOff();
     }
-    function start(): void {
+    function startScan(): void {
       manager
         .startDeviceScan(filtered ? [...services] : null, options, (error, device) =>
-          device ? onAdvert(toAdvert(device)) : onError(error),
+          device ? onAdvert(toAdvert(device)) : handleError(error),
         )
-        .catch(onError);
+        .catch(handleError);
     }
-    start();
+    startScan();
     return () => {
-      if (!stopped) halt();
+      if (!stopped) stopScan();
       stopped = true;
     };
   };
 
   const connect: Radio['connect'] = async (bleId, { timeoutMs, signal }) => {
     const ending = linkEnding();
-    // Neither platform reports a disconnection when Bluetooth itself goes off.
+    // A disconnection event is not guaranteed when the adapter is switched off.
     ending.onClose(
       when(
         () => state.get() !== 'ready',
         () => ending.end('radioOff'),
       ),
     );
-    const cancel = (): void => ending.end('cancelled');
-    if (signal.aborted) cancel();
+    const handleAbort = (): void => ending.end('cancelled');
+    if (signal.aborted) handleAbort();
     if (ending.reason) throw new BluetoothError(ending.reason);
 
-    signal.addEventListener('abort', cancel);
+    signal.addEventListener('abort', handleAbort);
     try {
-      await new Promise((resolve, reject) => {
-        ending.onClose((reason) => reject(new BluetoothError(reason)));
-        // iOS may have restored the connection while it relaunched the app.
-        manager
-          .connectToDevice(bleId, timeoutMs === undefined ? {} : { timeout: timeoutMs })
-          .then(resolve, (error: Error) =>
-            codeOf(error) === bleCodes.alreadyConnected ? resolve(error) : reject(error),
-          );
-      });
+      await Promise.race([connectDevice(manager, bleId, timeoutMs), rejectOnClose(ending)]);
       return await openBleLink(manager, bleId, ending);
     } catch (error) {
-      const reason = ending.reason ?? reasonOf(error);
+      const reason = ending.reason ?? getFailureReason(error);
       ending.end(reason);
-      await disconnect(manager, bleId);
-      // Android's catch-all status 133 arrives as a disconnection.
-      const unasked = reason === 'cancelled' && !signal.aborted;
-      throw new BluetoothError(
-        unasked || reason === 'disconnected' || reason === 'refused' ? 'unreachable' : reason,
-      );
+      await cancelConnection(manager, bleId);
+      // Android reports status 133 as a disconnection, and an interrupted discovery as a cancellation.
+      const retryable = ['disconnected', 'refused', 'cancelled'].includes(reason) && !signal.aborted;
+      throw new BluetoothError(retryable ? 'unreachable' : reason);
     } finally {
-      signal.removeEventListener('abort', cancel);
+      signal.removeEventListener('abort', handleAbort);
     }
   };
 

@@ -15,7 +15,7 @@ export interface BleSystem extends Pick<CorePorts, 'inForeground' | 'reportError
 type AndroidPermission =
   `android.permission.${'BLUETOOTH_SCAN' | 'BLUETOOTH_CONNECT' | 'ACCESS_FINE_LOCATION'}`;
 
-interface Facts {
+interface StateInputs {
   power: RadioState;
   granted: boolean | undefined;
   asked: boolean;
@@ -26,20 +26,20 @@ export interface BleState {
   /** A mobx observable. */
   get(): RadioState;
   requestPermission(): Promise<void>;
-  /** Only a failed scan reveals it. */
-  noteLocationOff(): void;
+  /** The library reports disabled location services only as a scan error. */
+  setLocationOff(): void;
 }
 
 const ANDROID_12 = 31;
 
-function permissionsFor(androidApiLevel: number | undefined): AndroidPermission[] {
+function getRequiredPermissions(androidApiLevel: number | undefined): AndroidPermission[] {
   if (androidApiLevel === undefined) return [];
   return androidApiLevel >= ANDROID_12
     ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
     : ['android.permission.ACCESS_FINE_LOCATION'];
 }
 
-const byPower: Record<`${State}`, RadioState> = {
+const radioStateByPower: Record<`${State}`, RadioState> = {
   Unknown: 'starting',
   Resetting: 'starting',
   Unsupported: 'unsupported',
@@ -49,36 +49,40 @@ const byPower: Record<`${State}`, RadioState> = {
 };
 
 export function watchBleState(manager: BleManager, system: BleSystem): BleState {
-  const permissions = permissionsFor(system.androidApiLevel);
-  const facts = observable<Facts>({
+  const permissions = getRequiredPermissions(system.androidApiLevel);
+  const inputs = observable<StateInputs>({
     power: 'starting',
     granted: undefined,
     asked: false,
     locationOff: false,
   });
-  const note = action((changes: Partial<Facts>) => void Object.assign(facts, changes));
-  const allGranted = async (): Promise<boolean> =>
+  const updateInputs = action((changes: Partial<StateInputs>) => void Object.assign(inputs, changes));
+  const checkPermissions = async (): Promise<boolean> =>
     (await Promise.all(permissions.map(system.isGranted))).every(Boolean);
 
-  manager.onStateChange((power) => note({ power: byPower[power] }), true);
+  manager.onStateChange((power) => updateInputs({ power: radioStateByPower[power] }), true);
   // The user may come back from the system's settings having changed either.
   reaction(
     () => system.inForeground.get(),
-    () => void allGranted().then((granted) => note({ granted, locationOff: false }), system.reportError),
+    () =>
+      void checkPermissions().then(
+        (granted) => updateInputs({ granted, locationOff: false }),
+        system.reportError,
+      ),
     { fireImmediately: true },
   );
 
   return {
     get() {
-      const { power, granted, asked, locationOff } = facts;
+      const { power, granted, asked, locationOff } = inputs;
       if (granted === undefined) return 'starting';
       if (!granted && power !== 'unsupported') return asked ? 'denied' : 'unasked';
       return power === 'ready' && locationOff ? 'locationOff' : power;
     },
     async requestPermission() {
       if (permissions.length > 0) await system.request(permissions);
-      note({ granted: await allGranted(), asked: true });
+      updateInputs({ granted: await checkPermissions(), asked: true });
     },
-    noteLocationOff: () => note({ locationOff: true }),
+    setLocationOff: () => updateInputs({ locationOff: true }),
   };
 }

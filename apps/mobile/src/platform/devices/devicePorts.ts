@@ -3,8 +3,8 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 import type { CorePorts } from '../../services/account/corePorts';
 import type { DevicePorts } from '../../services/devices/ports';
-import { backgroundWork } from './backgroundWork';
-import { bleRadio } from './bleRadio';
+import { createBackgroundWork } from './backgroundWork';
+import { createBleRadio } from './bleRadio';
 
 const androidIntents: Partial<Record<SettingsPage, string>> = {
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
@@ -25,8 +25,8 @@ export function devicePorts({ inForeground, reportError }: CorePorts): DevicePor
     restoreStateFunction: () => undefined,
   });
   return {
-    backgroundWork: backgroundWork(reportError),
-    radio: bleRadio(manager, {
+    backgroundWork: createBackgroundWork(reportError),
+    radio: createBleRadio(manager, {
       inForeground,
       reportError,
       openSettings,
