@@ -23,6 +23,8 @@ export class ConnectionState {
   requests: readonly SyncRequest[] = [];
   holds = 0;
   resting = false;
+  /** The duration passed to the latest `rest` call. */
+  restMs = 0;
   private restTimer: ReturnType<typeof setTimeout> | undefined = undefined;
 
   constructor() {
@@ -77,6 +79,7 @@ export class ConnectionState {
   rest(ms: number): void {
     clearTimeout(this.restTimer);
     this.resting = ms > 0;
+    this.restMs = ms;
     if (ms > 0 && Number.isFinite(ms)) this.restTimer = setTimeout(() => this.update({ resting: false }), ms);
   }
 }

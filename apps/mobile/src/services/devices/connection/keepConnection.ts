@@ -10,6 +10,8 @@ export const LOOK_MS = 4 * SECOND_MS;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30 * SECOND_MS;
 const WAIT_FOR_USER_MS = 10 * MINUTE_MS;
+/** iOS suspends a background app, timers included, about ten seconds after a Bluetooth event. */
+const MAX_BACKGROUND_RECONNECT_DELAY_MS = 4 * SECOND_MS;
 
 /** Trying again cannot mend these, and could raise the system's pairing request each time. */
 const needsUser: readonly FailureReason[] = ['notBonded', 'staleBond', 'unsupported', 'consentRefused'];
@@ -24,7 +26,11 @@ export const asFailure = (error: unknown, reportError: (error: unknown) => void)
 export async function keepConnection(
   state: ConnectionState,
   central: Central,
-  surroundings: Surroundings & { ended(): boolean; reportError(error: unknown): void },
+  surroundings: Surroundings & {
+    ended(): boolean;
+    isInForeground(): boolean;
+    reportError(error: unknown): void;
+  },
 ): Promise<void> {
   const advertsHeard = observable.box(0);
   let failures = 0;
@@ -48,6 +54,20 @@ export async function keepConnection(
       stopScan = bleId ? central.scan(services, (advert) => advert.bleId === bleId && hear()) : undefined;
     },
     { fireImmediately: true },
+  );
+
+  // Only a pending connection wakes a suspended iOS app, so a short delay must end before the suspension.
+  const stopLimitingDelay = reaction(
+    () =>
+      central.waitsBy === 'connecting' &&
+      !surroundings.isInForeground() &&
+      state.activity === 'idle' &&
+      state.resting &&
+      state.restMs > MAX_BACKGROUND_RECONNECT_DELAY_MS &&
+      state.restMs <= LONGEST_RETRY_MS,
+    (exceedsLimit) => {
+      if (exceedsLimit) state.rest(MAX_BACKGROUND_RECONNECT_DELAY_MS);
+    },
   );
 
   function isKept(): boolean {
@@ -129,6 +149,7 @@ export async function keepConnection(
     if (target) await meet(target);
   }
   stopFollowing();
+  stopLimitingDelay();
   await state.handedOver?.link.close();
   state.rest(0);
   state.takeRequests()('asleep');

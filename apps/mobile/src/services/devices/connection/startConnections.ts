@@ -52,6 +52,7 @@ export function startConnections({ store, ports, onClose }: AccountContext, opti
       isListening: options.isListening,
       onSynced: (report) => options.records.saveSync(deviceId, report),
       ended: () => ended.get(),
+      isInForeground: () => ports.inForeground.get(),
       reportError: ports.reportError,
     }).catch(ports.reportError);
   }
