@@ -133,9 +133,10 @@ export function localBackend(server: LocalServer, storage: SecureStorage, phoneN
         return changed.ok ? succeed(undefined) : changed;
       }),
     listPhones: () =>
-      asUser(({ phones }, phoneId) =>
-        succeed(phones.map((phone) => ({ ...phone, current: phone.id === phoneId }))),
-      ),
+      asUser(({ phones }, phoneId) => {
+        const items = phones.map((phone) => ({ ...phone, current: phone.id === phoneId }));
+        return succeed(items.sort((first, second) => Number(second.current) - Number(first.current)));
+      }),
     deleteAccount: (password) =>
       asUser((account, _phoneId, accounts) => {
         if (!hasPassword(account, password)) return refuse('wrongPassword');

@@ -21,6 +21,7 @@ export const memoryRules = (now: () => number, randomMark: () => string): WriteR
   merge: mergeRecords,
   now,
   randomMark,
+  yieldToEventLoop: () => Promise.resolve(),
   problemOf({ schema }, value) {
     try {
       schema.validateSync(value, { strict: true, disableStackTrace: true });

@@ -12,7 +12,7 @@ import { signInRoutes } from './accounts/signInRoutes';
 import type { Dependencies } from './dependencies';
 import { registerDerivedRoutes } from './derived/derivedRoutes';
 import { addressOf } from './http/address';
-import { ApiError, sendError } from './http/errors';
+import { ApiError, sendClientError, sendError } from './http/errors';
 import { limitRate, requireOwner } from './http/guards';
 import { loggerOptions, type LogOptions, logRequests } from './http/logging';
 import { describeApi } from './http/openApi';
@@ -41,6 +41,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     return503OnClosing: false,
     routerOptions: { maxParamLength: 512, ignoreTrailingSlash: true },
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('notFound'), request, reply));

@@ -9,19 +9,33 @@ import { rollUpSleep } from '@health/domain/sleep/rollUpSleep';
 import { sleepNights } from '@health/domain/sleep/sleepNight';
 import { addDays, type DayRange, daysIn } from '@health/domain/time/localDay';
 import { rollUpWearables } from '@health/domain/wearables/rollUpWearables';
-import { sampleChunks } from '@health/domain/wearables/sampleChunk';
+import { type SampleChunk, sampleChunks, samplesIn } from '@health/domain/wearables/sampleChunk';
 import { dayStreams } from '@health/domain/wearables/wornDays';
+import { ApiError } from '../http/errors';
 import type { DayReader } from './dayReader';
 
 // Bounds both the memory of a request and how long it blocks the event loop.
 const DAYS_PER_BATCH = 14;
 // A chunk or session is indexed by its first local day, and can reach into the days that follow.
 const MARGIN_DAYS = 2;
+const MAX_SAMPLES_PER_BATCH = 1_000_000;
 
 interface RollupContext {
   reader: DayReader;
   profile: UserProfile | undefined;
   now: number;
+}
+
+/** Chunks are run-length encoded, so their size in bytes does not bound the memory that decoding needs. */
+function assertSampleLimit(chunks: readonly SampleChunk[]): void {
+  let sampleCount = 0;
+  for (const chunk of chunks) {
+    sampleCount += samplesIn(chunk).length;
+    if (sampleCount > MAX_SAMPLES_PER_BATCH) {
+      const message = `${DAYS_PER_BATCH} days in the date range hold more than ${MAX_SAMPLES_PER_BATCH} samples`;
+      throw new ApiError('tooLarge', { message });
+    }
+  }
 }
 
 async function computeBatch({ reader, profile, now }: RollupContext, range: DayRange): Promise<Rollup[]> {
@@ -38,6 +52,7 @@ async function computeBatch({ reader, profile, now }: RollupContext, range: DayR
     sessions: await reader.list(activitySessions, paddedRange),
     measurements: [...earlierWeights, ...rangeMeasurements],
   };
+  assertSampleLimit(wearableRecords.chunks);
   return [
     ...rollUpReadings(rangeMeasurements),
     ...rollUpWearables(daysIn(range), wearableRecords, now).flatMap(({ rollups }) => rollups),

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { authMessages } from '@health/sync/auth/authService';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
@@ -5,6 +6,7 @@ import { DatabaseUnavailable } from '../db/database';
 
 export const errors = {
   invalid: [400, 'The request is not valid.'],
+  malformedHttp: [400, 'The request is not valid HTTP, or its headers are too large.'],
   // Not 401 or 403, which would sign the phone out.
   wrongPassword: [400, authMessages.wrongPassword],
   wrongCode: [400, authMessages.wrongCode],
@@ -50,6 +52,17 @@ function asApiError(error: FastifyError | ApiError): ApiError {
   return error instanceof DatabaseUnavailable
     ? new ApiError('unavailable', { retryAfterMs: 2 * SECOND_MS })
     : new ApiError('internal');
+}
+
+/** Answers a request that Node's HTTP parser rejected, which never reaches a route. */
+export function sendClientError({ code }: { code: string }, socket: Socket): void {
+  // A timed-out request gets no answer, so that the client retries it as a network failure.
+  if (socket.writable && code.startsWith('HPE_')) {
+    const body = JSON.stringify({ error: { code: 'malformedHttp', message: errors.malformedHttp[1] } });
+    const headers = `Connection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+    socket.write(`HTTP/1.1 400 Bad Request\r\n${headers}\r\n\r\n${body}`);
+  }
+  socket.destroy();
 }
 
 /** Every failure leaves in one shape, and the server's own stay private. */

@@ -27,7 +27,8 @@ function isDeeperThan(levels: number, value: unknown): boolean {
 
 export function validateRequests(app: FastifyInstance, maxNesting: number): void {
   app.setValidatorCompiler(({ schema, httpPart }) =>
-    (httpPart === 'body' ? exact : coercing).compile(schema),
+    // Ajv coerces "Infinity" to a number and then skips its bounds, so coerced values get a second pass.
+    httpPart === 'body' ? exact.compile(schema) : coercing.compile({ allOf: [schema, schema] }),
   );
   app.setSchemaErrorFormatter(
     (errors, part) =>

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { entities, entitiesByName } from '@health/domain/entities/registry';
 import type { WriteRules } from '@health/sync/ledger/acceptPush';
 import { mergeRecords } from '@health/sync/records/merge';
@@ -13,4 +14,5 @@ export const writeRules = (now: () => number): WriteRules => ({
   problemOf: (entity, value) => checks.get(entity)?.(value),
   randomMark: randomName,
   now,
+  yieldToEventLoop: () => setImmediate(),
 });

@@ -14,6 +14,7 @@ export interface WriteRules {
   problemOf(entity: Entity, value: Identified): string | undefined;
   now(): number;
   randomMark(): string;
+  yieldToEventLoop(): Promise<void>;
 }
 
 interface Written extends Pick<PushReply, 'refused' | 'early'> {
@@ -52,30 +53,38 @@ export async function writeRecords(
   records: readonly SyncRecord[],
   rules: WriteRules,
 ): Promise<Written> {
-  const before = new Map((await ledger.find(records)).map((held) => [recordKey(held.entity, held.id), held]));
+  const storedByKey = new Map(
+    (await ledger.find(records)).map((stored) => [recordKey(stored.entity, stored.id), stored]),
+  );
   const changed = new Map<string, Entry>();
   const written: Written = { refused: [], early: [], head: ledger.head, storedAsSent: true };
   const now = rules.now();
   let { seq } = ledger.head;
 
-  records.forEach((record, index) => {
+  function applyRecord(record: SyncRecord, index: number): void {
     const entity = rules.entities.get(record.entity);
     if (!entity) {
       const message = 'This server does not know that kind of record';
       return void written.refused.push({ index, reason: 'unknownEntity', message });
     }
     const key = recordKey(record.entity, record.id);
-    const held = changed.get(key) ?? before.get(key);
-    const merged = checkedMerge(entity, held, record, rules);
+    const stored = changed.get(key) ?? storedByKey.get(key);
+    const merged = checkedMerge(entity, stored, record, rules);
     if (!merged.ok) return void written.refused.push({ index, reason: 'invalid', message: merged.failure });
-    if (merged.value === held) return;
+    if (merged.value === stored) return;
 
     const { id, stamp, data } = merged.value;
-    const corrected = data && correctedStamp(record.stamp, held?.stamp, now);
+    const corrected = data && correctedStamp(record.stamp, stored?.stamp, now);
     if (corrected) return void written.early.push({ index, stamp: corrected });
     written.storedAsSent &&= sameData(merged.value, record);
     changed.set(key, { entity: entity.name, id, stamp, data, seq: ++seq, recency: recencyOf(entity, data) });
-  });
+  }
+
+  for (const [index, record] of records.entries()) {
+    applyRecord(record, index);
+    // Merging a chunk decodes up to a day of samples, so a batch of them could block other requests for seconds.
+    if (rules.entities.get(record.entity)?.merge) await rules.yieldToEventLoop();
+  }
 
   if (changed.size === 0) return written;
   const head = { seq, mark: rules.randomMark() };

@@ -1,14 +1,13 @@
 import { httpBackend } from '@health/sync/http/httpBackend';
 import Constants from 'expo-constants';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
-import type { CorePorts } from '../../services/account/corePorts';
 import type { SyncPorts } from '../../services/sync/ports';
 
 const KEY = 'session';
 // Background sync runs while the phone is locked.
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export function syncPorts(_core?: CorePorts): SyncPorts {
+export function syncPorts(): SyncPorts {
   const serverUrl = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
   if (!serverUrl)
     throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of the server, then build again.');
