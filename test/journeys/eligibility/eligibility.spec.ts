@@ -1,0 +1,105 @@
+import { openGoals, setGoal } from '../goals/steps';
+import { getScheduledNotifications } from '../notifications/steps';
+import { expect, test } from '../support/journey';
+import type { Phone } from '../support/phone';
+import { findDietActivityContent } from './dietActivityContent';
+import { prepareEveryScreen, SCREEN_VISIT_TIME, screenOpeners, visitEveryScreen } from './screenVisits';
+
+test('acceptance 2: at age 16 the calorie goal and activity advice are hidden, with a note', async ({
+  phone,
+}) => {
+  const note = phone.text(/Calorie goals, diet and activity .* not suitable for people under 18/);
+  await phone.startAsNewUser({ age: 16 });
+
+  await phone.openTab('Food');
+  await expect(note).toBeVisible();
+  await expect(phone.button('Set a goal')).toHaveCount(0);
+
+  await openGoals(phone);
+  await expect(note).toBeVisible();
+  await phone.tap('Add a goal');
+  await expect(phone.app.getByRole('dialog')).toMatchAriaSnapshot(`
+    - dialog:
+      - /children: equal
+      - heading "What is the goal for?"
+      - button "Close"
+      - button "Blood pressure"
+      - button "Sleep"
+      - button "Sleep efficiency"
+  `);
+});
+
+const restrictedProfiles = [
+  // Guidance is for adults only, so nothing leads to that screen.
+  { name: 'aged 16', birthYear: 2010, pregnant: 'No', diabetes: 'No', skippedRouteNames: ['Guidance'] },
+  { name: 'pregnant', birthYear: 1996, pregnant: 'Yes', diabetes: 'No' },
+  { name: 'with type 1 diabetes', birthYear: 1996, pregnant: 'No', diabetes: 'Yes' },
+];
+
+const dietActivityCards = ['Steps', 'Calories eaten', 'Active calories', 'Total calories', 'Weight'];
+
+async function editProfile(phone: Phone, { birthYear, pregnant, diabetes }) {
+  await screenOpeners.Profile(phone);
+  await phone.fill({ 'Year of birth': birthYear });
+  await phone.choose(pregnant, 'pregnant');
+  await phone.choose(diabetes, 'diabetes');
+  await phone.tap('Save');
+  await expect(phone.button(/^Profile/)).toBeVisible();
+}
+
+/** Insights and sparklines are the last parts of the dashboard to render. */
+async function waitForDashboard(phone: Phone) {
+  await expect(phone.button('See all')).toBeVisible();
+  await expect(phone.button(/^Blood pressure, /).locator('canvas')).toBeVisible();
+}
+
+async function openMetricDetail(phone: Phone, cardTitle: string) {
+  await phone.openTab('Dashboard');
+  await phone.tap(new RegExp(`^${cardTitle}, `));
+  await expect(phone.app.getByRole('heading', { name: /^(Days|Readings)$/ })).toBeVisible();
+}
+
+async function findContentOnEveryScreen(phone: Phone, skippedRouteNames?: string[]) {
+  const findings = [];
+  async function inspectScreen(screenName: string) {
+    if (screenName === 'Dashboard') await waitForDashboard(phone);
+    for (const finding of await findDietActivityContent(phone)) findings.push({ screenName, ...finding });
+  }
+  await visitEveryScreen(phone, inspectScreen, skippedRouteNames);
+  for (const cardTitle of dietActivityCards) {
+    await openMetricDetail(phone, cardTitle);
+    await inspectScreen(cardTitle);
+  }
+  return findings;
+}
+
+test('no screen or reminder has diet or activity content for a restricted profile', async ({ newPhone }) => {
+  test.setTimeout(900_000);
+  const phone = await newPhone({ time: SCREEN_VISIT_TIME });
+  const dietActivityNotifications = getScheduledNotifications(phone).filter({
+    hasText: /(steps|calories eaten|weight) goal/,
+  });
+  await phone.startAsNewUser({ age: 30, sex: 'Female', weightKg: 85 });
+  await setGoal(phone, 'Calories eaten', { Target: 1900, 'Reminder time': '12:00' });
+  await setGoal(phone, 'Weight', { Target: 65, 'Reminder time': '08:00' });
+  await prepareEveryScreen(phone);
+  await setGoal(phone, 'Steps', { Target: 8000, 'Reminder time': '18:00' });
+
+  await test.step('control: every kind of content is detected for an unrestricted adult', async () => {
+    const controlRouteNames = ['Dashboard', 'Insights', 'ActivityDetail', 'Food'];
+    const otherRouteNames = Object.keys(screenOpeners).filter((name) => !controlRouteNames.includes(name));
+    const findings = await findContentOnEveryScreen(phone, otherRouteNames);
+    expect(new Set(findings.map(({ kind }) => kind))).toEqual(
+      new Set(['chart', 'sparkline', 'bar', 'goal', 'insight', 'range', 'advice']),
+    );
+    await expect(dietActivityNotifications).not.toHaveCount(0);
+  });
+
+  for (const profile of restrictedProfiles) {
+    await test.step(profile.name, async () => {
+      await editProfile(phone, profile);
+      expect.soft(await findContentOnEveryScreen(phone, profile.skippedRouteNames)).toEqual([]);
+      await expect(dietActivityNotifications).toHaveCount(0);
+    });
+  }
+});
