@@ -46,7 +46,14 @@ export function groupIntoReadings(measurements: readonly Measurement[]): Reading
   return readings.sort((a, b) => a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1));
 }
 
-export const recordIdsOf = ({ parts, twins = [] }: Reading): string[] => [
-  ...parts.map(({ id }) => id),
-  ...twins.flatMap(recordIdsOf),
-];
+/** A device can resend a reading with values that were missing the first time, so those ids need tombstones too. */
+export function listIdsToDelete({ id, kind, source, parts, twins = [] }: Reading): string[] {
+  const resendableTypes =
+    source === 'device' ? measurementTypes.filter((type) => readingKindOf(type) === kind) : [];
+  const ids = [
+    ...parts.map((part) => part.id),
+    ...resendableTypes.map((type) => `${id}.${type}`),
+    ...twins.flatMap(listIdsToDelete),
+  ];
+  return [...new Set(ids)];
+}

@@ -1,5 +1,5 @@
 import { measurements } from '@health/domain/readings/measurement';
-import { type Reading, recordIdsOf, toMeasurements } from '@health/domain/readings/reading';
+import { listIdsToDelete, type Reading, toMeasurements } from '@health/domain/readings/reading';
 import { type ReadingEntry, typedValuesOf } from '@health/domain/readings/readingForm';
 import type { AccountContext } from '../account/context';
 import type { Undo } from '../account/undoableDeletes';
@@ -42,9 +42,12 @@ export function startReadings({ store, deletes, ports }: AccountContext): Readin
           [...kept, ...added].map((part) => ({ ...part, ...changes })),
         );
         // A hidden imported copy would come back once the reading no longer matches it.
-        transaction.remove(measurements, [...cleared.map((part) => part.id), ...twins.flatMap(recordIdsOf)]);
+        transaction.remove(measurements, [
+          ...cleared.map((part) => part.id),
+          ...twins.flatMap(listIdsToDelete),
+        ]);
       }),
 
-    remove: (reading) => deletes.remove(measurements, recordIdsOf(reading)),
+    remove: (reading) => deletes.remove(measurements, listIdsToDelete(reading)),
   };
 }
