@@ -7,6 +7,7 @@ import { parkLoop, unevenDistanceM } from './parkLoop';
 
 export interface SimulatedGps extends LocationSource {
   allowed: IObservableValue<boolean>;
+  precise: IObservableValue<boolean>;
   hasSignal: IObservableValue<boolean>;
   tracking: IObservableValue<boolean>;
   setSpeed(kmPerHour: number): void;
@@ -21,10 +22,11 @@ export const USUAL_KM_PER_HOUR = 10;
 
 const STRAY_DEGREES = 0.018;
 
-/** Someone going round a park. At the usual speed their place follows from the time alone, so it survives a reload. */
-export function simulatedGps(clock: Clock): SimulatedGps {
+/** Moves along a 6 km loop. At the default speed the position depends only on the time, so it survives a reload. */
+export function createSimulatedGps(clock: Clock): SimulatedGps {
   const placeAt = parkLoop(6000);
   const [allowed, hasSignal, tracking] = [observable.box(true), observable.box(true), observable.box(false)];
+  const precise = observable.box(true);
   const setTracking = action((on: boolean) => tracking.set(on));
   const state = { mps: USUAL_KM_PER_HOUR / 3.6, headStartM: 0, nextAt: 0, stray: false };
   const distanceAt = (at: number): number => state.headStartM + unevenDistanceM(at / SECOND_MS, state.mps);
@@ -42,6 +44,7 @@ export function simulatedGps(clock: Clock): SimulatedGps {
 
   return {
     allowed,
+    precise,
     hasSignal,
     tracking,
     catchUp,
@@ -54,8 +57,9 @@ export function simulatedGps(clock: Clock): SimulatedGps {
     requestAccess: () => Promise.resolve(),
     start() {
       if (!tracking.get()) state.nextAt = clock.now();
-      setTracking(allowed.get());
-      return Promise.resolve(allowed.get() ? succeed(undefined) : fail('denied'));
+      setTracking(allowed.get() && precise.get());
+      if (!allowed.get()) return Promise.resolve(fail('denied'));
+      return Promise.resolve(precise.get() ? succeed(undefined) : fail('approximate'));
     },
     stop: () => Promise.resolve(setTracking(false)),
     listen(next) {

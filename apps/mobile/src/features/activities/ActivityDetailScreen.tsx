@@ -6,6 +6,7 @@ import {
   momentStarted,
 } from '@health/domain/activities/activitySession';
 import { activeKcalOf } from '@health/domain/energy/dayActivity';
+import { personOn } from '@health/domain/profile/person';
 import type { ReactNode } from 'react';
 import { getSessionDetail } from '../../data/activities/sessionDetail';
 import { Button } from '../../ui/Button';
@@ -25,12 +26,12 @@ import { DietActivityNotice } from '../shell/DietActivityNotice';
 import { type ScreenProps, useTitle } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
 import { useOfferUndo } from '../shell/useOfferUndo';
+import { ShareRouteButton } from '../transfer/ShareRouteButton';
 import { HeartSection } from './HeartSection';
 import { RouteCard } from './RouteCard';
 import { SplitsSection } from './SplitsSection';
 import { SessionStats } from './SessionStats';
 import { durationParts, kindChoices, kindIcons, stopwatchText } from './wording';
-import { personOn } from '@health/domain/profile/person';
 
 const origins = { auto: 'Found by your watch', manual: 'Started by you' };
 
@@ -112,6 +113,7 @@ export function ActivityDetailScreen({ route, navigation }: ScreenProps<'Activit
           onChange={(kind) => activities.changeKind(session.id, kind)}
         />
       </Section>
+      {track && <ShareRouteButton sessionId={session.id} />}
       <Button variant="danger" icon="delete-outline" label="Delete activity" onPress={remove} />
     </Screen>
   );

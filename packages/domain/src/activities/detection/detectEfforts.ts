@@ -64,6 +64,8 @@ function isActive(minute: readonly MotionEpoch[], kind: ActivityKind): boolean {
     : minute.filter(kindByCadence).length >= least;
 }
 
+const isModerate = (bpm: number, maxHr: number): boolean => bpm * 100 >= MODERATE.maxHrPct * maxHr;
+
 /** The predicate is true if the mean heart rate in the `OPENING_MS` from `startAt` is at least moderate. */
 function createExertionPredicate(heartRate: readonly Sample[], maxHr: number): (startAt: number) => boolean {
   const bpmByMinute = new Map(wornMinutesOf([], heartRate).map(({ at, bpm }) => [at, bpm]));
@@ -74,9 +76,19 @@ function createExertionPredicate(heartRate: readonly Sample[], maxHr: number): (
       const rates = Array.from({ length: OPENING_MS / MINUTE_MS }, (_, i) =>
         bpmByMinute.get(minuteAt + i * MINUTE_MS),
       ).filter((bpm) => bpm !== undefined);
-      cached = { minuteAt, raised: rates.length > 0 && mean(rates) * 100 >= MODERATE.maxHrPct * maxHr };
+      cached = { minuteAt, raised: rates.length > 0 && isModerate(mean(rates), maxHr) };
     }
     return cached.raised;
+  };
+}
+
+/** The lookup returns the latest heart rate within `OPENING_MS` before `at`, or 0. `at` must not decrease. */
+function createHeartRateLookup(heartRate: readonly Sample[]): (at: number) => number {
+  let nextIndex = 0;
+  return (at) => {
+    while ((heartRate[nextIndex]?.at ?? Infinity) <= at) nextIndex += 1;
+    const latest = heartRate[nextIndex - 1];
+    return latest && at - latest.at <= OPENING_MS ? latest.value : 0;
   };
 }
 
@@ -91,6 +103,7 @@ export function detectEfforts(
 ): Effort[] {
   // A wrist on a handlebar moves much like one at a keyboard, so a ride also needs a raised pulse.
   const pulseIsRaised = createExertionPredicate(heartRate, maxHr);
+  const getLatestBpm = createHeartRateLookup(heartRate);
   const efforts: Effort[] = [];
   let open: Effort | undefined;
 
@@ -113,7 +126,8 @@ export function detectEfforts(
       }
     }
     // A change of pace is not inactivity, so steps keep any session open.
-    if (!open || (kind === 'cycle' && open.kind !== kind)) return;
+    if (!open) return;
+    if (kind === 'cycle' && (open.kind !== kind || !isModerate(getLatestBpm(at), maxHr))) return;
     if (isActive(minuteUntil(epochs, i), kind) || isActive(minuteFrom(epochs, i), kind))
       open.endAt = at + EPOCH_MS;
   });
