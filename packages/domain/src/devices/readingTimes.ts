@@ -28,28 +28,30 @@ export type ReadingTime = { certain: true; moment: Moment } | { certain: false; 
 /** `live`: the device's own clock shows that it was just taken. `last`: it probably was, as it came last. */
 type Origin = 'live' | 'last' | 'stored';
 
-function originOf(
+function getOrigin(
   readings: readonly Stamped[],
   index: number,
   { state, connectedAt, checks }: Delivery,
 ): Origin {
-  const [reading, ...later] = readings.slice(index);
+  const reading = readings[index];
   if (!reading || state === 'running') return 'stored';
 
   const check = checks.at(-1);
   if (reading.deviceTime !== undefined && check?.aheadMs !== undefined && check.at >= connectedAt) {
     // A scale wakes before it weighs, so it may stamp the reading by the time that it has just been given.
     const clocksMs = check.set ? [check.aheadMs, localAheadMs(check)] : [check.aheadMs];
-    const justTaken = ({ deviceTime = NaN, arrived }: Stamped): boolean =>
+    const isJustTaken = ({ deviceTime = NaN, arrived }: Stamped): boolean =>
       clocksMs.some((aheadMs) => Math.abs(deviceTime - aheadMs - arrived.at) <= JUST_TAKEN_MS);
-    return justTaken(reading) && !later.some(justTaken) ? 'live' : 'stored';
+    return isJustTaken(reading) && !readings.slice(index + 1).some(isJustTaken) ? 'live' : 'stored';
   }
 
-  const inSameBurst = (other: Stamped | undefined): boolean =>
+  const isInSameBurst = (other: Stamped | undefined): boolean =>
     other !== undefined && Math.abs(other.arrived.at - reading.arrived.at) < BURST_GAP_MS;
   // The profiles let a device leave out the time only if it stores nothing.
-  const aloneAndUnstamped = reading.deviceTime === undefined && !inSameBurst(readings[index - 1]);
-  return !inSameBurst(later[0]) && (state === 'complete' || aloneAndUnstamped) ? 'last' : 'stored';
+  const aloneAndUnstamped = reading.deviceTime === undefined && !isInSameBurst(readings[index - 1]);
+  return !isInSameBurst(readings[index + 1]) && (state === 'complete' || aloneAndUnstamped)
+    ? 'last'
+    : 'stored';
 }
 
 function timeOf(
@@ -85,5 +87,5 @@ export const withTimes = <Reading extends Stamped>(
 ): (Reading & { time: ReadingTime })[] =>
   readings.map((reading, i) => ({
     ...reading,
-    time: timeOf(reading, originOf(readings, i, delivery), delivery, zone),
+    time: timeOf(reading, getOrigin(readings, i, delivery), delivery, zone),
   }));
