@@ -1,3 +1,4 @@
+import { pause } from '@health/bluetooth/gatt/waiting';
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
 import { pressure } from '@health/dev/devices/measuring/encodePackets';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
@@ -76,6 +77,14 @@ test('the periodic task pulls a reading that another phone uploaded', async () =
 
   await runUntilSettled(workState.task());
   expect(await phone.listValues()).toEqual([128]);
+});
+
+test('the periodic task waits for its end listeners', async () => {
+  const { phone, workState } = await setUpBackgroundSync();
+  let listenerFinished = false;
+  phone.devices.onBackgroundSyncEnd(() => pause(1000).then(() => (listenerFinished = true)));
+  await runUntilSettled(workState.task());
+  expect(listenerFinished).toBe(true);
 });
 
 test('a background iOS app has a connection pending again within five seconds of a sync', async () => {

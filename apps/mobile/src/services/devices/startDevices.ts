@@ -37,6 +37,8 @@ export interface DevicesService extends DeviceEdits {
   syncNow(deviceId: string): Promise<SyncOutcome>;
   /** Syncs whichever paired devices are awake, and does not wait for the others. */
   syncAll(): Promise<void>;
+  /** The periodic background task awaits `listener` before it finishes and the app can be suspended. */
+  onBackgroundSyncEnd(listener: () => Promise<void>): void;
 }
 
 /** A sync that outlasts the wait carries on. iOS allows a background run about 30 seconds. */
@@ -73,6 +75,7 @@ export function startDevices(
     if (syncs.length > 0) await Promise.race([Promise.all(syncs), pause(waitMs)]);
   }
 
+  const backgroundSyncListeners: (() => Promise<void>)[] = [];
   startBackgroundSync(context, {
     switchedOn,
     canListen: () => connections.targets().length > 0 && (radioIsReady() || radioState.get() === 'off'),
@@ -80,6 +83,7 @@ export function startDevices(
       await syncAwake(backgroundRun);
       await sync.syncNow();
       await context.derivations.settle();
+      for (const listener of backgroundSyncListeners) await listener();
     },
   });
 
@@ -93,6 +97,7 @@ export function startDevices(
     hold: (deviceId) => connections.stateOf(deviceId).hold(),
     syncNow: (deviceId) => connections.stateOf(deviceId).request(LOOK_MS),
     syncAll: () => syncAwake(refresh),
+    onBackgroundSyncEnd: (listener) => void backgroundSyncListeners.push(listener),
     currentPairing: () => (pairing.get()?.closed ? undefined : pairing.get()),
     startPairing: action((type: DeviceType) => {
       const driver = driverOf(type);
