@@ -41,6 +41,7 @@ test('a first sync with two user slots is resolved by one answer', async ({ phon
   await phone.tap('Review readings');
   const ownSlot = phone.app.getByRole('group', { name: 'Is this reading yours?' }).filter({ hasText: '112' });
   await ownSlot.getByRole('button', { name: 'This is me' }).click();
+  await phone.tap('Save as mine');
   await expect(phone.text('Nothing left to review')).toBeVisible();
 
   await phone.openTab('Dashboard');

@@ -50,6 +50,7 @@ export function ReviewInboxScreen({ navigation }: ScreenProps<'ReviewInbox'>): R
           key={`${question.deviceId}.${question.slot}`}
           {...question}
           deviceName={deviceNames[question.deviceId]}
+          hasOtherSlots={slotQuestions.filter(({ deviceId }) => deviceId === question.deviceId).length > 1}
         />
       ))}
       {readings.length > 1 && (
