@@ -1,4 +1,3 @@
-import { takeTurns } from '@health/sync/takeTurns';
 import type { SqlConnection, SqlRow, SqlStatement } from './sql';
 
 export interface SerialSql {
@@ -8,13 +7,25 @@ export interface SerialSql {
   close(): Promise<void>;
 }
 
-/** Runs one thing at a time, so that a read never sees half of a transaction. */
+/** A readers-writer lock on `connection`: reads overlap each other, but never a transaction. */
 export function serialSql(connection: SqlConnection): SerialSql {
-  const inTurn = takeTurns();
+  const pendingReads = new Set<Promise<unknown>>();
+  let lastExclusiveTask: Promise<unknown> = Promise.resolve();
+
+  function runExclusively(task: () => Promise<void>): Promise<void> {
+    const result = Promise.allSettled([lastExclusiveTask, ...pendingReads]).then(task);
+    lastExclusiveTask = Promise.allSettled([result]);
+    return result;
+  }
+
   return {
-    all: (statement) => inTurn(() => connection.all(statement)),
+    all(statement) {
+      const read = lastExclusiveTask.then(() => connection.all(statement));
+      pendingReads.add(read);
+      return read.finally(() => pendingReads.delete(read));
+    },
     transaction: (steps) =>
-      inTurn(async () => {
+      runExclusively(async () => {
         await connection.exec('begin immediate');
         try {
           for (const step of steps)
@@ -26,6 +37,6 @@ export function serialSql(connection: SqlConnection): SerialSql {
           throw error;
         }
       }),
-    close: () => inTurn(() => connection.close()),
+    close: () => runExclusively(() => connection.close()),
   };
 }

@@ -1,76 +1,86 @@
-import { type ReactNode, useState } from 'react';
-import { listDashboardCards } from '../../data/metrics/dashboardCards';
-import { Button, IconButton } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Row } from '../../ui/layout';
-import { Screen } from '../../ui/screen/Screen';
-import { ScreenTitle } from '../../ui/screen/ScreenTitle';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { FlatList, StyleSheet, type ViewToken } from 'react-native';
+import { type DashboardCard, listDashboardCards } from '../../data/metrics/dashboardCards';
+import { Stack } from '../../ui/layout';
+import { ScreenFrame } from '../../ui/screen/ScreenFrame';
+import { useRefreshControl } from '../../ui/screen/useRefreshControl';
+import { Section } from '../../ui/Section';
 import { Spinner } from '../../ui/Spinner';
-import { SyncBanner } from '../account/SyncBanner';
-import { DeviceBanners } from '../devices/DeviceBanners';
-import { HomeWeekCard } from '../doctor/HomeWeekCard';
+import { space } from '../../ui/theme';
 import { CurrentStepCard } from '../goals/CurrentStepCard';
 import { InsightCards } from '../insights/InsightCards';
-import { AddReadingSheet } from '../metrics/AddReadingSheet';
 import { useAccount, useUser } from '../shell/contexts';
 import { DietActivityNotice } from '../shell/DietActivityNotice';
-import { useAppNavigation } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
+import { DashboardHeader } from './DashboardHeader';
+import { EmptyDashboard } from './EmptyDashboard';
 import { MetricCard } from './MetricCard';
 
-export function DashboardScreen(): ReactNode {
-  const navigation = useAppNavigation();
-  const { sync, devices } = useAccount();
-  const { today, formats } = useUser();
-  const cards = useLive(listDashboardCards, today).value;
-  const [adding, setAdding] = useState(false);
-  const syncEverything = (): Promise<unknown> => Promise.all([sync.syncNow(), devices.syncAll()]);
+/** The cards that fill the first screen. Guidance and insights follow them, ahead of the other cards. */
+const PRIMARY_CARD_COUNT = 4;
 
+// `minimumViewTime` lets a card's numbers paint before its canvas is created.
+const viewabilityConfig = { itemVisiblePercentThreshold: 30, minimumViewTime: 100 };
+
+function AdviceSections(): ReactNode {
   return (
-    <Screen onRefresh={syncEverything}>
-      <ScreenTitle title="Today" subtitle={formats.day(today, 'longDay')}>
-        <IconButton label="Sync now" icon="sync" onPress={syncEverything} />
-        <IconButton label="Settings" icon="cog-outline" onPress={() => navigation.navigate('Settings')} />
-      </ScreenTitle>
-      <Row wrap>
-        <Button label="Add a reading" icon="plus" variant="secondary" grow onPress={() => setAdding(true)} />
-        <Button
-          label="Goals"
-          icon="flag-outline"
-          variant="secondary"
-          grow
-          onPress={() => navigation.navigate('Goals')}
-        />
-      </Row>
-      <SyncBanner />
-      <DeviceBanners />
-      <HomeWeekCard />
-      {!cards && <Spinner />}
-      {cards?.length === 0 && (
-        <EmptyState
-          icon="bluetooth-connect"
-          title="Pair a device to start"
-          message="Readings from your cuff, scale, thermometer or watch will appear here. You can also add them by hand."
-        >
-          <Button label="Pair a device" onPress={() => navigation.navigate('AddDevice')} />
-          <Button
-            label="Import from another app"
-            variant="quiet"
-            onPress={() => navigation.navigate('Import')}
-          />
-        </EmptyState>
-      )}
-      {cards?.map((card) => (
-        <MetricCard key={card.metric} card={card} />
-      ))}
-      {cards && (
-        <>
-          <CurrentStepCard />
-          <InsightCards />
-          <DietActivityNotice />
-        </>
-      )}
-      {adding && <AddReadingSheet onClose={() => setAdding(false)} />}
-    </Screen>
+    <>
+      <CurrentStepCard />
+      <InsightCards />
+    </>
   );
 }
+
+export function DashboardScreen(): ReactNode {
+  const { sync, devices } = useAccount();
+  const cards = useLive(listDashboardCards, useUser().today).value;
+  const syncEverything = (): Promise<unknown> => Promise.all([sync.syncNow(), devices.syncAll()]);
+  const refreshControl = useRefreshControl(syncEverything);
+
+  // Each trend is a GPU surface, so a card gets one only after it has been scrolled into view.
+  const [lastViewedIndex, setLastViewedIndex] = useState(-1);
+  const handleViewableItemsChanged = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    setLastViewedIndex((previousIndex) => Math.max(previousIndex, viewableItems.at(-1)?.index ?? -1));
+  }, []);
+
+  function renderCard({ item, index }: { item: DashboardCard; index: number }): ReactElement {
+    return (
+      <Stack>
+        {index === PRIMARY_CARD_COUNT && (
+          <>
+            <AdviceSections />
+            <Section title="More measurements" />
+          </>
+        )}
+        <MetricCard card={item} isTrendVisible={index <= lastViewedIndex} />
+      </Stack>
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <FlatList
+        data={cards}
+        keyExtractor={({ metric }) => metric}
+        renderItem={renderCard}
+        initialNumToRender={PRIMARY_CARD_COUNT}
+        viewabilityConfig={viewabilityConfig}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<DashboardHeader onSync={syncEverything} />}
+        ListEmptyComponent={cards ? EmptyDashboard : Spinner}
+        ListFooterComponent={
+          cards && (
+            <Stack>
+              {cards.length <= PRIMARY_CARD_COUNT && <AdviceSections />}
+              <DietActivityNotice />
+            </Stack>
+          )
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.l, gap: space.m } });

@@ -1,7 +1,8 @@
 import { figureText } from '@health/domain/format/quantityFormats';
 import { titleOf } from '@health/domain/metrics/catalogue';
 import { isMetricAdvisable, judge } from '@health/domain/metrics/judge';
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal/es6';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DashboardCard } from '../../data/metrics/dashboardCards';
 import { Badge } from '../../ui/Badge';
@@ -26,7 +27,13 @@ function ageOf({ metric, values, day, sitting }: DashboardCard, { formats, today
   return sitting ? describeSitting(sitting, formats, today) : formats.relativeDay(day, today);
 }
 
-export function MetricCard({ card }: { card: DashboardCard }): ReactNode {
+interface Props {
+  card: DashboardCard;
+  isTrendVisible: boolean;
+}
+
+/** Compared by value, so that a new reading renders only its own card. */
+export const MetricCard = memo(function MetricCard({ card, isTrendVisible }: Props): ReactNode {
   const navigation = useAppNavigation();
   const user = useUser();
   const { metric, values, sitting, trend } = card;
@@ -59,7 +66,7 @@ export function MetricCard({ card }: { card: DashboardCard }): ReactNode {
               </Text>
             </Stack>
             {trend.length > 1 && isMetricAdvisable(metric, user.person) && (
-              <Sparkline values={trend} color={color} />
+              <Sparkline values={isTrendVisible ? trend : []} color={color} />
             )}
           </Row>
         </Touchable>
@@ -69,6 +76,6 @@ export function MetricCard({ card }: { card: DashboardCard }): ReactNode {
       {sitting && <AdviceNotice sitting={sitting} />}
     </>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({ toCardEdges: { margin: -space.l, padding: space.l, gap: space.m } });

@@ -50,6 +50,12 @@ export async function openAccount(uid: string, ports: AppPorts): Promise<Result<
   const notifications = startNotifications(context);
   const devices = startDevices(context, sync);
   const wearables = startWearables(context, devices);
+  const goals = startGoals(context, notifications);
+  // The system can suspend the app as soon as the background task resolves.
+  devices.onBackgroundSyncEnd(async () => {
+    await goals.review();
+    await notifications.refresh();
+  });
   const account: Account = {
     ...context,
     sync,
@@ -60,7 +66,7 @@ export async function openAccount(uid: string, ports: AppPorts): Promise<Result<
     readings: startReadings(context),
     food: startFood(context),
     activities: startActivities(context, wearables),
-    goals: startGoals(context, notifications),
+    goals,
     insights: startInsights(context),
     doctor: startDoctor(context, notifications),
     transfer: startTransfer(context),

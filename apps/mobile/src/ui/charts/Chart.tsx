@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useFont } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,6 +8,7 @@ import { fontFiles } from '../fonts';
 import { useTheme } from '../theme';
 import { Bands, Cursor, Guides, type Plot, Series } from './chartLayers';
 import type { ChartModel } from './chartModel';
+import { useIsNearStackTop } from './useIsNearStackTop';
 import { yAxisOf } from './yAxisOf';
 
 interface Props {
@@ -88,12 +88,12 @@ function ChartCanvas({ model, onScrub }: Props): ReactNode {
   );
 }
 
-/** A hidden screen gives up its canvas, because GPU contexts are few. */
+/** Unmounts its canvas while its screen cannot be seen, to bound the number of GPU surfaces. */
 export function Chart(props: Props): ReactNode {
-  const focused = useIsFocused();
+  const isNearStackTop = useIsNearStackTop();
   return (
     <View accessible role="img" aria-label={props.summary} style={{ height: props.height ?? 220 }}>
-      {focused && <ChartCanvas {...props} />}
+      {isNearStackTop && <ChartCanvas {...props} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
-import { useFeedback } from '../feedback/feedback';
-import { space, useTheme } from '../theme';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { space } from '../theme';
 import { ScreenFrame } from './ScreenFrame';
+import { useRefreshControl } from './useRefreshControl';
 
 interface Props {
   /** Stays in view: the screen's main action. */
@@ -12,27 +12,13 @@ interface Props {
 }
 
 export function Screen({ footer, onRefresh, children }: Props): ReactNode {
-  const { colors } = useTheme();
-  const { failed } = useFeedback();
-  const [refreshing, setRefreshing] = useState(false);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void onRefresh?.()
-      .catch(failed)
-      .finally(() => setRefreshing(false));
-  }
-
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, padding: space.l, gap: space.m }}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.accent} />
-          )
-        }
+        refreshControl={refreshControl}
       >
         {children}
       </ScrollView>
