@@ -58,6 +58,8 @@ const motionPatterns = {
   walk: { steps: 18, intensityMg: 220, tiltDeg: 1.2, bpm: 104 },
   run: { steps: 27, intensityMg: 620, tiltDeg: 5, bpm: 152 },
   cycle: { steps: 0, intensityMg: 18, tiltDeg: 0.6, bpm: 132 },
+  cycleOutdoors: { steps: 0, intensityMg: 150, tiltDeg: 2, bpm: 132 },
+  drive: { steps: 0, intensityMg: 150, tiltDeg: 2, bpm: 80 },
   type: { steps: 0, intensityMg: 18, tiltDeg: 0.6, bpm: 85 },
   sit: { steps: 0, intensityMg: 3, tiltDeg: 4, bpm: 70 },
 };

@@ -8,6 +8,11 @@ import { type Example, readRecordings } from './recordings';
 
 const RULES_FILE = require.resolve('@health/domain/activities/detection/fittedRules');
 
+const noCadenceLimits: Rule['limits'] = [
+  ['walkingShare', '<=', 0.35],
+  ['runningShare', '<=', 0.35],
+];
+
 // prettier-ignore
 const fitRules = (examples: readonly Example[]): Rule[] => [
   fitWeights(
@@ -24,9 +29,11 @@ const fitRules = (examples: readonly Example[]): Rule[] => [
     ['walkingShare', 'runningShare', 'logIntensity', 'logLeastTilt', 'logMedianTilt'],
     2,
   ),
-  fitLimits(examples, { kind: 'cycle', limits: [['walkingShare', '<=', 0.35], ['runningShare', '<=', 0.35]] }, [
+  fitLimits(examples, { kind: 'cycle', limits: noCadenceLimits }, [
     ['steadiness', '>='], ['intensityMg', '>='], ['lowTiltDeg', '<='], ['intensityMg', '<='], ['lowTiltDeg', '>='],
   ]),
+  // Road vibration on a fixed wrist. Not fitted, because the recordings contain only exercise bikes.
+  { kind: 'cycle', limits: [...noCadenceLimits, ['intensityMg', '>=', 80], ['lowTiltDeg', '<=', 3], ['steadiness', '>=', 0.5]] },
 ];
 
 function describe(examples: readonly Example[], rulesFor: (person: string) => readonly Rule[]): string {

@@ -15,7 +15,7 @@ export const getStat = (phone: Phone, name: string | RegExp) =>
 
 /** Ends on Activity Detail. */
 export async function stopAndSave(phone: Phone) {
-  await phone.tap('Stop and save');
+  await phone.tap('Finish');
   await expect(phone.text('Started by you')).toBeVisible();
 }
 

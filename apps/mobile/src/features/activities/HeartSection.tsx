@@ -1,4 +1,5 @@
 import type { ActivitySession } from '@health/domain/activities/activitySession';
+import { listZoneRanges } from '@health/domain/heart/zones';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
 import { ListGroup } from '../../ui/ListGroup';
@@ -17,7 +18,10 @@ export function HeartSection({
   recoveryBpm?: number;
 }): ReactNode {
   const { formats } = useUser();
-  const { avgHr, zoneSeconds, durationS, importId } = session;
+  const { avgHr, zoneSeconds, durationS, importId, maxHr } = session;
+  const rangeLabels = (maxHr === undefined ? [] : listZoneRanges(maxHr)).map(
+    ({ minBpm, maxBpm }) => `${formats.number(minBpm)}–${formats.metric('hr', maxBpm)}`,
+  );
   const hasZones = zoneSeconds.some((seconds) => seconds > 0);
   if (importId && !hasZones) return null;
   return (
@@ -28,6 +32,7 @@ export function HeartSection({
             <BarRow
               key={i}
               title={`Zone ${i + 1}`}
+              note={rangeLabels[i]}
               value={stopwatchText(seconds)}
               fraction={seconds / durationS}
               color="heart"

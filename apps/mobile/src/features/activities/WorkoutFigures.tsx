@@ -5,33 +5,23 @@ import { heard, outlineOf, type Workout } from '@health/domain/activities/workou
 import { maxHrOf, zoneOf } from '@health/domain/heart/zones';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { getRouteProgress } from '../../data/activities/runningWorkout';
 import { getSessionSamples } from '../../data/activities/sessionSamples';
 import { getWeightKgOn } from '../../data/profile/profileQueries';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
-import { IconDisc } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useNow } from '../doctor/useNow';
 import { useAccount, useUser } from '../shell/contexts';
 import { useLive } from '../shell/useLive';
 import { GpsStatus } from './GpsStatus';
 import { SessionStats } from './SessionStats';
-import { kindIcons, stopwatchText } from './wording';
-
-function useNow(): number {
-  const { clock } = useAccount().ports;
-  const [now, setNow] = useState(clock.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), SECOND_MS);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return now;
-}
+import { stopwatchText } from './wording';
 
 const LiveRate = observer(function LiveRate(): ReactNode {
   const { bpm } = useAccount().wearables.liveHeartRate;
@@ -54,7 +44,7 @@ const LiveRate = observer(function LiveRate(): ReactNode {
 export const WorkoutFigures = observer(function WorkoutFigures({ workout }: { workout: Workout }): ReactNode {
   const isGpsOn = useAccount().activities.workout.gps.get() === 'on';
   const { profile, person, today } = useUser();
-  const now = useNow();
+  const now = useNow(SECOND_MS).at;
   const { startAt } = workout;
   const progress = useLive(getRouteProgress).value;
   const samples = useLive(getSessionSamples, { startAt, endAt: startAt + MAX_SESSION_MS }).value;
@@ -71,7 +61,6 @@ export const WorkoutFigures = observer(function WorkoutFigures({ workout }: { wo
     <>
       <Card>
         <Stack align="center" gap="s" style={{ paddingVertical: space.m }}>
-          <IconDisc name={kindIcons[workout.kind]} color="activity" size={56} />
           <Text role="timer" variant="hero" style={{ fontVariant: ['tabular-nums'] }}>
             {stopwatchText(session.durationS)}
           </Text>
@@ -83,8 +72,8 @@ export const WorkoutFigures = observer(function WorkoutFigures({ workout }: { wo
         </Stack>
         <SessionStats session={session} />
       </Card>
-      <LiveRate />
       {workout.withGps && <GpsStatus hasFix={now - (progress.lastFixAt ?? 0) <= LOST_SIGNAL_MS} />}
+      <LiveRate />
     </>
   );
 });

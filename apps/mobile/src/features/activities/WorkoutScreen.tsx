@@ -71,7 +71,7 @@ export const WorkoutScreen = observer(function WorkoutScreen({
       ) : (
         <Button grow variant="secondary" icon="pause" label="Pause" onPress={activities.workout.pause} />
       )}
-      <Button grow icon="stop" label="Stop and save" onPress={stop} />
+      <Button grow icon="stop" label="Finish" onPress={stop} />
     </Row>
   );
   return (

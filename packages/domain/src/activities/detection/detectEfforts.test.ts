@@ -127,6 +127,14 @@ describe('closing a session', () => {
 });
 
 describe('cycling', () => {
+  test('road vibration with a raised heart rate is a ride', () => {
+    expect(detectSessions([['cycleOutdoors', 30]])).toEqual(['cycle 0-30']);
+  });
+
+  test('driving is not a ride', () => {
+    expect(detectSessions([['drive', 30]])).toEqual([]);
+  });
+
   test('typing at 85 bpm is not a ride at age 75', () => {
     expect(detectSessions([['type', 30]], 220 - 75)).toEqual([]);
   });

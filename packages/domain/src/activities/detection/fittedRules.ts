@@ -38,4 +38,14 @@ export const fittedRules: Rule[] = [
       ['lowTiltDeg', '>=', 0.15],
     ],
   },
+  {
+    kind: 'cycle',
+    limits: [
+      ['walkingShare', '<=', 0.35],
+      ['runningShare', '<=', 0.35],
+      ['intensityMg', '>=', 80],
+      ['lowTiltDeg', '<=', 3],
+      ['steadiness', '>=', 0.5],
+    ],
+  },
 ];
