@@ -7,11 +7,14 @@ export interface QueryWord {
   matches: Map<string, number>;
 }
 
+type TypoMatch = [term: string, quality: number];
+
 export const EXACT = 1;
 const PREFIX = 0.7;
 const JUST_COOKED = 0.75;
 const BY_EDIT_COUNT = [EXACT, 0.7, 0.55];
 const FIRST_LETTER_TYPO_FACTOR = 0.8;
+const MAX_CACHED_WORDS = 200;
 
 // "2 slices of fresh bread" is bread, but "peanut butter cup" should still find the cup.
 const AMOUNT = /^\d+(g|ml|oz|x)?$/;
@@ -25,7 +28,7 @@ const OPTIONAL_TERMS = new Set(
 const COOKED_WITHOUT_FAT = new Set(termsIn('baked boiled broiled grilled poached roast roasted steamed'));
 
 /** Terms within a typo of `word`. A transposition counts as one edit, although its Levenshtein distance is 2. */
-function findTypoMatches(word: string, { terms }: Shelf): [term: string, quality: number][] {
+function findTypoMatches(word: string, { terms }: Shelf): TypoMatch[] {
   const maxEditCount = word.length > 5 ? 2 : 1;
   // The index holds stems, and a typo can hide a suffix from the stemmer ("egss", "celey").
   const forms = new Set([word, stemOf(word), word.replace(/s$/, '').replace(/y$/, 'i')]);
@@ -42,6 +45,18 @@ function findTypoMatches(word: string, { terms }: Shelf): [term: string, quality
   ]);
 }
 
+const typoMatchCaches = new WeakMap<Shelf, Map<string, TypoMatch[]>>();
+
+/** A keystroke changes only the last word, so the fuzzy lookups for the other words are reused. */
+function getCachedTypoMatches(word: string, foodIndex: Shelf): TypoMatch[] {
+  const cache = typoMatchCaches.get(foodIndex) ?? new Map<string, TypoMatch[]>();
+  typoMatchCaches.set(foodIndex, cache);
+  if (cache.size >= MAX_CACHED_WORDS) cache.clear();
+  const matches = cache.get(word) ?? findTypoMatches(word, foodIndex);
+  cache.set(word, matches);
+  return matches;
+}
+
 function findMatches(word: string, foodIndex: Shelf, allowTypos: boolean): Map<string, number> {
   const matches = new Map<string, number>();
   const addMatch = (term: string, quality: number): unknown =>
@@ -52,7 +67,7 @@ function findMatches(word: string, foodIndex: Shelf, allowTypos: boolean): Map<s
   for (const term of foodIndex.terms.atPrefix(word).keys()) addMatch(term, PREFIX);
   if (COOKED_WITHOUT_FAT.has(stem)) addMatch('cooked', JUST_COOKED);
   if (allowTypos && word.length > 2)
-    for (const [term, quality] of findTypoMatches(word, foodIndex)) addMatch(term, quality);
+    for (const [term, quality] of getCachedTypoMatches(word, foodIndex)) addMatch(term, quality);
   return matches;
 }
 

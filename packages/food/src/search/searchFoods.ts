@@ -17,6 +17,8 @@ export type FoodSearch = (query: string, limit: number) => SearchResults;
 const MAX_QUERY_LENGTH = 200;
 const MAX_WORDS = 24;
 const MAX_WORD_LENGTH = 30;
+// Every phrasing has many partial matches, and scoring them all takes several frames.
+const MAX_PARTIAL_PHRASINGS = 2;
 
 /** Searches the library together with one user's own foods. This is what loads the library. */
 export function createFoodSearch(ownItems: readonly FoodItem[] = [], habits: Habits = new Map()): FoodSearch {
@@ -31,7 +33,9 @@ export function createFoodSearch(ownItems: readonly FoodItem[] = [], habits: Hab
     const query = { words, phrasings, foodIndexes, habits };
     const fullMatches = findFullMatches(query);
     const matchedAll = fullMatches.length > 0;
-    const hits = matchedAll ? fullMatches : findHits(query, 'partial');
+    const hits = matchedAll
+      ? fullMatches
+      : findHits({ ...query, phrasings: phrasings.slice(0, MAX_PARTIAL_PHRASINGS) }, 'partial');
     return {
       items: hits.slice(0, limit).map(({ foodIndex, position }) => foodIndex.itemAt(position)),
       hasMore: hits.length > limit,

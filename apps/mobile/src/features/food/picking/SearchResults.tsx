@@ -1,6 +1,6 @@
 import type { FoodItem } from '@health/domain/food/food';
 import type { FoodSearch } from '@health/food/search/searchFoods';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Stack } from '../../../ui/layout';
@@ -19,7 +19,9 @@ interface Props {
   onChoose: (item: FoodItem) => Promise<void>;
 }
 
-export function SearchResults({ search, query, onChoose }: Props): ReactNode {
+export function SearchResults({ search, query: typedQuery, onChoose }: Props): ReactNode {
+  // The text field renders first, and a query that the next keystroke replaces is skipped.
+  const query = useDeferredValue(typedQuery);
   const { formats } = useUser();
   const navigation = useAppNavigation();
   const [extended, setExtended] = useState({ query, limit: PAGE_SIZE });
