@@ -8,7 +8,7 @@ import { addDays, daysIn, type LocalDay } from '@health/domain/time/localDay';
 import type { ReactNode } from 'react';
 import { listFoodEntriesOn } from '../../data/food/entryQueries';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -35,13 +35,14 @@ function Breakdown({ days, byMeal }: { days: LocalDay[]; byMeal: boolean }): Rea
         <Section title={averaged ? 'Daily average by meal' : 'By meal'}>
           <Card>
             {slicesOf(meals, MEALS_PER_ROW).map((rowMeals) => (
-              <Row key={rowMeals[0]} wrap>
+              <Row key={rowMeals[0]} align="stretch">
                 {rowMeals.map((meal) => (
-                  <Stat
-                    key={meal}
-                    label={mealLabels[meal]}
-                    parts={formats.figure('intakeKcal', { intakeKcal: dailyKcalOf(meal, entries) })}
-                  />
+                  <Stack key={meal} grow>
+                    <Stat
+                      label={mealLabels[meal]}
+                      parts={formats.figure('intakeKcal', { intakeKcal: dailyKcalOf(meal, entries) })}
+                    />
+                  </Stack>
                 ))}
               </Row>
             ))}

@@ -23,14 +23,18 @@ function totalText({ id, amount, knownCount, unknownCount }: DailyNutrient, form
   return `${unknownCount > 0 ? 'At least ' : ''}${formats.number(amount)} ${nutrients[id].unit}`;
 }
 
-function formatRange({ id, guideline, energyPct }: DailyNutrient, formats: Formats): string | undefined {
+function formatRange(
+  { id, guideline, energyPct, unknownCount }: DailyNutrient,
+  formats: Formats,
+): string | undefined {
   if (!guideline) return undefined;
-  if (guideline.kind !== 'energyShare')
-    return `Range: ${guideline.kind === 'under' ? 'under' : 'at least'} ${formats.number(guideline.amount)}\u00a0${nutrients[id].unit}`;
-  const range = `${guideline.fromPct}–${guideline.toPct}%`;
-  return energyPct === undefined
-    ? `Range: ${range} of calories`
-    : `${energyPct}% of calories\nRange: ${range}`;
+  if (guideline.kind !== 'energyShare') {
+    const threshold = `${formats.number(guideline.amount)}\u00a0${nutrients[id].unit}`;
+    return guideline.kind === 'under' ? `Range: under ${threshold}` : `Range: ${threshold} or more`;
+  }
+  const range = `Range: ${guideline.fromPct}–${guideline.toPct}%`;
+  if (energyPct === undefined) return `${range} of calories`;
+  return `${energyPct}% of calories${unknownCount > 0 ? ', where known' : ''}\n${range}`;
 }
 
 function unknownText({ id, unknownCount }: DailyNutrient, entries: readonly FoodEntry[]): string {
