@@ -6,7 +6,7 @@ import type { Burn } from './finding';
 import { type DayValue, type History, lastDays, valuesOf } from './history';
 import { sampleOf } from './sample';
 import { marginOf } from './statistics/criticalT';
-import { fitSlope } from './statistics/slope';
+import { fitSlope, freedomOf, missesOf } from './statistics/slope';
 
 export const burnNeeds = { windowDays: 28, loggedDays: 20, weighInsEachFortnight: 4 };
 
@@ -15,7 +15,7 @@ export const KCAL_PER_KG = 7700;
 export const KCAL_PER_KG_SOURCE = 'Hall, Int J Obes, 2008';
 /** Our own allowance for that rule being wrong for one person. */
 const KCAL_PER_KG_DOUBT = 0.25;
-const WIDEST_MARGIN_KCAL = 600;
+const WIDEST_MARGIN_KCAL = 750;
 const STEP_KCAL = 50;
 
 function coversBothFortnights(weighIns: readonly DayValue[]): boolean {
@@ -36,14 +36,10 @@ export function estimateBurn(history: History, person: Person): Burn[] {
   const weighIns = lastDays(history.weight, burnNeeds.windowDays);
   if (logged.length < burnNeeds.loggedDays || !coversBothFortnights(weighIns)) return [];
 
-  const times = weighIns.map(({ ago }) => ago);
-  const [meanAgo, meanKg] = [mean(times), mean(valuesOf(weighIns))];
-  const kgPerDay = fitSlope(
-    times,
-    times.map((ago) => meanAgo - ago),
-    weighIns.map(({ value }) => value - meanKg),
-    1,
-  );
+  const [meanAgo, meanKg] = [mean(weighIns.map(({ ago }) => ago)), mean(valuesOf(weighIns))];
+  const days = weighIns.map(({ ago }) => meanAgo - ago);
+  const kgs = weighIns.map(({ value }) => value - meanKg);
+  const kgPerDay = fitSlope(days, kgs, freedomOf(days, missesOf(days, kgs), 1));
   const storedKcal = KCAL_PER_KG * kgPerDay.slope;
   const kcal = mean(valuesOf(logged)) - storedKcal;
   const marginKcal = Math.hypot(

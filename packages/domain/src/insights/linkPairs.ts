@@ -63,7 +63,7 @@ function pairWeeks(
     outcome: mean(valuesOf(week)),
   }));
   if (observations.length < LEAST_WEEKS) return undefined;
-  return { observations, dayCount: days.length, calendar: { bendEvery: Infinity, weekdays: false } };
+  return { observations, dayCount: days.length, calendar: { bendEvery: 26, weekdays: false } };
 }
 
 /** Gives nothing where there are too few days to try the pair. */

@@ -7,19 +7,20 @@ import { smallestDifference } from './sample';
 import { type Association, associationOf } from './statistics/association';
 import { criticalT, marginOf } from './statistics/criticalT';
 
-/** Shared among all the pairs tried. It is a fifth of the usual 5%, because the app asks again every day. */
-const FALSE_LINK_CHANCE = 0.01;
+/** Well under the usual 5%, because the app asks again every day. */
+const falseLinkChance = { onePair: 0.005, allPairs: 0.02 };
 
 type Trial = Paired & Association & { pair: LinkPair };
 
 const strengthOf = ({ slope, standardError }: Trial): number => Math.abs(slope) / standardError;
 
 function toLink(trial: Trial, pairsTried: number): Link {
-  const { pair, observations, habits, outcomes, slope, dayCount } = trial;
-  const habitStep = Number((2 * mean(habits.map(Math.abs))).toPrecision(2));
+  const { pair, points, slope } = trial;
+  const usualHabit = mean(points.map(({ habit }) => habit));
+  const habitStep = Number(
+    (2 * mean(points.map(({ habit }) => Math.abs(habit - usualHabit)))).toPrecision(2),
+  );
   const margin = marginOf(trial.standardError, trial.freedom);
-  const usualHabit = mean(observations.map(({ habit }) => habit));
-  const usualOutcome = mean(observations.map(({ outcome }) => outcome));
   return {
     ...pair,
     kind: 'link',
@@ -29,11 +30,8 @@ function toLink(trial: Trial, pairsTried: number): Link {
       low: habitStep * (slope - margin),
       high: habitStep * (slope + margin),
     },
-    points: habits.map((habit, i) => ({
-      habit: usualHabit + habit,
-      outcome: usualOutcome + (outcomes[i] ?? 0),
-    })),
-    dayCount,
+    points,
+    dayCount: pair.timing === 'sameWeek' ? trial.dayCount : points.length,
     pairsTried,
   };
 }
@@ -47,8 +45,9 @@ export function findLinks(history: History, today: LocalDay): Link[] {
     const association = paired && associationOf(paired.observations, paired.calendar);
     return association ? [{ pair, ...paired, ...association }] : [];
   });
+  const chance = Math.min(falseLinkChance.onePair, falseLinkChance.allPairs / trials.length);
   const links = trials
-    .filter((trial) => strengthOf(trial) > criticalT(FALSE_LINK_CHANCE / trials.length, trial.freedom))
+    .filter((trial) => strengthOf(trial) > criticalT(chance, trial.freedom))
     .sort((a, b) => strengthOf(b) - strengthOf(a))
     .map((trial) => toLink(trial, trials.length))
     .filter(isWorthSaying);

@@ -1,8 +1,9 @@
 import { daysOfHomeWeek } from '@health/domain/doctor/homeWeek';
 import { partsOfDay } from '@health/domain/doctor/partOfDay';
 import { type Average, homeThresholdsFor, reaches } from '@health/domain/doctor/pressureAverage';
-import type { WeekProgress, WeekResult } from '@health/domain/doctor/weekProgress';
+import type { FilledSlot, WeekProgress, WeekResult } from '@health/domain/doctor/weekProgress';
 import { counted, describeShortfall, partLabels, pressureText } from '@health/domain/doctor/wording';
+import { daysIn } from '@health/domain/time/localDay';
 import { type Content, markup, type Markup, table } from './markup';
 import type { Report } from './report';
 
@@ -19,15 +20,30 @@ ${partsOfDay.map((part) => cell(partLabels[part], result[part]))}
 ${verdicts.length > 0 && markup`<div>${verdicts}</div>`}</div>`;
 }
 
-/** The latest week in full. */
-export function homeWeekSection(report: Report): Content {
+function dayByDay({ week, slots }: WeekProgress, { formats }: Report): Markup {
+  const days = daysIn(daysOfHomeWeek(week)).map(
+    (day, i) => `${formats.day(day, 'dayMonth')}${i === 0 ? ' (day 1)' : ''}`,
+  );
+  const cell = ({ readings }: FilledSlot): Content =>
+    readings.length > 0
+      ? readings.map(({ values }) => markup`<div>${pressureText(values, formats)}</div>`)
+      : '–';
+  const rows = partsOfDay.map((part) => [
+    partLabels[part],
+    ...slots.filter((slot) => slot.part === part).map(cell),
+  ]);
+  return table('figures days', ['Readings', ...days], rows);
+}
+
+/** The latest week. Where there is room, its readings follow, so that page one can be handed over alone. */
+export function homeWeekSection(report: Report, withDays: boolean): Content {
   const { formats } = report;
   const [latest] = report.homeWeeks;
   if (!latest) return undefined;
   return markup`<section class="whole">
 <h2>Home week, ${formats.dayRange(daysOfHomeWeek(latest.week))} <small>mmHg; two readings each morning and evening, day 1 left out</small></h2>
 ${latest.result ? resultBox(latest.result, report) : markup`<p><b>Too few readings.</b> ${describeShortfall(latest, formats)}</p>`}
-</section>`;
+${withDays && dayByDay(latest, report)}</section>`;
 }
 
 export function earlierWeeksSection({ homeWeeks, formats }: Report): Content {

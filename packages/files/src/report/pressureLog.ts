@@ -49,7 +49,7 @@ export function pressureLog(report: Report, sittings: readonly Sitting[]): Marku
     const date = `${formats.day(day, 'weekday')} ${formats.day(day)}`;
     return markup`<tbody>${ofDay.map((sitting, i) => row([i === 0 && date, ...cellsOf(sitting, report)]))}</tbody>`;
   });
-  return markup`<section class="new-page"><h2>Readings <small>mmHg; local time where each was taken; readings minutes apart share a row</small></h2>
+  return markup`<h2>Readings <small>mmHg; local time where each was taken; readings minutes apart share a row</small></h2>
 <table class="log"><thead><tr><td class="running" colspan="${headings.length}">${whose.filter(Boolean).join(' · ')}</td></tr>
-${headRow(choices.notes ? headings : [...headings.slice(0, -1), 'Cuff flags'])}</thead>${days}</table></section>`;
+${headRow(choices.notes ? headings : [...headings.slice(0, -1), 'Cuff flags'])}</thead>${days}</table>`;
 }

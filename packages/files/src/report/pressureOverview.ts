@@ -17,7 +17,7 @@ import { pulseText, sourceText } from './readingWords';
 import type { Report } from './report';
 import { reportChart } from './reportChart';
 
-const CHART_HEIGHT = 215;
+const CHART_HEIGHT = 195;
 
 const groupLabels: Record<PressureGroup, string> = {
   ...partLabels,
@@ -34,7 +34,7 @@ export function averagesSection(report: Report, sittings: readonly Sitting[]): M
   const { formats, pressures } = report;
   const thresholds = homeThresholdsFor(report.person).slice(0, 1);
   const span = (summary: Summary | undefined): Content =>
-    summary && `${formats.number(summary.min)}–${formats.number(summary.max)}`;
+    summary && [...new Set([formats.number(summary.min), formats.number(summary.max)])].join('–');
   const toRow = ({ group, values, count, readings, ...summary }: PressureSummary): Content[] => [
     groupLabels[group],
     markup`<b>${pressureText(values, formats)}</b>`,

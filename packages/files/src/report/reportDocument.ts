@@ -10,6 +10,9 @@ import { averagesSection, chartSection, markersSection } from './pressureOvervie
 import type { Report, ReportDocument } from './report';
 import { reportStyle } from './reportStyle';
 
+/** With no more markers and earlier weeks than this, page one has room to spare on either paper. */
+const MOST_EXTRA_ROWS = 1;
+
 function header({ choices, birthDate, person, formats }: Report): Markup {
   const facts = [`Born ${formats.day(birthDate)}`, `age ${person.ageYears}`, person.sex];
   return markup`<header><div><h1>Home blood pressure report</h1><p class="lead">${formats.dayRange(rangeOfReport(choices))}</p></div>
@@ -34,14 +37,16 @@ function pressurePages(report: Report): Content {
       markersSection(report),
       method(report),
     ];
+  const roomy = report.markers.length + report.homeWeeks.slice(1).length <= MOST_EXTRA_ROWS;
   return [
-    homeWeekSection(report),
+    homeWeekSection(report, roomy),
     averagesSection(report, sittings),
     chartSection(report, sittings),
     markersSection(report),
     earlierWeeksSection(report),
     method(report),
-    pressureLog(report, sittings),
+    // After a page one that has spilled over, a forced break would leave a page nearly empty.
+    markup`<section class="${roomy && 'new-page'}">${pressureLog(report, sittings)}</section>`,
   ];
 }
 

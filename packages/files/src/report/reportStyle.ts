@@ -37,6 +37,8 @@ tbody th, tbody td { border-bottom: 0.25pt solid #999; }
 .week p + p { margin-top: 0; }
 .week .average { font-size: 15pt; line-height: 25pt; font-weight: bold; }
 .week > :first-child .average { font-size: 22pt; }
+.days { margin-top: 4pt; table-layout: fixed; }
+.log tr > :not(:last-child) { padding-right: 12pt; }
 .log tbody th, .log tbody td { border-bottom: none; white-space: nowrap; }
 .log tbody { border-bottom: 0.25pt solid #999; }
 .log tbody td:last-child { width: 100%; white-space: pre-line; overflow-wrap: anywhere; }

@@ -62,7 +62,7 @@ export function InsightsScreen(): ReactNode {
         <Group
           title="Your daily burn"
           findings={groups.get('burn')}
-          empty={`For an estimate, log everything you eat on ${burnNeeds.loggedDays} days out of ${burnNeeds.windowDays}, and weigh yourself at least twice a week.`}
+          empty={`For an estimate, log everything you eat on ${burnNeeds.loggedDays} days out of ${burnNeeds.windowDays}, and weigh yourself at least twice a week. None is given while your weight swings widely or meals seem to be missing.`}
         />
       )}
       <Group

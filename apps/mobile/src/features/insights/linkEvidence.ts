@@ -38,7 +38,7 @@ export function linkEvidence(link: Link, formats: Formats): Evidence {
   const { habit, metric, effect, habitStep, pairsTried } = link;
   const weekly = link.timing === 'sameWeek';
   const [low, high] = [effect.low, effect.high].map((end) => figureText(signedParts(metric, end, formats)));
-  const tried = pairsTried > 1 ? ` although the app tried ${pairsTried} pairings of your records` : '';
+  const tried = pairsTried > 1 ? `, even with ${pairsTried} pairings of your records tried` : '';
   return {
     chart: scatterChart(link, formats),
     yLabel: `${axisLabelOf(metric, formats)} (${whenOf(link)})`,
@@ -58,8 +58,8 @@ export function linkEvidence(link: Link, formats: Formats): Evidence {
       `The true size is likely between ${low} and ${high}.`,
       weekly
         ? 'A steady rise or fall over the whole period is taken out first, so the dots can differ from your readings.'
-        : 'Slow drifts and your usual weekday pattern are taken out first, and extreme days are toned down, so the dots can differ from your readings.',
-      `Chance alone would give a pattern this clear less than once in 100 tries${tried}.`,
+        : 'Slow drifts and your usual weekday pattern are taken out first, so the dots can differ from your readings. Extreme days are left out.',
+      `Chance alone would give a pattern this clear less than one time in 50${tried}.`,
       'The two go together in your records. That does not show that one brings about the other: something else may lie behind both.',
     ],
   };

@@ -1,5 +1,6 @@
-import { mean } from '../../lists';
 import { dot, isFlat, plusMultiple } from './adjustment';
+
+// Every series here is in order of time and centred on zero.
 
 export interface Slope {
   slope: number;
@@ -9,31 +10,28 @@ export interface Slope {
 
 const MOST_CARRY_OVER = 0.95;
 
-/** How much a value resembles the one a step of time before it. */
-function autocorrelation(times: readonly number[], centred: readonly number[]): number {
-  const products = centred.flatMap((value, i) =>
-    Math.abs((times[i] ?? NaN) - (times[i - 1] ?? NaN)) === 1 ? [value * (centred[i - 1] ?? 0)] : [],
-  );
-  if (products.length === 0 || isFlat(centred)) return 0;
-  return Math.min(MOST_CARRY_OVER, Math.max(0, (mean(products) * centred.length) / dot(centred, centred)));
+/** How much each value resembles the one before it. */
+function autocorrelation(series: readonly number[]): number {
+  const seen = isFlat(series) ? 0 : dot(series.slice(1), series) / dot(series, series);
+  // Taking the trend out of a short series hides some of it.
+  const hidden = (2 + 4 * seen) / series.length;
+  return Math.min(MOST_CARRY_OVER, Math.max(0, seen + hidden));
 }
 
-export const leastSquaresSlope = (x: readonly number[], y: readonly number[]): number =>
-  dot(x, y) / dot(x, x);
+/** Bartlett's correction: days that resemble their neighbours count as fewer. `spent` went on centring. */
+export function freedomOf(x: readonly number[], y: readonly number[], spent: number): number {
+  const carryOver = autocorrelation(x) * autocorrelation(y);
+  return Math.max(1, ((x.length - spent) * (1 - carryOver)) / (1 + carryOver) - 1);
+}
 
-/**
- * Fits `y` to `x`, both centred at a cost of `spent` degrees of freedom.
- * Neighbouring days that resemble each other count as fewer days (Bartlett's correction).
- */
-export function fitSlope(
-  times: readonly number[],
-  x: readonly number[],
-  y: readonly number[],
-  spent: number,
-): Slope {
-  const slope = leastSquaresSlope(x, y);
-  const misses = plusMultiple(y, -slope, x);
-  const carryOver = autocorrelation(times, x) * autocorrelation(times, misses);
-  const freedom = Math.max(1, ((times.length - spent) * (1 - carryOver)) / (1 + carryOver) - 1);
-  return { slope, freedom, standardError: Math.sqrt(dot(misses, misses) / dot(x, x) / freedom) };
+const leastSquaresSlope = (x: readonly number[], y: readonly number[]): number => dot(x, y) / dot(x, x);
+
+/** How far each `y` lies from the best line. */
+export const missesOf = (x: readonly number[], y: readonly number[]): number[] =>
+  plusMultiple(y, -leastSquaresSlope(x, y), x);
+
+export function fitSlope(x: readonly number[], y: readonly number[], freedom: number): Slope {
+  const misses = missesOf(x, y);
+  const standardError = Math.sqrt(dot(misses, misses) / dot(x, x) / freedom);
+  return { slope: leastSquaresSlope(x, y), standardError, freedom };
 }
