@@ -6,7 +6,7 @@ import type { Burn } from './finding';
 import { type DayValue, type History, lastDays, valuesOf } from './history';
 import { sampleOf } from './sample';
 import { marginOf } from './statistics/criticalT';
-import { fitSlope, freedomOf, missesOf } from './statistics/slope';
+import { computeResiduals, estimateDegreesOfFreedom, fitSlope } from './statistics/slope';
 
 export const burnNeeds = { windowDays: 28, loggedDays: 20, weighInsEachFortnight: 4 };
 
@@ -15,7 +15,7 @@ export const KCAL_PER_KG = 7700;
 export const KCAL_PER_KG_SOURCE = 'Hall, Int J Obes, 2008';
 /** Our own allowance for that rule being wrong for one person. */
 const KCAL_PER_KG_DOUBT = 0.25;
-const WIDEST_MARGIN_KCAL = 750;
+const MAX_MARGIN_KCAL = 750;
 const STEP_KCAL = 50;
 
 function coversBothFortnights(weighIns: readonly DayValue[]): boolean {
@@ -37,19 +37,20 @@ export function estimateBurn(history: History, person: Person): Burn[] {
   if (logged.length < burnNeeds.loggedDays || !coversBothFortnights(weighIns)) return [];
 
   const [meanAgo, meanKg] = [mean(weighIns.map(({ ago }) => ago)), mean(valuesOf(weighIns))];
-  const days = weighIns.map(({ ago }) => meanAgo - ago);
-  const kgs = weighIns.map(({ value }) => value - meanKg);
-  const kgPerDay = fitSlope(days, kgs, freedomOf(days, missesOf(days, kgs), 1));
+  const centredDays = weighIns.map(({ ago }) => meanAgo - ago);
+  const centredKg = weighIns.map(({ value }) => value - meanKg);
+  const degreesOfFreedom = estimateDegreesOfFreedom(centredDays, computeResiduals(centredDays, centredKg), 1);
+  const kgPerDay = fitSlope(centredDays, centredKg, degreesOfFreedom);
   const storedKcal = KCAL_PER_KG * kgPerDay.slope;
   const kcal = mean(valuesOf(logged)) - storedKcal;
   const marginKcal = Math.hypot(
-    KCAL_PER_KG * marginOf(kgPerDay.standardError, kgPerDay.freedom),
+    KCAL_PER_KG * marginOf(kgPerDay.standardError, degreesOfFreedom),
     KCAL_PER_KG_DOUBT * storedKcal,
     intakeMarginKcal(logged),
     STEP_KCAL,
   );
   // Under the resting burn, food is likely missing from the diary, and the figure would invite eating too little.
-  if (marginKcal > WIDEST_MARGIN_KCAL || kcal < restingKcalPerDay(person, meanKg)) return [];
+  if (marginKcal > MAX_MARGIN_KCAL || kcal < restingKcalPerDay(person, meanKg)) return [];
 
   return [
     {

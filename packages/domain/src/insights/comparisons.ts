@@ -28,23 +28,25 @@ const weeklyMetrics = [
 ] as const;
 const weekendMetrics = ['systolic', 'steps', 'asleepMin', 'intakeKcal', 'sodiumMg'] as const;
 
-/** Gives nothing for a difference that is too large to call alike, yet within the usual scatter. */
-function compare(
+/** Returns undefined when the difference is neither negligible nor statistically significant. */
+function compareSamples(
   kind: Comparison['kind'],
   metric: InsightMetric,
   subject: Sample,
   reference: Sample,
 ): Comparison | undefined {
-  const difference = (subject.mean[metric] ?? 0) - (reference.mean[metric] ?? 0);
-  const alike = Math.abs(difference) < smallestDifference[metric];
-  const varianceOfMean = ({ days }: Sample): number => sampleVariance(valuesOf(days)) / days.length;
-  const scatter = marginOf(
-    Math.sqrt(varianceOfMean(subject) + varianceOfMean(reference)),
+  const getDifference = (id: InsightMetric): number => (subject.mean[id] ?? 0) - (reference.mean[id] ?? 0);
+  const isNegligible = (id: InsightMetric): boolean => Math.abs(getDifference(id)) < smallestDifference[id];
+  const comparison = { kind, metric, subject, reference, difference: getDifference(metric) };
+  // Blood pressure is steady only if diastolic is too. Other metrics have no diastolic mean.
+  if (isNegligible(metric)) return isNegligible('diastolic') ? { ...comparison, alike: true } : undefined;
+
+  const getVarianceOfMean = ({ days }: Sample): number => sampleVariance(valuesOf(days)) / days.length;
+  const margin = marginOf(
+    Math.sqrt(getVarianceOfMean(subject) + getVarianceOfMean(reference)),
     Math.min(subject.days.length, reference.days.length) - 1,
   );
-  return alike || Math.abs(difference) > scatter
-    ? { kind, metric, subject, reference, difference, alike }
-    : undefined;
+  return Math.abs(comparison.difference) > margin ? { ...comparison, alike: false } : undefined;
 }
 
 /** The last week against the user's own baseline, or just its average until there is one. */
@@ -56,7 +58,7 @@ export const findWeeklyChanges = (history: History): (Comparison | Average)[] =>
     const baseline = lastDays(history[metric], RECENT_DAYS + BASELINE_DAYS).slice(0, -recent.length);
     const change =
       baseline.length >= least.baselineDays &&
-      compare('change', metric, subject, sampleOf(metric, baseline, history.diastolic));
+      compareSamples('change', metric, subject, sampleOf(metric, baseline, history.diastolic));
     return [change || { kind: 'average', metric, subject }];
   });
 
@@ -67,7 +69,7 @@ export const findWeekendHabits = (history: History): Comparison[] =>
     );
     const [weekends, weekdays] = [groups.get(true) ?? [], groups.get(false) ?? []];
     if (weekends.length < least.weekendDays || weekdays.length < least.weekdays) return [];
-    const comparison = compare(
+    const comparison = compareSamples(
       'weekend',
       metric,
       sampleOf(metric, weekends, history.diastolic),
@@ -94,7 +96,7 @@ export function findMorningsAgainstEvenings({ pressures, today }: InsightInputs)
   const allEvenings = daysOf('evening', 'systolic');
   const mornings = onSameDays(daysOf('morning', 'systolic'), allEvenings);
   if (mornings.length < least.daysWithBothParts) return [];
-  const comparison = compare(
+  const comparison = compareSamples(
     'timeOfDay',
     'systolic',
     sampleOf('systolic', mornings, daysOf('morning', 'diastolic')),

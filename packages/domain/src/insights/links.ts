@@ -4,23 +4,31 @@ import type { Link } from './finding';
 import type { History } from './history';
 import { type LinkPair, linkPairs, type Paired, pairUp } from './linkPairs';
 import { smallestDifference } from './sample';
-import { type Association, associationOf } from './statistics/association';
+import { type Association, fitAssociation } from './statistics/association';
 import { criticalT, marginOf } from './statistics/criticalT';
 
-/** Well under the usual 5%, because the app asks again every day. */
-const falseLinkChance = { onePair: 0.005, allPairs: 0.02 };
+/** Two-sided. Both are well under the usual 5%, because the test is repeated every day. */
+const significanceLevels = { perPair: 0.005, familyWise: 0.015 };
+const FULL_ALPHA_DAY_COUNT = 49;
 
-type Trial = Paired & Association & { pair: LinkPair };
+type FittedPair = Paired & Association & { pair: LinkPair };
 
-const strengthOf = ({ slope, standardError }: Trial): number => Math.abs(slope) / standardError;
+const computeTStatistic = ({ slope, standardError }: FittedPair): number => Math.abs(slope) / standardError;
 
-function toLink(trial: Trial, pairsTried: number): Link {
-  const { pair, points, slope } = trial;
-  const usualHabit = mean(points.map(({ habit }) => habit));
-  const habitStep = Number(
-    (2 * mean(points.map(({ habit }) => Math.abs(habit - usualHabit)))).toPrecision(2),
-  );
-  const margin = marginOf(trial.standardError, trial.freedom);
+/** Applies the Bonferroni correction for `pairCount` pairs. */
+function isSignificant(fit: FittedPair, pairCount: number): boolean {
+  const alpha = Math.min(significanceLevels.perPair, significanceLevels.familyWise / pairCount);
+  // In a small sample each new day moves the t statistic a lot, so early tests get a smaller alpha.
+  const sampleSizeFactor = Math.min(1, fit.dayCount / FULL_ALPHA_DAY_COUNT) ** 3;
+  return computeTStatistic(fit) > criticalT(alpha * sampleSizeFactor, fit.degreesOfFreedom);
+}
+
+function toLink(fit: FittedPair, pairsTried: number): Link {
+  const { pair, points, slope } = fit;
+  const meanHabit = mean(points.map(({ habit }) => habit));
+  const meanAbsoluteDeviation = mean(points.map(({ habit }) => Math.abs(habit - meanHabit)));
+  const habitStep = Number((2 * meanAbsoluteDeviation).toPrecision(2));
+  const margin = marginOf(fit.standardError, fit.degreesOfFreedom);
   return {
     ...pair,
     kind: 'link',
@@ -31,30 +39,29 @@ function toLink(trial: Trial, pairsTried: number): Link {
       high: habitStep * (slope + margin),
     },
     points,
-    dayCount: pair.timing === 'sameWeek' ? trial.dayCount : points.length,
+    dayCount: pair.timing === 'sameWeek' ? fit.dayCount : points.length,
     pairsTried,
   };
 }
 
-const isWorthSaying = ({ effect, metric }: Link): boolean =>
+const hasMinimumEffect = ({ effect, metric }: Link): boolean =>
   Math.abs(effect.value) >= smallestDifference[metric] / 2;
 
+/** Steps and active minutes both measure activity, so their links to one outcome are duplicates. */
+const getDuplicateKey = ({ habit, metric }: Link): string =>
+  `${habit === 'activeMin' ? 'steps' : habit} ${metric}`;
+
+/** Returns the significant links, strongest first. */
 export function findLinks(history: History, today: LocalDay): Link[] {
-  const trials = linkPairs.flatMap((pair): Trial[] => {
+  const fits = linkPairs.flatMap((pair): FittedPair[] => {
     const paired = pairUp(pair, history, today);
-    const association = paired && associationOf(paired.observations, paired.calendar);
+    const association = paired && fitAssociation(paired.observations, paired.calendar);
     return association ? [{ pair, ...paired, ...association }] : [];
   });
-  const chance = Math.min(falseLinkChance.onePair, falseLinkChance.allPairs / trials.length);
-  const links = trials
-    .filter((trial) => strengthOf(trial) > criticalT(chance, trial.freedom))
-    .sort((a, b) => strengthOf(b) - strengthOf(a))
-    .map((trial) => toLink(trial, trials.length))
-    .filter(isWorthSaying);
-  // Steps and active minutes tell one story, so only the stronger is kept.
-  const byStory = groupBy(
-    links,
-    ({ habit, metric }) => `${habit === 'activeMin' ? 'steps' : habit} ${metric}`,
-  );
-  return [...byStory.values()].map(([strongest]) => strongest);
+  const links = fits
+    .filter((fit) => isSignificant(fit, fits.length))
+    .sort((a, b) => computeTStatistic(b) - computeTStatistic(a))
+    .map((fit) => toLink(fit, fits.length))
+    .filter(hasMinimumEffect);
+  return [...groupBy(links, getDuplicateKey).values()].map(([strongest]) => strongest);
 }

@@ -22,13 +22,13 @@ const words: Record<InsightMetric, typeof level> = {
   efficiencyPct: level,
   steps: count,
   activeMin: count,
-  intakeKcal: count,
+  intakeKcal: { ...level, per: ' a day' },
   sodiumMg: amount,
   asleepMin: { ...amount, per: ' a night' },
 };
 
 const sides: Record<Comparison['kind'], { title: string; subject: string; reference: string }> = {
-  change: { title: 'lately', subject: 'over the last week', reference: 'in the four weeks before' },
+  change: { title: 'lately', subject: 'over the last week', reference: 'in the weeks before' },
   weekend: { title: 'at weekends', subject: 'at weekends', reference: 'on weekdays' },
   timeOfDay: { title: 'in the mornings', subject: 'in the mornings', reference: 'in the evenings' },
 };
@@ -41,13 +41,22 @@ const deeds: Record<StreakMetric, (level: string) => string> = {
   intakeKcal: () => 'kept your food diary',
 };
 
-const nameOf = (metric: InsightMetric): string => titleOf(metric).toLowerCase();
+const streakLabels: Record<StreakMetric, string> = {
+  systolic: 'Blood pressure taken',
+  weight: 'Weighed in',
+  steps: 'Steps in range',
+  asleepMin: 'Enough sleep',
+  intakeKcal: 'Food logged',
+};
+
+const getMetricName = (metric: InsightMetric): string =>
+  metric === 'intakeKcal' ? 'calorie intake' : titleOf(metric).toLowerCase();
 
 const averageText = (metric: InsightMetric, { mean }: Sample, formats: Formats): string =>
   figureText(formats.figure(metric, mean));
 
 const describeAverage = ({ metric, subject }: Average, formats: Formats): Wording => ({
-  title: `Your ${nameOf(metric)} this past week`,
+  title: `Your ${getMetricName(metric)} this past week`,
   text: `You averaged ${averageText(metric, subject, formats)}${words[metric].per}, from ${subject.days.length} days.`,
 });
 
@@ -57,8 +66,8 @@ function describeComparison(comparison: Comparison, formats: Formats): Wording {
   const side = sides[kind];
   return {
     title: alike
-      ? `Steady ${nameOf(metric)}${kind === 'timeOfDay' ? ' through the day' : ''}`
-      : `${difference > 0 ? up : down} ${nameOf(metric)} ${side.title}`,
+      ? `Steady ${getMetricName(metric)}${kind === 'timeOfDay' ? ' through the day' : ''}`
+      : `${difference > 0 ? up : down} ${getMetricName(metric)} ${side.title}`,
     text: `You averaged ${averageText(metric, subject, formats)}${per} ${side.subject}, and ${averageText(metric, reference, formats)} ${side.reference}.`,
   };
 }
@@ -70,7 +79,7 @@ function describeStreak({ metric, subject, level: least, longer }: Streak, forma
   const first = subject.days[0];
   const since = longer || !first ? 'for over eight weeks' : `since ${formats.day(first.day, 'longDay')}`;
   return {
-    title: `${longer ? 'Over ' : ''}${subject.days.length} ${noun}s in a row`,
+    title: `${streakLabels[metric]} ${longer ? 'over ' : ''}${subject.days.length} ${noun}s in a row`,
     text: `You have ${deeds[metric](reached)} every ${noun} ${since}.`,
   };
 }

@@ -15,14 +15,16 @@ import { Text } from '../../ui/Text';
 import { useUser } from '../shell/contexts';
 import type { ScreenProps } from '../shell/navigation';
 import { burnEvidence } from './burnEvidence';
-import { comparisonEvidence, sampleEvidence } from './descriptiveEvidence';
+import { buildComparisonEvidence, sampleEvidence } from './descriptiveEvidence';
 import type { Evidence } from './evidence';
 import { linkEvidence } from './linkEvidence';
 
 function evidenceOf(finding: Finding, formats: Formats): Evidence {
   if (finding.kind === 'link') return linkEvidence(finding, formats);
   if (finding.kind === 'burn') return burnEvidence(finding, formats);
-  return 'reference' in finding ? comparisonEvidence(finding, formats) : sampleEvidence(finding, formats);
+  return 'reference' in finding
+    ? buildComparisonEvidence(finding, formats)
+    : sampleEvidence(finding, formats);
 }
 
 function EvidenceChart({ evidence, summary }: { evidence: Evidence; summary: string }): ReactNode {

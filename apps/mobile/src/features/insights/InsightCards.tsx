@@ -14,7 +14,7 @@ const AFTER_FIRST_PAINT_MS = 600;
 export const InsightCards = memo(function InsightCards(): ReactNode {
   const navigation = useAppNavigation();
   const { today } = useUser();
-  const findings = useFindings(AFTER_FIRST_PAINT_MS);
+  const { findings } = useFindings(AFTER_FIRST_PAINT_MS);
   if (!findings?.length) return null;
 
   const chosen = chooseForDay(findings, today);

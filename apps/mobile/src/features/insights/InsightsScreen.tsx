@@ -4,6 +4,7 @@ import { groupBy } from '@health/domain/lists';
 import { dietActivityEnabled } from '@health/domain/profile/eligibility';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 import { Spinner } from '../../ui/Spinner';
@@ -47,7 +48,17 @@ function Group({
 
 export function InsightsScreen(): ReactNode {
   const { person } = useUser();
-  const findings = useFindings();
+  const { findings, hasFailed } = useFindings();
+  if (hasFailed)
+    return (
+      <Screen>
+        <Notice
+          kind="problem"
+          title="Insights could not be worked out"
+          message="Your records are safe. Go back and open this page again."
+        />
+      </Screen>
+    );
   if (!findings) return <Spinner />;
 
   const groups = groupBy(findings, ({ kind }) => groupOf[kind]);

@@ -22,16 +22,12 @@ function countingNote(metric: InsightMetric): string {
 const averageLine = (metric: InsightMetric, { days, mean }: Sample): DayValue[] =>
   days.map((day) => ({ ...day, value: mean[metric] ?? day.value }));
 
-export function comparisonEvidence(comparison: Comparison, formats: Formats): Evidence {
+export function buildComparisonEvidence(comparison: Comparison, formats: Formats): Evidence {
   const { kind, metric, subject, reference, difference, alike } = comparison;
   const { color } = appearanceOf[metric];
   const [subjectLabel, referenceLabel] = sideLabels[kind];
   // A line from one weekend to the next would pass over days that it does not describe.
   const scatter = kind === 'weekend' || undefined;
-  const side = (label: string, { days, mean }: Sample): Evidence['stats'][number] => ({
-    label: `${label} (${days.length} days)`,
-    parts: formats.figure(metric, mean),
-  });
   return {
     chart: dayChart(
       metric,
@@ -52,11 +48,15 @@ export function comparisonEvidence(comparison: Comparison, formats: Formats): Ev
       { label: 'Averages', color: 'text', line: true },
     ],
     stats: [
-      side(subjectLabel, subject),
-      side(referenceLabel, reference),
+      { label: subjectLabel, parts: formats.figure(metric, subject.mean) },
+      { label: referenceLabel, parts: formats.figure(metric, reference.mean) },
       {
-        label: metric === 'systolic' ? 'Difference in the top number' : 'Difference',
+        label: metric === 'systolic' ? 'Top number gap' : 'Difference',
         parts: signedParts(metric, difference, formats),
+      },
+      {
+        label: 'Based on',
+        parts: [{ number: `${subject.days.length} and ${reference.days.length}`, unit: 'days' }],
       },
     ],
     notes: [

@@ -57,9 +57,9 @@ export function linkEvidence(link: Link, formats: Formats): Evidence {
     notes: [
       `The true size is likely between ${low} and ${high}.`,
       weekly
-        ? 'A steady rise or fall over the whole period is taken out first, so the dots can differ from your readings.'
+        ? 'Slow drifts over months are taken out first, so the dots can differ from your readings.'
         : 'Slow drifts and your usual weekday pattern are taken out first, so the dots can differ from your readings. Extreme days are left out.',
-      `Chance alone would give a pattern this clear less than one time in 50${tried}.`,
+      `On any one day, chance alone would give a pattern this clear less than one time in 50${tried}.`,
       'The two go together in your records. That does not show that one brings about the other: something else may lie behind both.',
     ],
   };

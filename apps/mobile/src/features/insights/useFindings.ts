@@ -4,30 +4,39 @@ import { reaction } from 'mobx';
 import { useEffect, useState } from 'react';
 import { useAccount, useUser } from '../shell/contexts';
 
-/** Asks only after `quietMs` with no change to earlier days, so that a first paint or an import goes first. */
-export function useFindings(quietMs = 0): Finding[] | undefined {
+/** Both fields are absent while the first result is loading. */
+interface FindingsState {
+  findings?: Finding[];
+  hasFailed?: boolean;
+}
+
+/** `debounceMs` defers the computation, so that it does not compete with the first render or an import. */
+export function useFindings(debounceMs = 0): FindingsState {
   const { insights, ports } = useAccount();
   const { today, person } = useUser();
-  const [found, setFound] = useState<{ person: Person; findings: Finding[] }>();
+  const [state, setState] = useState<FindingsState & { person: Person }>();
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    function load(): void {
-      insights
-        .findingsOn(today, person)
-        .then((findings) => setFound({ person, findings }), ports.reportError);
+    async function loadFindings(): Promise<void> {
+      try {
+        setState({ person, findings: await insights.findingsOn(today, person) });
+      } catch (error) {
+        setState({ person, hasFailed: true });
+        ports.reportError(error);
+      }
     }
-    function loadWhenQuiet(): void {
+    function scheduleLoad(): void {
       clearTimeout(timer);
-      timer = setTimeout(load, quietMs);
+      timer = setTimeout(() => void loadFindings(), debounceMs);
     }
-    const stop = reaction(() => insights.revision.get(), loadWhenQuiet, { fireImmediately: true });
+    const disposeReaction = reaction(() => insights.revision.get(), scheduleLoad, { fireImmediately: true });
     return () => {
-      stop();
+      disposeReaction();
       clearTimeout(timer);
     };
-  }, [insights, ports, today, person, quietMs]);
+  }, [insights, ports, today, person, debounceMs]);
 
-  // What was found before a change of profile may no longer be suitable.
-  return found?.person === person ? found.findings : undefined;
+  // Findings computed for an earlier profile may cover metrics for which the user is no longer eligible.
+  return state?.person === person ? state : {};
 }

@@ -1,7 +1,7 @@
 import { medianAbsoluteDeviation, standardDeviation } from 'simple-statistics';
 import { mean } from '../../lists';
 import { adjustmentFor, type Calendar, isFlat } from './adjustment';
-import { fitSlope, freedomOf, missesOf, type Slope } from './slope';
+import { computeResiduals, estimateDegreesOfFreedom, fitSlope, type Slope } from './slope';
 
 export interface Observation {
   time: number;
@@ -10,44 +10,53 @@ export interface Observation {
 }
 
 export interface Association extends Slope {
-  /** The observations that were used, with drift and weekday taken out. */
+  /** The observations that were used, adjusted for trend and weekday. */
   points: Omit<Observation, 'time'>[];
 }
 
-const EXTREME_DEVIATIONS = 4;
-const FARTHEST_MISS_DEVIATIONS = 3;
+const OUTLIER_DEVIATIONS = 4;
+const MAX_RESIDUAL_DEVIATIONS = 3;
+/** Scales a median absolute deviation to the standard deviation of a normal distribution. */
 const DEVIATIONS_PER_MAD = 1.4826;
 
-/** One extraordinary day could otherwise make a link, or hide one. */
-function withoutExtremes(observations: readonly Observation[], side: 'habit' | 'outcome'): Observation[] {
-  const values = observations.map((observation) => observation[side]);
-  const [centre, reach] = [mean(values), EXTREME_DEVIATIONS * standardDeviation(values) || Infinity];
-  return observations.filter((observation) => Math.abs(observation[side] - centre) <= reach);
+/** A single outlier could otherwise create or mask an association. */
+function removeOutliers(observations: readonly Observation[], field: 'habit' | 'outcome'): Observation[] {
+  const values = observations.map((observation) => observation[field]);
+  const meanValue = mean(values);
+  const maxDistance = OUTLIER_DEVIATIONS * standardDeviation(values) || Infinity;
+  return observations.filter((observation) => Math.abs(observation[field] - meanValue) <= maxDistance);
 }
 
-/** Pulls in outcomes that lie far off the line, such as a night when the watch came off halfway. */
-function withMissesCapped(x: readonly number[], y: readonly number[]): number[] {
-  const misses = missesOf(x, y);
-  const reach = FARTHEST_MISS_DEVIATIONS * DEVIATIONS_PER_MAD * medianAbsoluteDeviation(misses);
-  return misses.map((miss, i) => (y[i] ?? 0) - miss + Math.min(reach, Math.max(-reach, miss)));
-}
-
-/** How the outcome moves with the habit, beyond drift and weekday. Gives nothing if either never varies. */
-export function associationOf(all: readonly Observation[], calendar: Calendar): Association | undefined {
-  const observations = withoutExtremes(withoutExtremes(all, 'habit'), 'outcome');
-  const { apply, cost } = adjustmentFor(
-    observations.map(({ time }) => time),
-    calendar,
+/** Returns `y` with its residuals clamped, which limits the influence of errors such as a half-recorded night. */
+function winsoriseResiduals(x: readonly number[], y: readonly number[]): number[] {
+  const residuals = computeResiduals(x, y);
+  // The MAD is zero when over half the residuals are equal, and clamping to zero would give a perfect fit.
+  const limit = MAX_RESIDUAL_DEVIATIONS * DEVIATIONS_PER_MAD * medianAbsoluteDeviation(residuals) || Infinity;
+  return residuals.map(
+    (residual, index) => (y[index] ?? 0) - residual + Math.min(limit, Math.max(-limit, residual)),
   );
+}
+
+/** Regresses outcome on habit after adjusting both for `calendar`. Returns undefined if either has no variance. */
+export function fitAssociation(
+  allObservations: readonly Observation[],
+  calendar: Calendar,
+): Association | undefined {
+  const observations = removeOutliers(removeOutliers(allObservations, 'habit'), 'outcome');
+  const times = observations.map(({ time }) => time);
   const habits = observations.map(({ habit }) => habit);
   const outcomes = observations.map(({ outcome }) => outcome);
-  const [x, uncapped] = [apply(habits), apply(outcomes)];
-  if (isFlat(x) || isFlat(uncapped)) return undefined;
 
-  const y = apply(withMissesCapped(x, uncapped));
-  const [usualHabit, usualOutcome] = [mean(habits), mean(outcomes)];
+  const adjustment = adjustmentFor(times, calendar);
+  const x = adjustment.apply(habits);
+  const adjustedOutcomes = adjustment.apply(outcomes);
+  if (isFlat(x) || isFlat(adjustedOutcomes)) return undefined;
+
+  const y = adjustment.apply(winsoriseResiduals(x, adjustedOutcomes));
+  const meanHabit = mean(habits);
+  const meanOutcome = mean(outcomes);
   return {
-    ...fitSlope(x, y, freedomOf(x, y, cost)),
-    points: x.map((habit, i) => ({ habit: usualHabit + habit, outcome: usualOutcome + (y[i] ?? 0) })),
+    ...fitSlope(x, y, estimateDegreesOfFreedom(x, y, adjustment.cost)),
+    points: x.map((habit, index) => ({ habit: meanHabit + habit, outcome: meanOutcome + (y[index] ?? 0) })),
   };
 }

@@ -1,37 +1,41 @@
 import { dot, isFlat, plusMultiple } from './adjustment';
 
-// Every series here is in order of time and centred on zero.
+// Every series passed to this module is in time order and has a mean of zero.
 
 export interface Slope {
   slope: number;
   standardError: number;
-  freedom: number;
+  degreesOfFreedom: number;
 }
 
-const MOST_CARRY_OVER = 0.95;
+const MAX_AUTOCORRELATION = 0.95;
 
-/** How much each value resembles the one before it. */
-function autocorrelation(series: readonly number[]): number {
-  const seen = isFlat(series) ? 0 : dot(series.slice(1), series) / dot(series, series);
-  // Taking the trend out of a short series hides some of it.
-  const hidden = (2 + 4 * seen) / series.length;
-  return Math.min(MOST_CARRY_OVER, Math.max(0, seen + hidden));
+/** Lag-1 autocorrelation, clamped to the range 0 to `MAX_AUTOCORRELATION`. */
+function estimateAutocorrelation(series: readonly number[]): number {
+  const observed = isFlat(series) ? 0 : dot(series.slice(1), series) / dot(series, series);
+  // Detrending biases the estimate downwards in a short series.
+  const biasCorrection = (2 + 4 * observed) / series.length;
+  return Math.min(MAX_AUTOCORRELATION, Math.max(0, observed + biasCorrection));
 }
 
-/** Bartlett's correction: days that resemble their neighbours count as fewer. `spent` went on centring. */
-export function freedomOf(x: readonly number[], y: readonly number[], spent: number): number {
-  const carryOver = autocorrelation(x) * autocorrelation(y);
-  return Math.max(1, ((x.length - spent) * (1 - carryOver)) / (1 + carryOver) - 1);
+/** Applies Bartlett's correction for autocorrelation. `parameterCount` parameters were already fitted to both series. */
+export function estimateDegreesOfFreedom(
+  x: readonly number[],
+  y: readonly number[],
+  parameterCount: number,
+): number {
+  const product = estimateAutocorrelation(x) * estimateAutocorrelation(y);
+  return Math.max(1, ((x.length - parameterCount) * (1 - product)) / (1 + product) - 1);
 }
 
-const leastSquaresSlope = (x: readonly number[], y: readonly number[]): number => dot(x, y) / dot(x, x);
+const computeSlope = (x: readonly number[], y: readonly number[]): number => dot(x, y) / dot(x, x);
 
-/** How far each `y` lies from the best line. */
-export const missesOf = (x: readonly number[], y: readonly number[]): number[] =>
-  plusMultiple(y, -leastSquaresSlope(x, y), x);
+/** The residuals of the least-squares regression of `y` on `x`. */
+export const computeResiduals = (x: readonly number[], y: readonly number[]): number[] =>
+  plusMultiple(y, -computeSlope(x, y), x);
 
-export function fitSlope(x: readonly number[], y: readonly number[], freedom: number): Slope {
-  const misses = missesOf(x, y);
-  const standardError = Math.sqrt(dot(misses, misses) / dot(x, x) / freedom);
-  return { slope: leastSquaresSlope(x, y), standardError, freedom };
+export function fitSlope(x: readonly number[], y: readonly number[], degreesOfFreedom: number): Slope {
+  const residuals = computeResiduals(x, y);
+  const standardError = Math.sqrt(dot(residuals, residuals) / dot(x, x) / degreesOfFreedom);
+  return { slope: computeSlope(x, y), standardError, degreesOfFreedom };
 }
