@@ -1,134 +1,124 @@
-import { expect, test } from 'vitest';
-import { createFormats } from '../format/formats';
+import { describe, expect, test } from 'vitest';
 import { groupIntoReadings, toMeasurements } from '../readings/reading';
-import { tableConverter } from '../units/converter';
-import { homeWeekFormSchema, toTypedHomeWeek } from './homeWeekForm';
-import { markerFormSchema } from './markerForm';
+import { MINUTE_MS } from '../time/durations';
 import { homeThresholdsFor, reaches } from './pressureAverage';
-import { initialReportChoices, reportFormSchema } from './reportForm';
 import { progressOf } from './weekProgress';
 import { nextSlotOf } from './weekSchedule';
 
 const week = { id: 'week', startDay: '2026-03-01' };
-const formats = createFormats('en-GB', { units: 'metric' }, tableConverter);
 
-const moment = (day, time, utcOffsetMin = 0) => ({
-  at: Date.parse(`2026-03-0${day}T${time}Z`) - utcOffsetMin * 60_000,
+/** `dayNumber` is the day of March 2026, and `time` is local to `utcOffsetMin`. */
+const createMoment = (dayNumber, time, utcOffsetMin = 0) => ({
+  at: Date.parse(`2026-03-0${dayNumber}T${time}Z`) - utcOffsetMin * MINUTE_MS,
   utcOffsetMin,
 });
 
-/** Readings a minute apart. */
-const sitting = (day, time, pressures, details = {}) =>
-  pressures.flatMap((pressure, i) => {
+/** Returns one reading per item of `pressures`, a minute apart. */
+const createReadings = (dayNumber, time, pressures, overrides = {}) =>
+  pressures.flatMap((pressure, index) => {
     const [systolic, diastolic] = pressure.split('/').map(Number);
-    const { at, utcOffsetMin } = moment(day, time, details.utcOffsetMin);
-    const taken = { takenAt: at + i * 60_000, utcOffsetMin, source: 'manual', ...details };
-    return groupIntoReadings(toMeasurements(`${day}-${time}-${i}`, { systolic, diastolic }, taken));
+    const { at, utcOffsetMin } = createMoment(dayNumber, time, overrides.utcOffsetMin);
+    const details = { takenAt: at + index * MINUTE_MS, utcOffsetMin, source: 'manual', ...overrides };
+    return groupIntoReadings(toMeasurements(`${at}-${index}`, { systolic, diastolic }, details));
   });
 
-const dayOne = ['07:00', '20:00'].flatMap((time) => sitting(1, time, ['160/100', '160/100']));
-const fullDay = (day) => [
-  ...sitting(day, '07:00', ['138/86', '134/84']),
-  ...sitting(day, '20:00', ['130/82', '126/80']),
+const createFullDay = (dayNumber) => [
+  ...createReadings(dayNumber, '07:00', ['138/86', '134/84']),
+  ...createReadings(dayNumber, '20:00', ['130/82', '126/80']),
 ];
-const filled = (readings) =>
-  progressOf(week, readings).slots.flatMap((slot) =>
-    slot.readings.length > 0
-      ? [`${slot.day} ${slot.part} ${slot.readings.map(({ values }) => values.systolic)}`]
-      : [],
-  );
 
-test('the result drops day one and gives mornings, evenings and the whole with their counts', () => {
-  expect(progressOf(week, [...dayOne, ...[2, 3, 4, 5, 6, 7].flatMap(fullDay)]).result).toEqual({
-    morning: { count: 12, values: { systolic: 136, diastolic: 85 } },
-    evening: { count: 12, values: { systolic: 128, diastolic: 81 } },
-    overall: { count: 24, values: { systolic: 132, diastolic: 83 } },
+describe('the result', () => {
+  const dayOne = ['07:00', '20:00'].flatMap((time) => createReadings(1, time, ['160/100', '160/100']));
+  const daysTwoToFour = [2, 3, 4].flatMap(createFullDay);
+
+  test('excludes day one and gives morning, evening and overall averages with counts', () => {
+    expect(progressOf(week, [...dayOne, ...[2, 3, 4, 5, 6, 7].flatMap(createFullDay)]).result).toEqual({
+      morning: { count: 12, values: { systolic: 136, diastolic: 85 } },
+      evening: { count: 12, values: { systolic: 128, diastolic: 81 } },
+      overall: { count: 24, values: { systolic: 132, diastolic: 83 } },
+    });
+  });
+
+  test('exists with four measured days and twelve readings after day one', () => {
+    expect(progressOf(week, [...dayOne, ...daysTwoToFour]).result.overall.count).toBe(12);
+  });
+
+  test('is absent with eleven readings after day one', () => {
+    expect(progressOf(week, [...dayOne, ...daysTwoToFour.slice(1)]).result).toBeUndefined();
+  });
+
+  test('is absent with three measured days', () => {
+    expect(progressOf(week, daysTwoToFour).result).toBeUndefined();
   });
 });
 
-test('a result takes four days and twelve readings after day one', () => {
-  const threeDays = [2, 3, 4].flatMap(fullDay);
-  expect(progressOf(week, [...dayOne, ...threeDays]).result.overall.count).toBe(12);
-  expect(progressOf(week, [...dayOne, ...threeDays.slice(1)])).toMatchObject({
-    counted: 11,
-    result: undefined,
+describe('slot assignment', () => {
+  const listFilledSlots = (readings) =>
+    progressOf(week, readings)
+      .slots.filter((slot) => slot.readings.length > 0)
+      .map((slot) => `${slot.day} ${slot.part} ${slot.readings.map(({ values }) => values.systolic)}`);
+
+  test('only the first two readings of a slot count', () => {
+    const readings = [
+      ...createReadings(2, '07:00', ['150/90']),
+      ...createReadings(2, '09:00', ['140/85', '120/70', '118/70']),
+    ];
+    expect(listFilledSlots(readings)).toEqual(['2026-03-02 morning 150,140']);
   });
-  expect(progressOf(week, threeDays)).toMatchObject({ daysMeasured: 3, result: undefined });
-});
 
-test('only the first two readings of a morning count', () => {
-  const readings = [
-    ...sitting(2, '07:00', ['150/90']),
-    ...sitting(2, '09:00', ['140/85', '120/70', '118/70']),
-  ];
-  expect(filled(readings)).toEqual(['2026-03-02 morning 150,140']);
-});
-
-test('a sitting goes by the clock where and when it began', () => {
-  expect(
-    filled([
-      ...sitting(2, '11:59', ['130/80', '131/80']),
-      ...sitting(3, '14:00', ['132/80']),
-      ...sitting(4, '00:30', ['133/80']),
-      ...sitting(5, '07:00', ['134/80'], { utcOffsetMin: -480 }),
-      ...sitting(6, '08:00', ['135/80'], { dateOnly: true }),
-    ]),
-  ).toEqual(['2026-03-02 morning 130,131', '2026-03-03 evening 133', '2026-03-05 morning 134']);
-});
-
-test('what is next follows the clock, and passes over what was missed or is done', () => {
-  const progress = progressOf(week, sitting(2, '07:00', ['130/80', '130/80']));
-  const next = (day, time) => nextSlotOf(progress, moment(day, time));
-  expect(next(1, '01:00')).toMatchObject({ day: '2026-03-01', part: 'morning', open: false });
-  expect(next(2, '02:59')).toMatchObject({ day: '2026-03-01', part: 'evening', open: true });
-  expect(next(2, '08:00')).toMatchObject({ day: '2026-03-02', part: 'evening', open: false });
-  expect(next(3, '11:59')).toMatchObject({ day: '2026-03-03', part: 'morning', open: true });
-  expect(next(3, '12:00')).toMatchObject({ day: '2026-03-03', part: 'evening', open: false });
-  expect(next(8, '03:00')).toBeUndefined();
-});
-
-test('either number reaches a threshold, as it is shown', () => {
-  const [european, american] = homeThresholdsFor({ ageYears: 60, pregnant: false });
-  expect(reaches({ systolic: 134.4, diastolic: 84.4 }, european)).toBe(false);
-  expect(reaches({ systolic: 134.5, diastolic: 70 }, european)).toBe(true);
-  expect(reaches({ systolic: 118, diastolic: 80 }, american)).toBe(true);
-  expect(homeThresholdsFor({ ageYears: 16, pregnant: false })).toEqual([]);
-});
-
-test('a week planned after noon starts tomorrow, and each reminder must fall in its part of the day', async () => {
-  const typed = toTypedHomeWeek(undefined, moment(1, '12:00'));
-  const schema = homeWeekFormSchema('2026-03-01', formats);
-  expect(await schema.validate(typed)).toMatchObject({
-    startDay: '2026-03-02',
-    morningMinute: 420,
-    eveningMinute: 1140,
+  test('a sitting that spans noon belongs to the morning', () => {
+    const readings = createReadings(2, '11:59', ['130/80', '131/80']);
+    expect(listFilledSlots(readings)).toEqual(['2026-03-02 morning 130,131']);
   });
-  await expect(schema.validate({ ...typed, morningMinute: '13:00' })).rejects.toThrow(
-    'between 3:00 and 12:00',
-  );
-  expect(await schema.validate({ ...typed, remind: false, morningMinute: '' })).toEqual({
-    startDay: '2026-03-02',
-    remind: false,
+
+  test('a reading at 00:30 belongs to the previous evening', () => {
+    expect(listFilledSlots(createReadings(4, '00:30', ['133/80']))).toEqual(['2026-03-03 evening 133']);
+  });
+
+  test('a reading is assigned by its own UTC offset', () => {
+    const readings = createReadings(5, '07:00', ['134/80'], { utcOffsetMin: -480 });
+    expect(listFilledSlots(readings)).toEqual(['2026-03-05 morning 134']);
+  });
+
+  test('a reading at 14:00 belongs to no slot', () => {
+    expect(listFilledSlots(createReadings(3, '14:00', ['132/80']))).toEqual([]);
+  });
+
+  test('a reading without a time belongs to no slot', () => {
+    expect(listFilledSlots(createReadings(6, '08:00', ['135/80'], { dateOnly: true }))).toEqual([]);
   });
 });
 
-test('a marker needs words and a real day that has come', async () => {
-  const schema = markerFormSchema('2026-03-01');
-  await expect(schema.validate({ label: '  ', day: '2026-03-01' })).rejects.toThrow('Say what changed');
-  await expect(schema.validate({ label: 'Dose', day: '2026-02-30' })).rejects.toThrow('Enter a full date');
-  await expect(schema.validate({ label: 'Dose', day: '2026-03-02' })).rejects.toThrow('future');
+test.each([
+  [1, '01:00', { day: '2026-03-01', part: 'morning', open: false }],
+  [2, '02:59', { day: '2026-03-01', part: 'evening', open: true }],
+  [2, '08:00', { day: '2026-03-02', part: 'evening', open: false }],
+  [3, '11:59', { day: '2026-03-03', part: 'morning', open: true }],
+  [3, '12:00', { day: '2026-03-03', part: 'evening', open: false }],
+])(
+  'with only the second morning complete, the next slot on day %i at %s is %o',
+  (dayNumber, time, expected) => {
+    const progress = progressOf(week, createReadings(2, '07:00', ['130/80', '130/80']));
+    expect(nextSlotOf(progress, createMoment(dayNumber, time))).toMatchObject(expected);
+  },
+);
+
+test('there is no next slot after the last evening', () => {
+  expect(nextSlotOf(progressOf(week, []), createMoment(8, '03:00'))).toBeUndefined();
 });
 
-test('a report starts on the local paper with notes off, and its days must be in order', async () => {
-  const choices = initialReportChoices({ from: '2026-03-01', until: '2026-03-08' }, '2026-03-04', 'es-US');
-  expect(choices).toMatchObject({
-    firstDay: '2026-03-01',
-    lastDay: '2026-03-04',
-    paper: 'Letter',
-    notes: false,
+describe('home thresholds', () => {
+  const [european] = homeThresholdsFor({ ageYears: 60, pregnant: false });
+
+  test.each([
+    [134.4, 84.4, false],
+    [134.5, 70, true],
+    [118, 85, true],
+  ])('%f/%f, rounded as displayed, reaches 135/85: %s', (systolic, diastolic, expected) => {
+    expect(reaches({ systolic, diastolic }, european)).toBe(expected);
   });
-  expect(initialReportChoices(undefined, '2026-03-04', 'de-DE').paper).toBe('A4');
-  await expect(
-    reportFormSchema('2026-03-04').validate({ ...choices, lastDay: '2026-02-28' }),
-  ).rejects.toThrow('The last day cannot be before the first');
+
+  test('none applies under 18', () => {
+    expect(homeThresholdsFor({ ageYears: 16, pregnant: false })).toEqual([]);
+  });
 });

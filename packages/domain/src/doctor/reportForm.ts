@@ -12,6 +12,8 @@ export interface ReportChoices {
   lastDay: LocalDay;
   /** The profile holds no name, so it is asked for here and goes nowhere but the report. */
   name: string;
+  /** Lists every reading after the summary. Notes are printed only in that list. */
+  readings: boolean;
   markers: boolean;
   notes: boolean;
   weight: boolean;
@@ -32,7 +34,7 @@ export const rangeOfReport = ({
 });
 
 /** The period stops at today. Notes can be private, so they start switched off. */
-export function initialReportChoices(
+export function getInitialReportChoices(
   range: DayRange | undefined,
   today: LocalDay,
   locale: string,
@@ -42,6 +44,7 @@ export function initialReportChoices(
     firstDay: from,
     lastDay: until > today ? today : addDays(until, -1),
     name: '',
+    readings: true,
     markers: true,
     notes: false,
     weight: false,
@@ -50,7 +53,7 @@ export function initialReportChoices(
   };
 }
 
-export const reportFormSchema = (today: LocalDay): ObjectSchema<ReportChoices> =>
+export const createReportFormSchema = (today: LocalDay): ObjectSchema<ReportChoices> =>
   object({
     firstDay: dayInput(today),
     // After a flight west, the latest reading can be dated tomorrow.
@@ -60,6 +63,7 @@ export const reportFormSchema = (today: LocalDay): ObjectSchema<ReportChoices> =
       (lastDay, context) => !(lastDay < (context.parent as ReportChoices).firstDay),
     ),
     name: string().trim().defined().max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters`),
+    readings: boolean().required(),
     markers: boolean().required(),
     notes: boolean().required(),
     weight: boolean().required(),

@@ -5,6 +5,7 @@ import type { FilledSlot, WeekProgress, WeekResult } from '@health/domain/doctor
 import { counted, describeShortfall, partLabels, pressureText } from '@health/domain/doctor/wording';
 import { daysIn } from '@health/domain/time/localDay';
 import { type Content, markup, type Markup, table } from './markup';
+import { formatAverageWithCount } from './readingWords';
 import type { Report } from './report';
 
 function resultBox(result: WeekResult, { person, formats }: Report): Markup {
@@ -20,39 +21,37 @@ ${partsOfDay.map((part) => cell(partLabels[part], result[part]))}
 ${verdicts.length > 0 && markup`<div>${verdicts}</div>`}</div>`;
 }
 
-function dayByDay({ week, slots }: WeekProgress, { formats }: Report): Markup {
+function renderWeekReadings({ week, slots }: WeekProgress, { formats }: Report): Markup {
   const days = daysIn(daysOfHomeWeek(week)).map(
     (day, i) => `${formats.day(day, 'dayMonth')}${i === 0 ? ' (day 1)' : ''}`,
   );
-  const cell = ({ readings }: FilledSlot): Content =>
+  const renderSlot = ({ readings }: FilledSlot): Content =>
     readings.length > 0
       ? readings.map(({ values }) => markup`<div>${pressureText(values, formats)}</div>`)
       : '–';
   const rows = partsOfDay.map((part) => [
     partLabels[part],
-    ...slots.filter((slot) => slot.part === part).map(cell),
+    ...slots.filter((slot) => slot.part === part).map(renderSlot),
   ]);
   return table('figures days', ['Readings', ...days], rows);
 }
 
-/** The latest week. Where there is room, its readings follow, so that page one can be handed over alone. */
-export function homeWeekSection(report: Report, withDays: boolean): Content {
+/** `withReadings` adds the week's readings as a grid, which makes page one complete on its own. */
+export function renderLatestWeek(report: Report, { withReadings }: { withReadings: boolean }): Content {
   const { formats } = report;
   const [latest] = report.homeWeeks;
   if (!latest) return undefined;
   return markup`<section class="whole">
 <h2>Home week, ${formats.dayRange(daysOfHomeWeek(latest.week))} <small>mmHg; two readings each morning and evening, day 1 left out</small></h2>
 ${latest.result ? resultBox(latest.result, report) : markup`<p><b>Too few readings.</b> ${describeShortfall(latest, formats)}</p>`}
-${withDays && dayByDay(latest, report)}</section>`;
+${withReadings && renderWeekReadings(latest, report)}</section>`;
 }
 
-export function earlierWeeksSection({ homeWeeks, formats }: Report): Content {
-  const cell = (average: Average | undefined): string =>
-    average ? `${pressureText(average.values, formats)} (${formats.number(average.count)})` : '–';
+export function renderEarlierWeeks({ homeWeeks, formats }: Report): Content {
   const toRow = ({ week, result }: WeekProgress): Content[] => [
     formats.dayRange(daysOfHomeWeek(week)),
-    result ? cell(result.overall) : 'Too few readings',
-    ...partsOfDay.map((part) => cell(result?.[part])),
+    result ? formatAverageWithCount(result.overall, formats) : 'Too few readings',
+    ...partsOfDay.map((part) => formatAverageWithCount(result?.[part], formats)),
   ];
   return (
     homeWeeks.length > 1 &&

@@ -10,11 +10,11 @@ import { type Content, markup, type Markup, table } from './markup';
 import { plotPoints } from './plotPoints';
 import { noteText } from './readingWords';
 import type { Report } from './report';
-import { reportChart } from './reportChart';
+import { renderChart } from './reportChart';
 
 const CHART_HEIGHT = 120;
 
-type OtherMetric = 'weight' | 'tempC';
+export type OtherMetric = 'weight' | 'tempC';
 
 function entry(metric: OtherMetric, reading: Reading, report: Report): Markup {
   const { formats } = report;
@@ -23,8 +23,14 @@ function entry(metric: OtherMetric, reading: Reading, report: Report): Markup {
   return markup`<li><b>${formats.metric(metric, reading.values[metric] ?? 0)}</b> ${formats.day(dayTaken(reading))}${time}${note && markup`<div>${note}</div>`}</li>`;
 }
 
-/** Weight or temperature: a summary, a chart and every reading. */
-export function otherReadingsSection(
+export const renderReadingList = (
+  metric: OtherMetric,
+  readings: readonly Reading[],
+  report: Report,
+): Markup => markup`<ul class="entries">${readings.map((reading) => entry(metric, reading, report))}</ul>`;
+
+/** Summary figures and a chart for weight or temperature. */
+export function renderMetricSummary(
   metric: OtherMetric,
   readings: readonly Reading[],
   report: Report,
@@ -65,6 +71,5 @@ ${table(
   cells.map(([name]) => name),
   [cells.map(([, cell]) => cell)],
 )}
-${reportChart(plot, formats)}</section>
-<ul class="entries">${readings.map((reading) => entry(metric, reading, report))}</ul>`;
+${renderChart(plot, formats)}</section>`;
 }

@@ -1,55 +1,60 @@
-import { rangeOfReport } from '@health/domain/doctor/reportForm';
 import { pressureText } from '@health/domain/doctor/wording';
-import { groupBy, slicesOf } from '@health/domain/lists';
+import { groupBy } from '@health/domain/lists';
 import { cuffFlagLabels, dayTaken, momentTaken } from '@health/domain/readings/measurement';
 import type { Reading } from '@health/domain/readings/reading';
 import type { Sitting } from '@health/domain/readings/sitting';
 import { type Content, headRow, markup, type Markup, row } from './markup';
+import type { PressureMonth } from './pressureMonths';
 import { noteText, pulseText, sourceText } from './readingWords';
 import type { Report } from './report';
 
-const headings = ['Date', 'Time', 'Average', 'Readings (pulse)', 'Source', 'Cuff flags and notes'];
-const READINGS_PER_LINE = 2;
-const LINE_BREAK = markup`<br>`;
-
-function remarks(readings: readonly Reading[], report: Report): Content[] {
+function renderFlagsAndNotes(readings: readonly Reading[], report: Report): Content[] {
   return readings.map((reading) => {
     const flags = reading.flags?.map((flag) => cuffFlagLabels[flag]).join(', ');
     const note = noteText(reading, report);
     if (!flags && !note) return undefined;
-    const which = readings.length > 1 && `${pressureText(reading.values, report.formats)}: `;
-    return markup`<div>${which}${flags && markup`<b>${flags}.</b> `}${note}</div>`;
+    const prefix = readings.length > 1 && `${pressureText(reading.values, report.formats)}: `;
+    return markup`<div>${prefix}${flags && markup`<b>${flags}.</b> `}${note}</div>`;
   });
 }
 
-function cellsOf(sitting: Sitting, report: Report): Content[] {
+/** A comma-separated list that wraps only between items. */
+const renderInlineList = (items: readonly string[]): Markup[] =>
+  items.map((item, index) => markup`<span class="nowrap">${item}${index < items.length - 1 && ','}</span> `);
+
+function renderSittingCells(sitting: Sitting, report: Report): Content[] {
   const { formats } = report;
   const { readings } = sitting;
-  const each = readings.map(
+  const readingTexts = readings.map(
     ({ values }) =>
       pressureText(values, formats) + (values.pulse === undefined ? '' : ` (${pulseText(values, formats)})`),
   );
   return [
     sitting.dateOnly ? '–' : formats.time(momentTaken(sitting)),
     markup`<b>${pressureText(sitting.values, formats)}</b>`,
-    slicesOf(each, READINGS_PER_LINE).map((line, i) => [i > 0 && LINE_BREAK, line.join(', ')]),
-    [...new Set(readings.map((reading) => sourceText(reading, report)))].map((source, i) => [
-      i > 0 && LINE_BREAK,
-      source,
-    ]),
-    remarks(readings, report),
+    renderInlineList(readingTexts),
+    renderInlineList([...new Set(readings.map((reading) => sourceText(reading, report)))]),
+    renderFlagsAndNotes(readings, report),
   ];
 }
 
-/** A row for each sitting. Its heading repeats on every page and says whose it is, in case pages come apart. */
-export function pressureLog(report: Report, sittings: readonly Sitting[]): Markup {
+/**
+ * One table per month, with one row per sitting. The table header identifies the patient,
+ * so that a page can be matched to them if it is separated from the first.
+ */
+export function renderMonthLog({ firstDay, sittings }: PressureMonth, report: Report): Markup {
   const { formats, choices, birthDate } = report;
-  const whose = [choices.name, `Born ${formats.day(birthDate)}`, formats.dayRange(rangeOfReport(choices))];
-  const days = [...groupBy(sittings, dayTaken)].map(([day, ofDay]) => {
-    const date = `${formats.day(day, 'weekday')} ${formats.day(day)}`;
-    return markup`<tbody>${ofDay.map((sitting, i) => row([i === 0 && date, ...cellsOf(sitting, report)]))}</tbody>`;
+  const patient = [choices.name, `Born ${formats.day(birthDate)}`].filter(Boolean).join(' · ');
+  const lastHeading = choices.notes ? 'Cuff flags and notes' : 'Cuff flags';
+  const dayGroups = [...groupBy(sittings, dayTaken)].map(([day, daySittings]) => {
+    const date = formats.day(day, 'weekdayDayMonth');
+    const rows = daySittings.map((sitting, index) =>
+      row([index === 0 && date, ...renderSittingCells(sitting, report)]),
+    );
+    return markup`<tbody>${rows}</tbody>`;
   });
-  return markup`<h2>Readings <small>mmHg; local time where each was taken; readings minutes apart share a row</small></h2>
-<table class="log"><thead><tr><td class="running" colspan="${headings.length}">${whose.filter(Boolean).join(' · ')}</td></tr>
-${headRow(choices.notes ? headings : [...headings.slice(0, -1), 'Cuff flags'])}</thead>${days}</table>`;
+  return markup`<table class="log">
+<colgroup><col class="date"><col class="time"><col class="mean"><col class="readings"><col class="source"><col></colgroup>
+<thead><tr class="title"><td colspan="2">${formats.day(firstDay, 'monthYear')}</td><td colspan="4">${patient}</td></tr>
+${headRow(['Date', 'Time', 'Average', 'Readings (pulse)', 'Source', lastHeading])}</thead>${dayGroups}</table>`;
 }

@@ -8,16 +8,15 @@ import {
 import { rangeOfReport } from '@health/domain/doctor/reportForm';
 import { counted, partLabels, pressureText } from '@health/domain/doctor/wording';
 import { groupBy } from '@health/domain/lists';
-import type { Summary } from '@health/domain/metrics/rollup';
 import { cuffFlagLabels } from '@health/domain/readings/measurement';
 import type { Sitting } from '@health/domain/readings/sitting';
 import { type Content, markup, type Markup, table } from './markup';
 import { grainOf, plotPoints } from './plotPoints';
-import { pulseText, sourceText } from './readingWords';
+import { formatValueRange, pulseText, sourceText } from './readingWords';
 import type { Report } from './report';
-import { reportChart } from './reportChart';
+import { renderChart } from './reportChart';
 
-const CHART_HEIGHT = 195;
+const CHART_HEIGHT = 155;
 
 const groupLabels: Record<PressureGroup, string> = {
   ...partLabels,
@@ -30,19 +29,17 @@ const tally = (labels: readonly string[], { formats }: Report): string =>
     .map(([label, { length }]) => `${label.toLowerCase()} (${counted(length, 'reading', formats)})`)
     .join(', ');
 
-export function averagesSection(report: Report, sittings: readonly Sitting[]): Markup {
+export function renderAverages(report: Report, sittings: readonly Sitting[]): Markup {
   const { formats, pressures } = report;
   const thresholds = homeThresholdsFor(report.person).slice(0, 1);
-  const span = (summary: Summary | undefined): Content =>
-    summary && [...new Set([formats.number(summary.min), formats.number(summary.max)])].join('–');
   const toRow = ({ group, values, count, readings, ...summary }: PressureSummary): Content[] => [
     groupLabels[group],
     markup`<b>${pressureText(values, formats)}</b>`,
     pulseText(values, formats),
     formats.number(count),
     formats.number(summary.dayCount),
-    span(summary.systolic),
-    span(summary.diastolic),
+    formatValueRange(summary.systolic, formats),
+    formatValueRange(summary.diastolic, formats),
     ...thresholds.map((threshold) => {
       const reaching = readings.filter((reading) => reaches(reading.values, threshold));
       return `${formats.number((100 * reaching.length) / count)}%`;
@@ -81,7 +78,7 @@ export function chartSection(report: Report, sittings: readonly Sitting[]): Mark
     markedDays: report.markers.map(({ marker }) => marker.day),
   };
   return markup`<section class="whole"><h2>Over time <small>mmHg; systolic above, diastolic below</small></h2>
-${reportChart(plot, formats)}
+${renderChart(plot, formats)}
 <p class="fine">Each point is the average of one ${grain}, with a line from its lowest to its highest reading.
 ${grain === 'sitting' && 'Filled: morning. Open: any other time.'}
 ${threshold && `Dashed: ${pressureText(threshold, formats)}.`}</p></section>`;

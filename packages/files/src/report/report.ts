@@ -25,6 +25,9 @@ export interface Report extends ReportRecords {
   formats: Formats;
 }
 
+/** Awaited between steps, so that the caller can yield to the event loop. `fraction` runs from 0 to 1. */
+export type ProgressCallback = (fraction: number) => Promise<void>;
+
 export interface ReportDocument {
   /** One self-contained page, with no script and nothing to fetch. */
   html: string;

@@ -22,7 +22,7 @@ export interface Plot {
   /** Needs at least one point. */
   series: readonly (readonly PlotPoint[])[];
   levels: readonly number[];
-  /** Drawn as numbered lines. */
+  /** Oldest first. Drawn as numbered lines. */
   markedDays: readonly LocalDay[];
 }
 
@@ -31,6 +31,7 @@ type Scale = (value: number) => number;
 const WIDTH = 520;
 const edge = { left: 26, right: WIDTH - 20, top: 14, below: 14 };
 const MOST_LARGE_DOTS = 70;
+const MARKER_LABEL_WIDTH = 30;
 const LONGEST_DAY_LABELLED = 200;
 const LONGEST_MONTH_LABELLED = 1200;
 
@@ -59,8 +60,27 @@ ${points.map(
 )}`;
 }
 
+/** Markers too close together for a label each share one label, such as "[2–4]". */
+function renderMarkers({ markedDays, height }: Plot, x: Scale): Markup {
+  const positions = markedDays.map((day) => x(midnightOf(day)));
+  const labels: { position: number; firstNumber: number; lastNumber?: number }[] = [];
+  for (const [index, position] of positions.entries()) {
+    const previous = labels.at(-1);
+    if (previous && position - previous.position < MARKER_LABEL_WIDTH) previous.lastNumber = index + 1;
+    else labels.push({ position, firstNumber: index + 1 });
+  }
+  const lines = positions.map(
+    (position) => markup`<path class="marker" d="M${position} ${edge.top - 3}V${height - edge.below}"/>`,
+  );
+  const texts = labels.map(
+    ({ position, firstNumber, lastNumber }) =>
+      markup`<text x="${position}" y="${edge.top - 6}" text-anchor="middle" font-weight="bold">[${firstNumber}${lastNumber && `–${lastNumber}`}]</text>`,
+  );
+  return markup`${lines}${texts}`;
+}
+
 /** A chart that needs no colour: series differ by place and fill, and guides by their dashes. */
-export function reportChart(plot: Plot, formats: Formats): Markup {
+export function renderChart(plot: Plot, formats: Formats): Markup {
   const { summary, range, height, series, levels, markedDays } = plot;
   const values = [...series.flat().flatMap(({ min, max }) => [min, max]), ...levels];
   const bottom = height - edge.below;
@@ -81,11 +101,7 @@ ${levels.map(
   (level) => markup`<path class="guide" d="M${edge.left} ${y(level)}H${edge.right}"/>
 <text x="${edge.right + 3}" y="${y(level) + 3}" font-weight="bold">${formats.number(level)}</text>`,
 )}
-${[...new Set(markedDays)].map((day) => {
-  const numbers = markedDays.flatMap((other, i) => (other === day ? [i + 1] : []));
-  return markup`<path class="marker" d="M${x(midnightOf(day))} ${edge.top - 3}V${bottom}"/>
-<text x="${x(midnightOf(day))}" y="${edge.top - 6}" text-anchor="middle" font-weight="bold">[${numbers.join(', ')}]</text>`;
-})}
+${renderMarkers(plot, x)}
 ${series.map((points) => trace(points, x, y))}
 </svg>`;
 }

@@ -2,13 +2,17 @@ import type { Paper } from '@health/domain/doctor/reportForm';
 import { markup, type Markup } from './markup';
 import { PAGE_MARGIN_PT } from './paper';
 
-/** Black, white and rules only: surgeries print, fax and scan in black and white. */
-export const reportStyle = (paper: Paper): Markup => markup`<style>
+/**
+ * Uses no colour or background fill, because reports are printed, faxed and scanned in black and white.
+ * The `-webkit-touch-callout` query matches only iOS, where expo-print applies the page margins itself.
+ */
+export const renderStylesheet = (paper: Paper): Markup => markup`<style>
 @page {
   size: ${paper};
   margin: ${PAGE_MARGIN_PT}pt;
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; }
 }
+@supports (-webkit-touch-callout: none) { @page { margin: 0; } }
 * { box-sizing: border-box; margin: 0; }
 body { color: #000; font: 9.5pt/1.3 Helvetica, Roboto, Arial, sans-serif; font-variant-numeric: tabular-nums; }
 header { display: flex; justify-content: space-between; gap: 16pt; padding-bottom: 6pt; border-bottom: 1.5pt solid; }
@@ -18,7 +22,7 @@ header .lead { font-size: 11.5pt; }
 h1 { font-size: 17pt; line-height: 1.15; }
 h2 { margin: 11pt 0 3pt; font-size: 11.5pt; break-after: avoid; }
 h2 small { font-size: 9pt; font-weight: normal; }
-p + p, table + p, p + svg { margin-top: 3pt; }
+p + p, table + p, p + svg, table + svg, section + .entries { margin-top: 3pt; }
 header p + p { margin-top: 0; }
 .fine { font-size: 8pt; }
 .method { margin-top: 9pt; padding-top: 4pt; border-top: 0.5pt solid; }
@@ -38,11 +42,18 @@ tbody th, tbody td { border-bottom: 0.25pt solid #999; }
 .week .average { font-size: 15pt; line-height: 25pt; font-weight: bold; }
 .week > :first-child .average { font-size: 22pt; }
 .days { margin-top: 4pt; table-layout: fixed; }
-.log tr > :not(:last-child) { padding-right: 12pt; }
-.log tbody th, .log tbody td { border-bottom: none; white-space: nowrap; }
+.nowrap { white-space: nowrap; }
+.log { table-layout: fixed; font-size: 9pt; }
+.log .date { width: 76pt; }
+.log .time { width: 52pt; }
+.log .mean { width: 46pt; }
+.log .readings { width: 124pt; }
+.log .source { width: 52pt; }
+.log .title td { padding-top: 8pt; font-size: 8pt; vertical-align: bottom; text-align: right; overflow-wrap: anywhere; }
+.log .title td:first-child { font-size: 10pt; font-weight: bold; text-align: left; }
+.log tbody th, .log tbody td { border-bottom: none; }
 .log tbody { border-bottom: 0.25pt solid #999; }
-.log tbody td:last-child { width: 100%; white-space: pre-line; overflow-wrap: anywhere; }
-.log .running { border-bottom: none; font-size: 8pt; text-align: right; }
+.log tbody td:last-child { white-space: pre-line; overflow-wrap: anywhere; }
 .entries { padding: 0; font-size: 0; }
 .entries li { display: inline-block; width: 33.3%; padding: 2pt 8pt 2pt 0; border-top: 0.25pt solid #999; font-size: 9pt; vertical-align: top; white-space: pre-line; overflow-wrap: anywhere; }
 svg { display: block; width: 100%; height: auto; font-size: 8px; }

@@ -6,7 +6,7 @@ import { measurements } from '@health/domain/readings/measurement';
 import type { Reading } from '@health/domain/readings/reading';
 import type { ReadingKind } from '@health/domain/readings/readingKind';
 import { addDays, type DayRange, daysBetween, type LocalDay } from '@health/domain/time/localDay';
-import type { ReportRecords } from '@health/files/report/report';
+import type { ProgressCallback, ReportRecords } from '@health/files/report/report';
 import { Q } from '@nozbe/watermelondb';
 import { listReadings } from '../readings/readingQueries';
 import { inRange } from '../store/clauses';
@@ -29,20 +29,20 @@ export const countReadings = (reader: Reader, kinds: ReadingKind[], range: DayRa
 export const countReportReadings = (reader: Reader, choices: ReportChoices): Promise<number> =>
   countReadings(reader, kindsIn(choices), rangeOfReport(choices));
 
-/** A slice at a time, so that the screen keeps drawing while years load. */
+/** Reads `DAYS_PER_QUERY` days per query, so that no single query blocks rendering. */
 async function listReportReadings(
   reader: Reader,
   choices: ReportChoices,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressCallback,
 ): Promise<Reading[]> {
   const range = rangeOfReport(choices);
   const dayCount = daysBetween(range.from, range.until);
   const slices: Reading[][] = [];
-  for (let done = 0; done < dayCount; done += DAYS_PER_QUERY) {
-    onProgress(done / dayCount);
-    const until = addDays(range.from, Math.min(dayCount, done + DAYS_PER_QUERY));
+  for (let dayOffset = 0; dayOffset < dayCount; dayOffset += DAYS_PER_QUERY) {
+    await onProgress(dayOffset / dayCount);
+    const until = addDays(range.from, Math.min(dayCount, dayOffset + DAYS_PER_QUERY));
     for (const kind of kindsIn(choices))
-      slices.push(await listReadings(reader, kind, { from: addDays(range.from, done), until }));
+      slices.push(await listReadings(reader, kind, { from: addDays(range.from, dayOffset), until }));
   }
   return slices.flat();
 }
@@ -51,7 +51,7 @@ export async function getReportRecords(
   reader: Reader,
   choices: ReportChoices,
   today: LocalDay,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressCallback,
 ): Promise<ReportRecords> {
   const range = rangeOfReport(choices);
   const readings = await listReportReadings(reader, choices, onProgress);

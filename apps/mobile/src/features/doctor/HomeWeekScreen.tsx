@@ -12,6 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 import { Spinner } from '../../ui/Spinner';
+import { PermissionNotice } from '../notifications/PermissionNotice';
 import { useUser } from '../shell/contexts';
 import { type ScreenProps, useAppNavigation } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
@@ -30,6 +31,7 @@ function Week({ progress }: { progress: WeekProgress }): ReactNode {
   const weeks = useLive(listHomeWeeks, WEEKS_LISTED).value ?? [];
   const { week, result } = progress;
   const { due, over } = status;
+  const hasReminders = (week.morningMinute ?? week.eveningMinute) !== undefined;
   const others = weeks.filter(({ id }) => id !== week.id);
   const openReport = (): void => navigation.navigate('Report', { range: daysOfHomeWeek(week) });
 
@@ -53,6 +55,7 @@ function Week({ progress }: { progress: WeekProgress }): ReactNode {
         <Notice kind="warning" title="Too few readings" message={describeShortfall(progress, formats)} />
       )}
       <WeekGrid progress={progress} due={due} />
+      {!over && hasReminders && <PermissionNotice />}
       {!over && result && <WeekResultCard result={result} over={false} />}
       {!over && !result && <Notice title="No average yet" message={describeShortfall(progress, formats)} />}
       <ListGroup>

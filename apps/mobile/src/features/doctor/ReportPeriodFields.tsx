@@ -18,19 +18,27 @@ const dayCounts: Choice<number>[] = [
   { value: 365, label: '1 year' },
 ];
 
-function ReadingCount(days: Pick<ReportChoices, 'firstDay' | 'lastDay'>): ReactNode {
+/** Listing this many readings takes more than ten pages. */
+const LONG_LIST_READING_COUNT = 1000;
+
+function ReadingCount(choices: Pick<ReportChoices, 'firstDay' | 'lastDay' | 'readings'>): ReactNode {
   const { formats } = useUser();
-  const count = useLive(countReadings, ['systolic'], rangeOfReport(days)).value;
+  const count = useLive(countReadings, ['systolic'], rangeOfReport(choices)).value;
+  const isLongList = choices.readings && count !== undefined && count >= LONG_LIST_READING_COUNT;
   return (
     <Text variant="caption" color="muted" aria-live="polite">
       {count === undefined ? ' ' : `${counted(count, 'blood pressure reading', formats)} in this period.`}
+      {isLongList && ' That is a lot of pages. For a short report, untick “List of every reading”.'}
     </Text>
   );
 }
 
 export function ReportPeriodFields({ form }: { form: Form<ReportChoices, ReportChoices> }): ReactNode {
   const { today } = useUser();
-  const [firstDay, lastDay] = useWatch({ control: form.control, name: ['firstDay', 'lastDay'] });
+  const [firstDay, lastDay, readings] = useWatch({
+    control: form.control,
+    name: ['firstDay', 'lastDay', 'readings'],
+  });
 
   function chooseLast(dayCount: number): void {
     form.setValue('firstDay', daysEnding(today, dayCount).from, { shouldValidate: true });
@@ -47,7 +55,9 @@ export function ReportPeriodFields({ form }: { form: Form<ReportChoices, ReportC
       />
       <DateOrTimeField form={form} name="firstDay" mode="date" label="First day" />
       <DateOrTimeField form={form} name="lastDay" mode="date" label="Last day" />
-      {isLocalDay(firstDay) && isLocalDay(lastDay) && <ReadingCount firstDay={firstDay} lastDay={lastDay} />}
+      {isLocalDay(firstDay) && isLocalDay(lastDay) && (
+        <ReadingCount firstDay={firstDay} lastDay={lastDay} readings={readings} />
+      )}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import {
-  initialReportChoices,
+  getInitialReportChoices,
   papers,
   type ReportChoices,
-  reportFormSchema,
+  createReportFormSchema,
 } from '@health/domain/doctor/reportForm';
 import { type ReactNode, useState } from 'react';
-import { MOST_REPORT_READINGS, type ReportFailure } from '../../services/doctor/offerReport';
+import { useWatch } from 'react-hook-form';
+import { MAX_REPORT_READINGS, type ReportFailure } from '../../services/doctor/offerReport';
 import { Button } from '../../ui/Button';
 import { CheckField } from '../../ui/forms/CheckField';
 import { ChoiceField } from '../../ui/forms/ChoiceField';
@@ -26,15 +27,16 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   const { doctor, ports } = useAccount();
   const { today, formats } = useUser();
   const form = useValidatedForm(
-    reportFormSchema(today),
-    initialReportChoices(route.params?.range, today, ports.locale),
+    createReportFormSchema(today),
+    getInitialReportChoices(route.params?.range, today, ports.locale),
   );
+  const listsReadings = useWatch({ control: form.control, name: 'readings' });
   const [fraction, setFraction] = useState<number>();
   const [failure, setFailure] = useState<ReportFailure>();
 
   const failures: Record<ReportFailure, string> = {
     noReadings: 'Nothing was recorded in this period. Choose other dates.',
-    tooManyReadings: `A report holds up to ${formats.number(MOST_REPORT_READINGS)} readings. Choose a shorter period.`,
+    tooManyReadings: `A report holds up to ${formats.number(MAX_REPORT_READINGS)} readings. Choose a shorter period.`,
   };
 
   async function create(choices: ReportChoices): Promise<void> {
@@ -55,8 +57,9 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
       <ReportPeriodFields form={form} />
       <Section title="Also include">
         <Stack gap="none">
+          <CheckField form={form} name="readings" label="List of every reading" />
+          {listsReadings && <CheckField form={form} name="notes" label="Your notes" />}
           <CheckField form={form} name="markers" label="Markers" />
-          <CheckField form={form} name="notes" label="Your notes" />
           <CheckField form={form} name="weight" label="Weight" />
           <CheckField form={form} name="temperature" label="Temperature" />
         </Stack>
