@@ -20,7 +20,6 @@ export function doctorKit(_core: CorePorts): Kit<DoctorPorts> {
           <iframe
             key={state.reports}
             title="Last report"
-            sandbox="allow-same-origin allow-modals"
             srcDoc={state.html}
             onLoad={({ currentTarget }) => currentTarget.contentWindow?.print()}
             style={{ width: '100%', height: 240, background: 'white', colorScheme: 'light' }}

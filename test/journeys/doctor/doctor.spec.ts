@@ -1,7 +1,8 @@
 import { pairBenchDevice, takeMeasurement } from '../devices/steps';
 import { getStat } from '../insights/steps';
+import { advanceClockTo } from '../notifications/steps';
 import { expect, test } from '../support/journey';
-import { advanceClockTo, completeSitting, createReport, startHomeWeek, typePressure } from './steps';
+import { completeSitting, createReport, startHomeWeek, typePressure } from './steps';
 
 const START_TIME = '2026-03-01T06:30:00Z';
 

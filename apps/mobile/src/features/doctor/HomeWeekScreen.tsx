@@ -12,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 import { Spinner } from '../../ui/Spinner';
-import { PermissionNotice } from '../notifications/PermissionNotice';
+import { ReminderBlockedNotice } from '../notifications/PermissionNotice';
 import { useUser } from '../shell/contexts';
 import { type ScreenProps, useAppNavigation } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
@@ -55,7 +55,7 @@ function Week({ progress }: { progress: WeekProgress }): ReactNode {
         <Notice kind="warning" title="Too few readings" message={describeShortfall(progress, formats)} />
       )}
       <WeekGrid progress={progress} due={due} />
-      {!over && hasReminders && <PermissionNotice />}
+      {!over && hasReminders && <ReminderBlockedNotice kind="home_week" />}
       {!over && result && <WeekResultCard result={result} over={false} />}
       {!over && !result && <Notice title="No average yet" message={describeShortfall(progress, formats)} />}
       <ListGroup>
