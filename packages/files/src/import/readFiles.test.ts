@@ -182,6 +182,19 @@ test.each([
   await expect(read('file', content)).rejects.toThrow(message);
 });
 
+test('reading stops early while a question is unanswered', async () => {
+  const file = fileOfBytes('long.csv', strToU8(`Date,Weight\n${'2024-01-31,80\n'.repeat(100_000)}`));
+  let maxOffset = 0;
+  await readWhole({
+    ...file,
+    read(offset, length) {
+      maxOffset = Math.max(maxOffset, offset);
+      return file.read(offset, length);
+    },
+  });
+  expect(maxOffset).toBeLessThan(file.size / 2);
+});
+
 test('a file past the size limit is refused unread', async () => {
   await expect(
     readWhole({ name: 'huge.xml', size: 2 ** 35, read: () => expect.unreachable() }),

@@ -1,6 +1,8 @@
 import type { PastImport } from '@health/domain/transfer/pastImport';
 import { NO_CHOICES } from '@health/files/import/report';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { canCancel } from '../../services/transfer/jobs';
 import type { ImportPreview, ImportRequest } from '../../services/transfer/previewImport';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,6 +25,17 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   const [preview, setPreview] = useState<ImportPreview>();
   const [landed, setLanded] = useState<PastImport>();
   useDiscardOnLeave();
+
+  // Leaving the screen cancels the job, which may have run for minutes.
+  usePreventRemove(progress !== undefined && canCancel(progress.stage), ({ data }) => {
+    void confirm({
+      title: 'Stop this import?',
+      message: 'An import that has not finished saves nothing.',
+      confirmLabel: 'Stop',
+      cancelLabel: 'Keep going',
+      destructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
 
   const entries = (count: number): string => counted(formats, count, 'entry', 'entries');
 
