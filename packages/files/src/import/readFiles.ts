@@ -133,8 +133,8 @@ export async function* readFiles(
         for await (const found of readDocument({ ...document, content: { name, size, open } }, context)) {
           gaveRecords ||= found.length > 0;
           yield { fileIndex, file: name, found, fraction: done + (share * readBytes) / size };
-          // Records are discarded while a question is open, so one batch per file is enough to collect the others.
-          if (gaveRecords && context.report.openQuestions.length > 0) break;
+          // Records are discarded while a question is open, so a large file is only sampled for further questions.
+          if (gaveRecords && size > MB && context.report.openQuestions.length > 0) break;
         }
       } catch (error) {
         // Among many files, one that is plainly not for us is listed and passed over. Half a file never is.

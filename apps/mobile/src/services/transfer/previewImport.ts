@@ -42,6 +42,8 @@ interface Sorted {
 const FINDINGS_IN_MEMORY = 4000;
 const MOST_WEEKS_AT_ONCE = 26;
 const RECORDS_A_PAGE = 1000;
+// A code point takes up to two UTF-16 units, and the count of other files follows the name.
+const MAX_FILE_NAME_CODE_POINTS = Math.floor(MAX_IMPORT_NAME_LENGTH / 3);
 
 async function sortIntoWeeks(
   store: Store,
@@ -89,14 +91,18 @@ function runsOf(countByWeek: Map<number, number>): { first: number; last: number
   return runs;
 }
 
+function formatImportName([firstFile, ...otherFiles]: readonly SourceFile[]): string {
+  const name = [...(firstFile?.name ?? '')].slice(0, MAX_FILE_NAME_CODE_POINTS).join('');
+  return otherFiles.length > 0 ? `${name} and ${otherFiles.length} more` : name;
+}
+
 /** Reads the files and stages the records that they would add. The account itself is left untouched. */
 export async function previewImport(
   { store, ports }: AccountContext,
   request: ImportRequest,
   pause: Pause,
 ): Promise<ImportPreview> {
-  const names = request.files.map((file) => file.name).join(', ');
-  const name = [...names].slice(0, MAX_IMPORT_NAME_LENGTH / 2).join('');
+  const name = formatImportName(request.files);
   const preview = {
     id: ports.randomId(),
     name,

@@ -53,7 +53,8 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
   const { headings, preamble, json = false } = part.head;
   const { file, archived } = source;
   // Separately picked files may use different units, so each has its own id and questions.
-  const id = JSON.stringify([archived || json ? stemOf(file) : file, ...headings]);
+  const fileKey = archived || json ? stemOf(file) : file;
+  const id = JSON.stringify([fileKey, ...headings]);
   const dialect = detectDialect(headings, json);
   const fileNameRole = termNamed(stemOf(file))?.role;
   const columns = recogniseColumns(part, ({ index, heading, role }) => {
@@ -65,7 +66,8 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
   });
 
   const ask: Layout['ask'] = (topic, example, options) => {
-    const questionId = `${id}/${topic}/${options.join()}`;
+    // The tables of one file share its conventions, but each "value" column has its own meaning.
+    const questionId = `${topic === 'meaning' ? id : fileKey}/${topic}/${options.join()}`;
     const answer = options.find((option) => option === choices.answers[questionId]);
     if (!report.questions.has(questionId))
       report.questions.set(questionId, { id: questionId, topic, file, example, options, answer });
