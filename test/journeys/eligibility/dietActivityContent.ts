@@ -8,6 +8,8 @@ const GOAL_METRICS = `${METRICS}|calories eaten|weight|body fat|muscle|resting h
 const linePatterns = {
   chart: new RegExp(`img ".*\\b(${METRICS})\\b`, 'i'),
   goal: new RegExp(`\\b(${GOAL_METRICS}) goal\\b|against your goal`, 'i'),
+  // Valid once the account has its blood pressure and sleep goals, the only others that are offered.
+  goalOffer: /button "Set a goal"/,
   insight: new RegExp(`"Insight: .*\\b(${METRICS}|walking|activity|weight|burn)\\b|Your daily burn`, 'i'),
   range: /\bRange: |\b(Below|In|Above) range\b/,
   advice:

@@ -3,7 +3,13 @@ import { getScheduledNotifications } from '../notifications/steps';
 import { expect, test } from '../support/journey';
 import type { Phone } from '../support/phone';
 import { findDietActivityContent } from './dietActivityContent';
-import { prepareEveryScreen, SCREEN_VISIT_TIME, screenOpeners, visitEveryScreen } from './screenVisits';
+import {
+  prepareEveryScreen,
+  SCREEN_VISIT_TIME,
+  screenOpeners,
+  tapThrough,
+  visitEveryScreen,
+} from './screenVisits';
 
 test('acceptance 2: at age 16 the calorie goal and activity advice are hidden, with a note', async ({
   phone,
@@ -36,7 +42,18 @@ const restrictedProfiles = [
   { name: 'with type 1 diabetes', birthYear: 1996, pregnant: 'No', diabetes: 'Yes' },
 ];
 
-const dietActivityCards = ['Steps', 'Calories eaten', 'Active calories', 'Total calories', 'Weight'];
+/** Metric Detail differs by metric, so each that can have diet or activity content is visited as well. */
+const metricDetailPaths = [
+  [/^Steps, /],
+  [/^Steps, /, /^Active minutes, /],
+  [/^Active calories, /],
+  [/^Total calories, /],
+  [/^Calories eaten, /],
+  [/^Weight, /],
+  [/^Body fat, /],
+  [/^Heart rate, /],
+  [/^Resting heart rate, /],
+];
 
 async function editProfile(phone: Phone, { birthYear, pregnant, diabetes }) {
   await screenOpeners.Profile(phone);
@@ -53,12 +70,6 @@ async function waitForDashboard(phone: Phone) {
   await expect(phone.button(/^Blood pressure, /).locator('canvas')).toBeVisible();
 }
 
-async function openMetricDetail(phone: Phone, cardTitle: string) {
-  await phone.openTab('Dashboard');
-  await phone.tap(new RegExp(`^${cardTitle}, `));
-  await expect(phone.app.getByRole('heading', { name: /^(Days|Readings)$/ })).toBeVisible();
-}
-
 async function findContentOnEveryScreen(phone: Phone, skippedRouteNames?: string[]) {
   const findings = [];
   async function inspectScreen(screenName: string) {
@@ -66,9 +77,10 @@ async function findContentOnEveryScreen(phone: Phone, skippedRouteNames?: string
     for (const finding of await findDietActivityContent(phone)) findings.push({ screenName, ...finding });
   }
   await visitEveryScreen(phone, inspectScreen, skippedRouteNames);
-  for (const cardTitle of dietActivityCards) {
-    await openMetricDetail(phone, cardTitle);
-    await inspectScreen(cardTitle);
+  for (const buttonNames of metricDetailPaths) {
+    await tapThrough('Dashboard', ...buttonNames)(phone);
+    await expect(phone.app.getByRole('heading', { name: /^(Days|Readings)$/ })).toBeVisible();
+    await inspectScreen(await phone.page.title());
   }
   return findings;
 }
@@ -82,6 +94,7 @@ test('no screen or reminder has diet or activity content for a restricted profil
   await phone.startAsNewUser({ age: 30, sex: 'Female', weightKg: 85 });
   await setGoal(phone, 'Calories eaten', { Target: 1900, 'Reminder time': '12:00' });
   await setGoal(phone, 'Weight', { Target: 65, 'Reminder time': '08:00' });
+  await setGoal(phone, 'Blood pressure', { 'Systolic target': 129, 'Diastolic target': 79 });
   await prepareEveryScreen(phone);
   await setGoal(phone, 'Steps', { Target: 8000, 'Reminder time': '18:00' });
 
@@ -90,7 +103,7 @@ test('no screen or reminder has diet or activity content for a restricted profil
     const otherRouteNames = Object.keys(screenOpeners).filter((name) => !controlRouteNames.includes(name));
     const findings = await findContentOnEveryScreen(phone, otherRouteNames);
     expect(new Set(findings.map(({ kind }) => kind))).toEqual(
-      new Set(['chart', 'sparkline', 'bar', 'goal', 'insight', 'range', 'advice']),
+      new Set(['chart', 'sparkline', 'bar', 'goal', 'goalOffer', 'insight', 'range', 'advice']),
     );
     await expect(dietActivityNotifications).not.toHaveCount(0);
   });

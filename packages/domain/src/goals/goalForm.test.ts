@@ -127,6 +127,11 @@ test('suggestions step from the user’s own numbers towards the guideline', () 
   expect(suggested('asleepMin', {}, {}, { ...man, ageYears: 16 })).toBeUndefined();
 });
 
+test('without intake or burn data, a calorie limit is suggested only above the normal BMI range', () => {
+  expect(suggested('intakeKcal', { weight: 100 })).toBe(1800);
+  expect(suggested('intakeKcal', { weight: 70 })).toBeUndefined();
+});
+
 test('every suggestion is accepted by the form and by the stored schema', () => {
   const between = (min, max) => fc.double({ min, max, noNaN: true });
   const person = fc.record({

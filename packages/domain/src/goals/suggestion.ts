@@ -67,7 +67,7 @@ const weight: Suggest = ({ person, usual }, direction) => {
     return direction === 'atMost' ? edge(Math.floor(normal.until), 'top') : undefined;
   return {
     target: nearest(0.5, 0.95 * usual.weight),
-    reason: 'About 5% less than now, which is the first aim for people above the normal BMI range.',
+    reason: 'Above the normal BMI range, a first aim is to lose about 5%.',
     source: guidanceSources.pressure,
   };
 };
@@ -102,13 +102,24 @@ const asleepMin: Suggest = ({ person, usual }) => {
   };
 };
 
-const intakeKcal: Suggest = ({ person, usual }, direction) => {
-  const steady = usual.totalKcal ?? usual.intakeKcal;
-  if (steady === undefined) return undefined;
-  const basis = usual.totalKcal === undefined ? 'what you usually log' : 'your estimated daily burn';
-  const losing =
+/** The upper end of the guideline's fixed range, for a user with no recorded intake or burn. */
+function suggestGuidelineIntake(person: Person, formats: Formats): Suggestion {
+  const target = person.sex === 'male' ? 1800 : 1500;
+  return {
+    target,
+    reason: `For losing weight, the advice is ${formats.number(intakeFloorKcal(person))} to ${formats.metric('intakeKcal', target)} a day.`,
+    source: guidanceSources.obesity,
+  };
+}
+
+const suggestIntake: Suggest = ({ person, usual, formats }, direction) => {
+  const isForWeightLoss =
     direction === 'atMost' && usual.weight >= (normalBandOf('weight', person)?.until ?? Infinity);
-  const target = nearest(50, steady - (losing ? 500 : 0));
+  const maintenanceKcal = usual.totalKcal ?? usual.intakeKcal;
+  if (maintenanceKcal === undefined)
+    return isForWeightLoss ? suggestGuidelineIntake(person, formats) : undefined;
+  const basis = usual.totalKcal === undefined ? 'what you usually log' : 'your estimated daily burn';
+  const target = nearest(50, maintenanceKcal - (isForWeightLoss ? 500 : 0));
   const source = guidanceSources.obesity;
   if (target < intakeFloorKcal(person))
     return {
@@ -116,7 +127,7 @@ const intakeKcal: Suggest = ({ person, usual }, direction) => {
       reason: 'The least that is advised, even for losing weight.',
       source,
     };
-  return losing
+  return isForWeightLoss
     ? { target, reason: `For losing weight: 500 kcal a day under ${basis}.`, source }
     : { target, reason: `About the same as ${basis}.` };
 };
@@ -127,7 +138,7 @@ const suggesters: Record<GoalMetricId, Suggest> = {
   weight,
   systolic,
   asleepMin,
-  intakeKcal,
+  intakeKcal: suggestIntake,
   sodiumMg: ({ usual: { sodiumMg: own = 2300 } }) => ({
     target: own < 2300 ? 1500 : Math.max(2300, nearest(100, own - 1000)),
     reason: 'The advice is to cut 1,000 mg a day or more, to under 2,300 mg and ideally under 1,500 mg.',

@@ -12,14 +12,14 @@ export function CardGoal({ metric }: { metric: MetricId }): ReactNode {
   return useLive(listStatuses, person, today, metric).value?.map((status) => {
     const { goal } = status;
     // A total's progress already names its target.
-    const aim = addsUp(goal)
+    const targetLine = addsUp(goal)
       ? ''
-      : `${directionLabels[goal.direction].toLowerCase()} ${targetText(goal.metric, goal, formats)}. `;
+      : `${directionLabels[goal.direction].toLowerCase()} ${targetText(goal.metric, goal, formats)}\n`;
     return (
       <GoalProgress
         key={goal.id}
         status={status}
-        caption={`Goal: ${aim}${describeProgress(status, formats)}`}
+        caption={`Goal: ${targetLine}${describeProgress(status, formats)}`}
       />
     );
   });

@@ -36,8 +36,10 @@ const verdicts: Record<Outcome, Verdict> = {
 function PeriodRow({ goal, result }: { goal: Goal; result: PeriodResult }): ReactNode {
   const { today, formats } = useUser();
   const { range, outcome, target, amount } = result;
-  const against = target ? `, target ${targetText(goal.metric, target, formats)}` : '';
-  const figures = amount && `${amountText(goal.metric, amount, formats)}${against}`;
+  const hadOtherTarget =
+    target && (target.target !== goal.target || target.partnerTarget !== goal.partnerTarget);
+  const targetSuffix = hadOtherTarget ? `, target then ${targetText(goal.metric, target, formats)}` : '';
+  const figures = amount && `${amountText(goal.metric, amount, formats)}${targetSuffix}`;
   return (
     <ListRow
       title={goal.period === 'daily' ? formats.relativeDay(range.from, today) : formats.dayRange(range)}

@@ -86,7 +86,7 @@ export function GoalForm({
   return (
     <FormScreen form={form} onSubmit={save}>
       <ListGroup>
-        <GoalMetricRow metric={metric} subtitle="Change what the goal is for" onPress={onChangeMetric} />
+        <GoalMetricRow metric={metric} subtitle="Tap to change" onPress={onChangeMetric} />
       </ListGroup>
       <ChoiceField form={form} name="direction" label="Aim" choices={directionChoices} />
       {direction !== 'reach' && (

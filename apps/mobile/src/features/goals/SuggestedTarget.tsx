@@ -8,6 +8,7 @@ import {
   usualAmountOf,
 } from '@health/domain/goals/typedGoal';
 import { toTypedQuantity } from '@health/domain/input/quantityInput';
+import { metrics } from '@health/domain/metrics/catalogue';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -24,7 +25,12 @@ interface Props {
 function describeUsual(setting: GoalFormSetting): string {
   const { metric, formats } = setting;
   const usual = usualAmountOf(setting);
-  if (!usual) return 'You have no recent days to go by yet.';
+  if (!usual) {
+    const sourceHint = metrics[metric].devices.includes('watch')
+      ? ' Wear a paired watch to record some.'
+      : '';
+    return `You have no recent days to go by yet.${sourceHint}`;
+  }
   const { judgedOn } = goalMetrics[metric];
   const amount = amountText(metric, usual, formats);
   return judgedOn === 'trend'
@@ -47,8 +53,10 @@ export function SuggestedTarget({ form, timing, setting }: Props): ReactNode {
 
   return (
     <Card>
-      <Text variant="label">{describeUsual(setting)}</Text>
-      {suggestion && <Text variant="caption">{suggestion.reason}</Text>}
+      {suggestion && <Text variant="label">Suggested target</Text>}
+      <Text variant="caption">
+        {describeUsual(setting)} {suggestion?.reason}
+      </Text>
       {suggestion && (
         <Button
           label={`Use ${targetText(metric, suggestion, formats)}`}
