@@ -1,7 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 import { metricRule, readQuantity } from '../input/quantityInput';
-import { metrics, partnerOf } from '../metrics/catalogue';
 import { readTime } from '../input/timeInput';
+import { metrics, partnerOf } from '../metrics/catalogue';
 import { fail, type Result, succeed } from '../result';
 import { daysBetween, isLocalDay } from '../time/localDay';
 import type { GoalMetricId } from './goalMetrics';

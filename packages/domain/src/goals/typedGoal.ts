@@ -1,6 +1,6 @@
 import { toTypedQuantity, type TypedQuantity } from '../input/quantityInput';
-import { partnerOf } from '../metrics/catalogue';
 import { toTypedTime } from '../input/timeInput';
+import { partnerOf } from '../metrics/catalogue';
 import { addDays, isLocalDay, type LocalDay } from '../time/localDay';
 import { addsUp, type Goal, type GoalPeriod } from './goal';
 import { type Direction, type GoalMetricId, goalMetrics } from './goalMetrics';
