@@ -16,6 +16,10 @@ import { createValueArbitrary } from './arbitraries';
 const server = await startTestServer();
 const user = await server.signUp();
 
+const STAMP = createWeightRecord('a').stamp;
+const createTableBody = (fields, rows) => ({
+  tables: [{ entity: 'measurements', deleted: false, fields, rows }],
+});
 const GZIP_HEADERS = { 'content-encoding': 'gzip' };
 const oversizedJson = JSON.stringify({ records: [], padding: 'x'.repeat(defaultLimits.bodyBytes) });
 const createErrorBody = (code: string) => ({ error: { code, message: expect.any(String) } });
@@ -27,6 +31,9 @@ test.each([
   ['an empty body', '', {}, 400, 'invalid'],
   ['a null body', 'null', {}, 400, 'invalid'],
   ['a __proto__ key', '{"records":[],"__proto__":{}}', {}, 400, 'invalid'],
+  ['a __proto__ table field', createTableBody(['id', '__proto__'], [[STAMP, 'a', {}]]), {}, 400, 'invalid'],
+  ['a table row without an id', createTableBody(['id'], [[STAMP]]), {}, 400, 'invalid'],
+  ['a table row with a malformed stamp', createTableBody(['id'], [[1, 'a']]), {}, 400, 'invalid'],
   ['invalid UTF-8', Buffer.from([0x7b, 0xff, 0xfe, 0x7d]), {}, 400, 'invalid'],
   ['nesting just over the limit', createNestedJson(defaultLimits.nesting + 1), {}, 400, 'invalid'],
   ['nesting 100,000 deep', createNestedJson(100_000), {}, 400, 'invalid'],

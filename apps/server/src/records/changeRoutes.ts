@@ -1,9 +1,8 @@
-import { choiceField, idField, instantField } from '@health/domain/entities/fields';
+import { choiceField, instantField } from '@health/domain/entities/fields';
 import { acceptPush } from '@health/sync/ledger/acceptPush';
-import { CURSOR_PATTERN, progressAt } from '@health/sync/ledger/cursor';
+import { progressAt } from '@health/sync/ledger/cursor';
 import { readChanges } from '@health/sync/ledger/readChanges';
-import { STAMP_PATTERN } from '@health/sync/records/stamp';
-import { MAX_BATCH_RECORDS, type Push, refusalReasons } from '@health/sync/remote/remoteStore';
+import { MAX_BATCH_RECORDS, refusalReasons } from '@health/sync/remote/remoteStore';
 import type { FastifyInstance } from 'fastify';
 import { array, number, object, string } from 'yup';
 import type { Dependencies } from '../dependencies';
@@ -11,19 +10,13 @@ import { ApiError } from '../http/errors';
 import { userParams } from '../http/guards';
 import { route } from '../http/route';
 import { withLedger } from './postgresLedger';
+import { cursorField, parsePush, pushBody, recordsField, stampField } from './pushBody';
 import { limitField } from './queryFields';
 import { writeRules } from './writeRules';
 
-const cursor = string().matches(CURSOR_PATTERN);
-const stamp = string().matches(STAMP_PATTERN).required();
 const index = number().integer().required();
-const records = array(
-  object({ entity: idField.required(), id: idField.required(), stamp, data: object().nullable().defined() }),
-)
-  .max(MAX_BATCH_RECORDS)
-  .required();
 const progress = object({
-  cursor: cursor.required(),
+  cursor: cursorField.required(),
   remaining: number().integer().required(),
   now: instantField.required(),
 });
@@ -35,16 +28,17 @@ export function changeRoutes(app: FastifyInstance, dependencies: Dependencies): 
   route(app, 'POST', '/users/:uid/changes', {
     summary: 'Push a batch of records. It is answered record by record, and may be repeated',
     params: userParams,
-    body: object({ records, cursor }),
+    body: pushBody,
     reply: progress.shape({
       refused: array(
         object({ index, reason: choiceField(refusalReasons).required(), message: string().required() }),
       ).required(),
-      early: array(object({ index, stamp })).required(),
+      early: array(object({ index, stamp: stampField })).required(),
     }),
     async handle({ caller, body }) {
+      const push = parsePush(body);
       const reply = await withLedger(dependencies, caller.uid, 'write', (ledger) =>
-        acceptPush(ledger, body as Push, rules),
+        acceptPush(ledger, push, rules),
       );
       if (!reply.ok) throw new ApiError(reply.failure);
       return reply.value;
@@ -54,8 +48,8 @@ export function changeRoutes(app: FastifyInstance, dependencies: Dependencies): 
   route(app, 'GET', '/users/:uid/changes', {
     summary: 'Pull the next page of changes. With no cursor, start from the profile and the latest day',
     params: userParams,
-    query: object({ cursor, limit: limitField }),
-    reply: progress.shape({ records }),
+    query: object({ cursor: cursorField, limit: limitField }),
+    reply: progress.shape({ records: recordsField.required() }),
     async handle({ caller, query }) {
       // Nearly every poll finds nothing, which the token's lookup has already shown.
       const current = progressAt(caller.head, { seq: caller.head.seq }, now());

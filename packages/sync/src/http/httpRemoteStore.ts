@@ -1,8 +1,9 @@
 import { fail, type Result } from '@health/domain/result';
 import { MINUTE_MS } from '@health/domain/time/durations';
+import type { Keyring } from '../auth/keyring';
 import { type Progress, type RemoteFailure, type RemoteStore, sessionEnds } from '../remote/remoteStore';
 import { type ApiCall, callApi } from './callApi';
-import type { Keyring } from '../auth/keyring';
+import { packRecords } from './recordTables';
 
 const reasons = [...sessionEnds, 'tooFast', 'historyChanged', 'tooLarge', 'invalid'] as const;
 
@@ -28,7 +29,8 @@ export function httpRemoteStore(serverUrl: string, keyring: Keyring, uid: string
   }
 
   return {
-    push: (body, signal) => call({ method: 'POST', url, body, signal }),
+    push: ({ records, cursor }, signal) =>
+      call({ method: 'POST', url, body: { tables: packRecords(records), cursor }, signal }),
     pull: (cursor, signal) => call({ method: 'GET', url: cursor ? `${url}?cursor=${cursor}` : url, signal }),
   };
 }

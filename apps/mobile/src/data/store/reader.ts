@@ -1,60 +1,59 @@
 import type { Identified, Table } from '@health/domain/entities/definition';
 import { recordKey, type SyncRecord } from '@health/sync/records/record';
+import type { Stamp } from '@health/sync/records/stamp';
 import { type Database, Q } from '@nozbe/watermelondb';
-import type { Clause } from '@nozbe/watermelondb/QueryDescription';
+import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
+import type { SqlStatement } from './sql';
 import type { Reader } from './store';
 import { tombstones } from './systemTables';
 
-interface Row {
-  id: string;
-  body: string;
-  stamp: string;
-}
-
 export const ID_IS_LISTED = 'id in (select value from json_each(?))';
 
-const withIds = (table: Table, ids: readonly string[], condition = 'true'): Clause =>
-  Q.unsafeSqlQuery(`select id, body, stamp from "${table.name}" where ${ID_IS_LISTED} and ${condition}`, [
-    JSON.stringify(ids),
-  ]);
+const selectByIds = (table: Table, ids: readonly string[], condition = 'true'): SqlStatement => [
+  `select * from "${table.name}" where ${ID_IS_LISTED} and ${condition}`,
+  [JSON.stringify(ids)],
+];
 
-/** Reads raw rows: WatermelonDB keeps every model it builds, so the heap would grow with history. */
+/** Reads raw rows: WatermelonDB caches every model that it builds, so the heap would grow with history. */
 export function createReader(database: Database): Reader {
-  const rows = (table: Table, ...clauses: Clause[]): Promise<Row[]> =>
-    database.get(table.name).query(clauses).unsafeFetchRaw() as Promise<Row[]>;
+  /** Returns `jsonExpression` of each row. One JSON array crosses the native boundary faster than many rows. */
+  async function fetchJson<Item>(
+    table: Table,
+    jsonExpression: string,
+    [sql, args]: SqlStatement,
+  ): Promise<Item[]> {
+    const clause = Q.unsafeSqlQuery(`select group_concat(${jsonExpression}) as items from (${sql})`, args);
+    const [row] = (await database.get(table.name).query(clause).unsafeFetchRaw()) as {
+      items: string | null;
+    }[];
+    return JSON.parse(`[${row?.items ?? ''}]`) as Item[];
+  }
 
-  const list = async <Value extends Identified>(
-    table: Table<Value>,
-    ...clauses: Clause[]
-  ): Promise<Value[]> => (await rows(table, ...clauses)).map(({ body }) => JSON.parse(body) as Value);
-
-  const getMany = async <Value extends Identified>(
-    table: Table<Value>,
-    ids: readonly string[],
-  ): Promise<Value[]> =>
-    ids.length === 0 ? [] : list(table, withIds(table, ids, `_status is not 'deleted'`));
+  const getMany: Reader['getMany'] = async (table, ids) =>
+    ids.length === 0 ? [] : fetchJson(table, 'body', selectByIds(table, ids, `_status is not 'deleted'`));
 
   return {
-    list,
+    // SQLite feeds group_concat in the order of a sorted subquery.
+    list: (table, ...clauses) =>
+      fetchJson(table, 'body', encodeQuery(database.get(table.name).query(clauses).serialize())),
     getMany,
     get: async (table, id) => (await getMany(table, [id]))[0],
     count: (table, ...clauses) => database.get(table.name).query(clauses).fetchCount(),
     async getRecords(entity, ids) {
-      const [stored, deleted] = await Promise.all([
-        rows(entity, withIds(entity, ids)),
+      const [versions, deletions] = await Promise.all([
+        fetchJson<[Stamp, Identified]>(
+          entity,
+          `'[' || json_quote(stamp) || ',' || body || ']'`,
+          selectByIds(entity, ids),
+        ),
         getMany(
           tombstones,
           ids.map((id) => recordKey(entity.name, id)),
         ),
       ]);
       return [
-        ...stored.map(({ id, stamp, body }): SyncRecord => ({
-          entity: entity.name,
-          id,
-          stamp,
-          data: JSON.parse(body) as Identified,
-        })),
-        ...deleted.map(({ recordId, stamp }): SyncRecord => ({
+        ...versions.map(([stamp, data]): SyncRecord => ({ entity: entity.name, id: data.id, stamp, data })),
+        ...deletions.map(({ recordId, stamp }): SyncRecord => ({
           entity: entity.name,
           id: recordId,
           stamp,

@@ -1,6 +1,7 @@
 import { createWeight, createWeightRecord } from '@health/dev/sync/sampleRecords';
 import { measurements } from '@health/domain/readings/measurement';
 import { DAY_MS } from '@health/domain/time/durations';
+import { Q } from '@nozbe/watermelondb';
 import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { testPorts } from '../../../../../test/support/testPhone';
@@ -77,6 +78,18 @@ test('a save does not revive a deleted record', async () => {
 test.each(['\u0000', '\ud83d', `'"; --`, '😀\n'])('the note %j is stored unchanged', async (note) => {
   await saveWeights([createWeight('a', { note })]);
   expect((await store.get(measurements, 'a')).note).toBe(note);
+});
+
+test.each([
+  { clauses: [Q.sortBy('day')], expectedIds: ['b', 'c', 'a'] },
+  { clauses: [Q.sortBy('day', Q.desc)], expectedIds: ['a', 'c', 'b'] },
+  { clauses: [Q.where('metric', 'weight'), Q.sortBy('day', Q.desc), Q.take(2)], expectedIds: ['a', 'c'] },
+])('list keeps the sort order $expectedIds', async ({ clauses, expectedIds }) => {
+  const dayNumbers = { a: 3, b: 1, c: 2 };
+  await saveWeights(
+    Object.entries(dayNumbers).map(([id, day]) => createWeight(id, { takenAt: day * DAY_MS })),
+  );
+  expect((await store.list(measurements, ...clauses)).map(({ id }) => id)).toEqual(expectedIds);
 });
 
 test('an observer receives an edit to an existing row', async () => {
