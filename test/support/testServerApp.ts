@@ -1,7 +1,7 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { simulatedGps } from '@health/dev/activities/simulatedGps';
+import { createSimulatedGps } from '@health/dev/activities/simulatedGps';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
 import { simulatedBackgroundWork } from '@health/dev/devices/simulatedBackgroundWork';
 import { manualClock } from '@health/dev/node/manualClock';
@@ -23,7 +23,7 @@ export function createTestApp(server) {
     notifier: benchNotifier(corePorts.clock),
     radio: simulatedRadio(),
     backgroundWork: simulatedBackgroundWork(),
-    location: simulatedGps(corePorts.clock),
+    location: createSimulatedGps(corePorts.clock),
     restAids: { keepScreenOn: () => () => undefined, vibrate: () => undefined },
     reportPrinter: {
       offer: async () => void temporaryFiles.add('report'),

@@ -69,6 +69,24 @@ test('a later automatic write does not overwrite an edit', async () => {
   expect((await store.get(measurements, 'a')).value).toBe(71);
 });
 
+async function amendEditNextDay() {
+  await saveWeights([createWeight('a', { value: 71 })]);
+  ports.clock.advance(DAY_MS);
+  await store.write((transaction) => transaction.amend(measurements, [createWeight('a', { value: 72 })]));
+}
+
+test('an amendment replaces the edit that it follows', async () => {
+  await amendEditNextDay();
+  expect((await store.get(measurements, 'a')).value).toBe(72);
+});
+
+test('an amendment loses to an edit made after the version that it follows', async () => {
+  const laterEdit = createWeightRecord('a', { value: 73 }, { at: ports.clock.now() + 1000 });
+  await amendEditNextDay();
+  await store.write((transaction) => transaction.receive(measurements, [laterEdit]));
+  expect((await store.get(measurements, 'a')).value).toBe(73);
+});
+
 test('a save does not revive a deleted record', async () => {
   await store.write((transaction) => transaction.remove(measurements, ['a']));
   await saveWeights([createWeight('a')]);

@@ -20,6 +20,8 @@ export interface Transaction extends Reader {
   save<Value extends Identified>(entity: Entity<Value>, values: readonly Value[], author?: Author): void;
   /** An automatic write that leaves alone any id already stored or deleted. */
   saveIfNew<Value extends Identified>(entity: Entity<Value>, values: readonly Value[]): void;
+  /** An automatic update that wins over the stored version, even a user's edit, and loses to any later edit. */
+  amend<Value extends Identified>(entity: Entity<Value>, values: readonly Value[]): void;
   /** Leaves permanent tombstones. */
   remove(entity: Entity, ids: readonly string[]): void;
   /** Merges versions that came from the server, without queueing them again. */

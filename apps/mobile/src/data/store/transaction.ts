@@ -1,7 +1,7 @@
 import type { Entity, Identified, LocalTable } from '@health/domain/entities/definition';
 import { mergeRecords, sameData } from '@health/sync/records/merge';
 import type { SyncRecord } from '@health/sync/records/record';
-import { type Author, stampAfter } from '@health/sync/records/stamp';
+import { type Author, parseStamp, stampAfter } from '@health/sync/records/stamp';
 import { Batch } from './batch';
 import { type LocalWrites, prepareLocalWrites } from './localWrites';
 import { prepareRecordWrites, type RecordWrite } from './recordWrites';
@@ -45,6 +45,18 @@ export function beginTransaction(
     return { id, apply, local: true };
   }
 
+  /** Keeps the stored version's author, and is stamped 1 ms after it. */
+  function createAmendment(entity: Entity, data: Identified): RecordWrite {
+    const automaticWrite = edit(entity, data.id, data, 'automatic');
+    const apply = (stored: SyncRecord | undefined): SyncRecord => {
+      if (!stored) return automaticWrite.apply(stored);
+      const stamp = stampAfter(stored.stamp, { ...parseStamp(stored.stamp), node: writer.node });
+      const amended = { ...stored, data, stamp };
+      return sameData(stored, amended) ? stored : mergeRecords(stored, amended, entity);
+    };
+    return { ...automaticWrite, apply };
+  }
+
   const ifNew = (write: RecordWrite): RecordWrite => ({
     ...write,
     apply: (held) => held ?? write.apply(held),
@@ -61,6 +73,11 @@ export function beginTransaction(
       addRecordWrites(
         entity,
         values.map((value) => ifNew(edit(entity, value.id, value, 'automatic'))),
+      ),
+    amend: (entity, values) =>
+      addRecordWrites(
+        entity,
+        values.map((value) => createAmendment(entity, value)),
       ),
     remove: (entity, ids) =>
       addRecordWrites(

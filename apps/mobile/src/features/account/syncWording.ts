@@ -15,6 +15,21 @@ export const refusalWords: Record<Refusal['reason'], string> = {
 const recordNames: Record<string, string> = {
   profiles: 'Profile',
   measurements: 'Reading',
+  devices: 'Device',
+  deviceUsers: 'Device setting',
+  sampleChunks: 'Watch or band data',
+  sleepNights: 'Sleep',
+  activitySessions: 'Activity',
+  activityRoutes: 'Route',
+  deletedSessions: 'Deleted activity',
+  foodEntries: 'Food entry',
+  ownFoods: 'Your own food',
+  recipes: 'Recipe',
+  goals: 'Goal',
+  guidanceSteps: 'Guidance step',
+  homeWeeks: 'Week of home readings',
+  markers: 'Chart marker',
+  imports: 'Import',
 };
 
 export const recordNameOf = (entity: string): string => recordNames[entity] ?? 'Other data';
