@@ -1,6 +1,5 @@
-import { DAY_MS, SECOND_MS } from '../time/durations';
-import { dayOfWallTime } from '../time/localDay';
-import { wallTimeOf } from '../time/moment';
+import { groupBy } from '../lists';
+import { dayOfWallTime, localDayOf, midnightOf } from '../time/localDay';
 import {
   type Sample,
   type SampleOrigin,
@@ -11,17 +10,19 @@ import {
 } from './sample';
 import { type SampleChunk, uniteSamples } from './sampleChunk';
 import { encodeSamples, SAMPLE_CODEC_VERSION } from './sampleCodec';
+import { concatSamples, splitIntoRuns } from './sampleRuns';
 
 const LATEST_AT = Date.UTC(2199, 0, 1);
+const RESOLUTION_MS = 1000;
 
-/** Possible values only, as whole numbers at whole seconds, in order. */
-function tidy(stream: Stream, samples: readonly Sample[]): readonly Sample[] {
+/** Drops out-of-bounds samples, rounds values and timestamps, sorts, and removes duplicates. */
+function normalizeSamples(stream: Stream, samples: readonly Sample[]): readonly Sample[] {
   const { min, max } = streamBounds[stream];
   const kept: Sample[] = [];
   let lastAt = -Infinity;
   let ordered = true;
   for (const sample of samples) {
-    const at = Math.floor(sample.at / SECOND_MS) * SECOND_MS;
+    const at = Math.floor(sample.at / RESOLUTION_MS) * RESOLUTION_MS;
     const value = Math.round(sample.value);
     if (!(value >= min && value <= max && at >= 0 && at < LATEST_AT)) continue;
     kept.push(at === sample.at && value === sample.value ? sample : { ...sample, at, value });
@@ -36,25 +37,11 @@ function packStream(
   stream: Stream,
   samples: readonly Sample[],
 ): SampleChunk[] {
-  const days: { midnightAt: number; samples: Sample[]; earliest: number; latest: number }[] = [];
-  let day = days[0];
-  for (const sample of tidy(stream, samples)) {
-    const wallTime = wallTimeOf(sample);
-    if (!day || sample.at >= day.midnightAt + DAY_MS) {
-      day = {
-        midnightAt: sample.at - (sample.at % DAY_MS),
-        samples: [],
-        earliest: wallTime,
-        latest: wallTime,
-      };
-      days.push(day);
-    }
-    day.samples.push(sample);
-    if (wallTime < day.earliest) day.earliest = wallTime;
-    if (wallTime > day.latest) day.latest = wallTime;
-  }
-  return days.map(({ midnightAt, samples: own, earliest, latest }) => {
-    const utcDay = dayOfWallTime(midnightAt);
+  const runsByUtcDay = groupBy(splitIntoRuns(normalizeSamples(stream, samples)), ([{ at }]) =>
+    dayOfWallTime(at),
+  );
+  return [...runsByUtcDay].map(([utcDay, runs]) => {
+    const localDays = runs.map(([first]) => localDayOf(first)).sort();
     return {
       id: `${utcDay}:${stream}:${sourceId}`,
       version: SAMPLE_CODEC_VERSION,
@@ -62,9 +49,9 @@ function packStream(
       sourceId,
       stream,
       utcDay,
-      firstDay: dayOfWallTime(earliest),
-      lastDay: dayOfWallTime(latest),
-      samples: encodeSamples(own, midnightAt),
+      firstDay: localDays[0] ?? utcDay,
+      lastDay: localDays.at(-1) ?? utcDay,
+      samples: encodeSamples(concatSamples(runs), midnightOf(utcDay)),
       deleted: [],
     };
   });

@@ -2,6 +2,7 @@ import { groupBy } from '../lists';
 import type { Measurement } from '../readings/measurement';
 import { type Sample, sampleSources, startOfMinute, type Stream } from './sample';
 import { type SampleChunk, samplesIn, uniteSamples } from './sampleChunk';
+import { concatSamples } from './sampleRuns';
 import { stepsOfCounter } from './stepMinutes';
 
 const rankOf = ({ source }: SampleChunk): number => sampleSources.indexOf(source);
@@ -25,7 +26,7 @@ export function unpackSamples(chunks: readonly SampleChunk[], stream: Stream): S
     .sort((a, b) => rankOf(a) - rankOf(b) || (a.sourceId + a.utcDay < b.sourceId + b.utcDay ? -1 : 1));
   return [...groupBy(ranked, (chunk) => chunk.sourceId + chunk.stream).values()]
     .map((own) => {
-      const samples = ([] as Sample[]).concat(...own.map(samplesIn));
+      const samples = concatSamples(own.map(samplesIn));
       return own[0].stream === 'stepCounter' ? stepsOfCounter(samples) : samples;
     })
     .reduce(fillGaps, []);

@@ -1,0 +1,31 @@
+import { DAY_MS, MINUTE_MS } from '../time/durations';
+import type { Sample } from './sample';
+
+export type SampleRun = [Sample, ...Sample[]];
+
+const getNextMidnightAt = (at: number, offsetMs: number): number =>
+  (Math.floor((at + offsetMs) / DAY_MS) + 1) * DAY_MS - offsetMs;
+
+/**
+ * Splits sorted `samples` into runs that share a UTC day, a local day and a UTC offset.
+ * Callers then do calendar arithmetic once per run instead of once per sample.
+ */
+export function splitIntoRuns(samples: readonly Sample[]): SampleRun[] {
+  const runs: SampleRun[] = [];
+  let run: SampleRun | undefined;
+  let runEndAt = 0;
+  for (const sample of samples) {
+    const { at, utcOffsetMin } = sample;
+    if (run && at < runEndAt && utcOffsetMin === run[0].utcOffsetMin) {
+      run.push(sample);
+    } else {
+      run = [sample];
+      runs.push(run);
+      runEndAt = Math.min(getNextMidnightAt(at, 0), getNextMidnightAt(at, utcOffsetMin * MINUTE_MS));
+    }
+  }
+  return runs;
+}
+
+/** `concat` copies whole arrays, whereas `flat` visits every element. */
+export const concatSamples = (lists: readonly Sample[][]): Sample[] => ([] as Sample[]).concat(...lists);
