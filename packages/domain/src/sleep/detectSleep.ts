@@ -1,7 +1,8 @@
 import { overlaps, type Span } from '../activities/span';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { localDayOf } from '../time/localDay';
-import { MOVEMENT_EPOCH_S, type Sample, within } from '../wearables/sample';
+import { MOVEMENT_EPOCH_S, type Sample } from '../wearables/sample';
+import { sliceSpan } from '../wearables/sampleRuns';
 import { EPOCH_MS, findRest, LONGEST_RESTLESS_MS } from './findRest';
 import { scoreSleep } from './scoreSleep';
 import type { SleepNight } from './sleepNight';
@@ -17,8 +18,8 @@ const ID_SLOT_MS = 30 * MINUTE_MS;
 function inBedAround(rest: Span, walked: readonly Sample[]): Span {
   const startAt = rest.startAt - SETTLING_MS;
   const endAt = Math.min(rest.endAt + SETTLING_MS, startAt + DAY_MS);
-  const lastBefore = within(walked, { startAt, endAt: rest.startAt }).at(-1);
-  const [firstAfter] = within(walked, { startAt: rest.endAt, endAt });
+  const lastBefore = sliceSpan(walked, { startAt, endAt: rest.startAt }).at(-1);
+  const [firstAfter] = sliceSpan(walked, { startAt: rest.endAt, endAt });
   return { startAt: lastBefore ? lastBefore.at + MINUTE_MS : startAt, endAt: firstAfter?.at ?? endAt };
 }
 
@@ -63,7 +64,7 @@ export function detectSleep(
   const walked = steps.filter(({ value }) => value > 0);
   const sleeps = rests
     .filter((rest) => overlaps(rest, reach))
-    .flatMap((rest) => sleepIn(within(movement, inBedAround(rest, walked))));
+    .flatMap((rest) => sleepIn(sliceSpan(movement, inBedAround(rest, walked))));
   return { sleeps, unworn: lifeless };
 }
 

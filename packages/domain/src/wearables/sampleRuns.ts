@@ -1,3 +1,4 @@
+import type { Span } from '../activities/span';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import type { Sample } from './sample';
 
@@ -29,3 +30,19 @@ export function splitIntoRuns(samples: readonly Sample[]): SampleRun[] {
 
 /** `concat` copies whole arrays, whereas `flat` visits every element. */
 export const concatSamples = (lists: readonly Sample[][]): Sample[] => ([] as Sample[]).concat(...lists);
+
+/** Binary search for the index of the first of the sorted `samples` at or after `at`. */
+function findLowerBound(samples: readonly Sample[], at: number): number {
+  let low = 0;
+  let high = samples.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((samples[middle]?.at ?? Infinity) < at) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** `samples` must be sorted. */
+export const sliceSpan = (samples: readonly Sample[], { startAt, endAt }: Span): Sample[] =>
+  samples.slice(findLowerBound(samples, startAt), findLowerBound(samples, endAt));

@@ -1,8 +1,13 @@
+import { sum } from '../lists';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
 import { type Moment, wallTimeOf } from '../time/moment';
 import { type Sample, startOfMinute } from './sample';
 
 const MAX_STEPS_PER_S = 6;
+
+/** The shares for `index` from 0 to `count - 1` are integers that sum to `total`. */
+const getEvenShare = (total: number, count: number, index: number): number =>
+  Math.round((total * (index + 1)) / count) - Math.round((total * index) / count);
 
 /** Shares the steps of an interval among the minutes that it touches, keeping their total exact. */
 export function spreadSteps(start: Moment, endAt: number, steps: number): Sample[] {
@@ -11,7 +16,7 @@ export function spreadSteps(start: Moment, endAt: number, steps: number): Sample
   return Array.from({ length: count }, (_, i) => ({
     at: firstAt + i * MINUTE_MS,
     utcOffsetMin: start.utcOffsetMin,
-    value: Math.round((steps * (i + 1)) / count) - Math.round((steps * i) / count),
+    value: getEvenShare(steps, count, i),
   }));
 }
 
@@ -23,8 +28,29 @@ export function sumByMinute(parts: Iterable<Sample>): Sample[] {
   return [...minutes.values()];
 }
 
-/** Turns readings of a counter that returns to zero at midnight, or on a restart, into steps a minute. */
-export function stepsOfCounter(readings: readonly Sample[]): Sample[] {
+/**
+ * A counter does not say when in an interval its steps were taken. Steps that another source counted in the
+ * interval are therefore subtracted, and only the remainder goes to the minutes that the other source missed.
+ */
+function subtractCountedSteps(interval: Sample[], countedByMinute: ReadonlyMap<number, number>): Sample[] {
+  const uncovered = interval.filter(({ at }) => !countedByMinute.has(at));
+  if (uncovered.length === interval.length) return interval;
+  const remainder = Math.max(0, sum(interval.map(({ at, value }) => value - (countedByMinute.get(at) ?? 0))));
+  return uncovered.map((minute, index) => ({
+    ...minute,
+    value: getEvenShare(remainder, uncovered.length, index),
+  }));
+}
+
+/**
+ * Converts readings of a counter that resets at midnight or on a restart into steps per minute.
+ * `countedSteps` are the minute samples of higher-priority sources.
+ */
+export function convertCounterToSteps(
+  readings: readonly Sample[],
+  countedSteps: readonly Sample[],
+): Sample[] {
+  const countedByMinute = new Map(countedSteps.map(({ at, value }) => [at, value]));
   const parts: Sample[][] = [];
   let last: Sample | undefined;
   for (const reading of readings) {
@@ -36,7 +62,8 @@ export function stepsOfCounter(readings: readonly Sample[]): Sample[] {
     // More steps than fit since the restart: the count is an old one, read by a phone whose clock differs.
     if (restarted && reading.value > (MAX_STEPS_PER_S * (reading.at - from.at + MINUTE_MS)) / SECOND_MS)
       continue;
-    parts.push(spreadSteps(from, reading.at, restarted ? reading.value : reading.value - from.value));
+    const interval = spreadSteps(from, reading.at, restarted ? reading.value : reading.value - from.value);
+    parts.push(subtractCountedSteps(interval, countedByMinute));
     last = reading;
   }
   return sumByMinute(parts.flat());

@@ -3,7 +3,7 @@ import type { Measurement } from '../readings/measurement';
 import { type Sample, sampleSources, startOfMinute, type Stream } from './sample';
 import { type SampleChunk, samplesIn, uniteSamples } from './sampleChunk';
 import { concatSamples } from './sampleRuns';
-import { stepsOfCounter } from './stepMinutes';
+import { convertCounterToSteps } from './stepMinutes';
 
 const rankOf = ({ source }: SampleChunk): number => sampleSources.indexOf(source);
 
@@ -24,12 +24,13 @@ export function unpackSamples(chunks: readonly SampleChunk[], stream: Stream): S
   const ranked = chunks
     .filter((chunk) => stored.includes(chunk.stream))
     .sort((a, b) => rankOf(a) - rankOf(b) || (a.sourceId + a.utcDay < b.sourceId + b.utcDay ? -1 : 1));
-  return [...groupBy(ranked, (chunk) => chunk.sourceId + chunk.stream).values()]
-    .map((own) => {
-      const samples = concatSamples(own.map(samplesIn));
-      return own[0].stream === 'stepCounter' ? stepsOfCounter(samples) : samples;
-    })
-    .reduce(fillGaps, []);
+  let merged: Sample[] = [];
+  for (const sourceChunks of groupBy(ranked, (chunk) => chunk.sourceId + chunk.stream).values()) {
+    const samples = concatSamples(sourceChunks.map(samplesIn));
+    const isCounter = sourceChunks[0].stream === 'stepCounter';
+    merged = fillGaps(merged, isCounter ? convertCounterToSteps(samples, merged) : samples);
+  }
+  return merged;
 }
 
 /** Single imported rates count in the minutes that no chunk covers. */
