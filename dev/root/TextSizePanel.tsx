@@ -1,5 +1,6 @@
 import { maxFontScales, textStyles, type TextVariant } from '@health/mobile/src/ui/typography';
 import type { ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 import { BenchSection } from './controls';
 
 const LARGE_FONT_SCALE = 2;
@@ -31,6 +32,9 @@ function createLargeTextStyleSheet(): CSSStyleSheet {
 
 function setLargeText(isEnabled: boolean): void {
   document.adoptedStyleSheets = isEnabled ? [createLargeTextStyleSheet()] : [];
+  // The resize event schedules a render of each useWindowDimensions() caller, which then reads `fontScale`.
+  visualViewport?.dispatchEvent(new Event('resize'));
+  Dimensions.get('window').fontScale = isEnabled ? LARGE_FONT_SCALE : 1;
 }
 
 /** Stands in for the phone's text size setting, which react-native-web does not implement. */

@@ -5,6 +5,7 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { type ColorName, space } from './theme';
 import { type PressHandler, Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
   title: string;
@@ -30,12 +31,13 @@ export function ListRow({
   trailing,
   children,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconDisc name={icon} color={iconColor} />}
+      {icon && !isLargeText && <IconDisc name={icon} color={iconColor} />}
       <Stack gap="xs" grow>
         <Row wrap justify="space-between">
-          <View style={styles.words}>
+          <View style={[styles.textColumn, { flexBasis: isLargeText ? 'auto' : '50%' }]}>
             <Text variant="strong">{title}</Text>
             {subtitle ? (
               <Text variant="caption" color="muted">
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.m,
     paddingHorizontal: space.l,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  textColumn: { flexGrow: 1, flexShrink: 1 },
 });

@@ -43,7 +43,12 @@ export function createDateFormats(locale: string): DateFormats {
     day,
     time,
     relativeDay,
-    relativeMoment: (moment, today) => `${relativeDay(localDayOf(moment), today)}, ${time(moment)}`,
+    relativeMoment(moment, today) {
+      const date = localDayOf(moment);
+      // After westward travel a past moment can be dated after `today`, where "Tomorrow" would be misleading.
+      const dateText = date > today ? day(date, 'weekdayDayMonth') : relativeDay(date, today);
+      return `${dateText}, ${time(moment)}`;
+    },
     dayRange({ from, until }) {
       const last = addDays(until, -1);
       return from === last

@@ -3,6 +3,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle';
 import { SyncBanner } from '../account/SyncBanner';
+import { WorkoutBanner } from '../activities/WorkoutBanner';
 import { DeviceBanners } from '../devices/DeviceBanners';
 import { HomeWeekCard } from '../doctor/HomeWeekCard';
 import { AddReadingSheet } from '../metrics/AddReadingSheet';
@@ -35,6 +36,7 @@ export function DashboardHeader({ onSync }: { onSync: () => Promise<unknown> }):
           onPress={() => navigation.navigate('Goals')}
         />
       </Row>
+      <WorkoutBanner />
       <SyncBanner />
       <DeviceBanners />
       <HomeWeekCard />

@@ -6,6 +6,7 @@ import { Input } from '../../ui/forms/Input';
 import { type FieldProps, useField } from '../../ui/forms/useValidatedForm';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const parts = [
   { part: 'day', label: 'Day', digits: 2 },
@@ -16,11 +17,12 @@ const parts = [
 /** Typed, because scrolling a calendar back seventy years is slow. */
 export function BirthDateField<Typed extends FieldValues, Valid>(props: FieldProps<Typed, Valid>): ReactNode {
   const { value, error, onChange, attach } = useField<TypedDate, Typed, Valid>(props);
+  const isLargeText = useIsLargeText();
   return (
     <FieldFrame label={props.label} error={error}>
-      <Row align="flex-end">
+      <Row align="flex-end" wrap>
         {parts.map(({ part, label, digits }) => (
-          <Stack key={part} gap="xs" style={{ flex: digits + 4 }}>
+          <Stack key={part} gap="xs" style={{ flex: digits + 4, minWidth: isLargeText ? '45%' : 0 }}>
             <Text variant="caption" color="muted">
               {label}
             </Text>

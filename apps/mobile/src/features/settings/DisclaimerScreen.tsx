@@ -1,3 +1,4 @@
+import { guidanceSources } from '@health/domain/guidance/sources';
 import { sources } from '@health/domain/metrics/sources';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
@@ -6,14 +7,16 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { Disclaimer, SleepNotice } from '../profile/Disclaimer';
 
+const allSources = [...new Set([...Object.values(sources), ...Object.values(guidanceSources)])];
+
 export function DisclaimerScreen(): ReactNode {
   return (
     <Screen>
       <Disclaimer />
       <SleepNotice />
-      <Section title="Where the ranges come from">
+      <Section title="Where the ranges and advice come from">
         <Card>
-          {Object.values(sources).map((source) => (
+          {allSources.map((source) => (
             <Text key={source} variant="caption" color="muted">
               {source}
             </Text>

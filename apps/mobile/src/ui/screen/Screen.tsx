@@ -16,6 +16,8 @@ export function Screen({ footer, onRefresh, children }: Props): ReactNode {
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
+        // Lets a hardware keyboard scroll a screen that has no controls.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, padding: space.l, gap: space.m }}
         refreshControl={refreshControl}
