@@ -41,7 +41,12 @@ function beforeFirstCheck(stamp: WallTime, check: ClockCheck, zone: Zone): Insta
   ];
 }
 
-function betweenChecks(stamp: WallTime, from: ClockCheck, until: ClockCheck, zone: Zone): Instant[] {
+function listInstantsBetweenChecks(
+  stamp: WallTime,
+  from: ClockCheck,
+  until: ClockCheck,
+  zone: Zone,
+): Instant[] {
   const [startMs, endMs] = [aheadAfter(from, until), until.aheadMs];
   if (startMs === undefined) return beforeFirstCheck(stamp, until, zone);
   const unchanged = { at: stamp - startMs, trusted: wasEverSet(startMs, from) };
@@ -56,10 +61,10 @@ function betweenChecks(stamp: WallTime, from: ClockCheck, until: ClockCheck, zon
     ];
 
   const changed = { at: stamp - endMs, trusted: wasEverSet(endMs, until) };
-  // Nobody moves a clock to summer or winter time before the day comes.
-  const tooEarly =
+  // The likeliest instant goes last. A clock is rarely changed to summer or winter time ahead of the transition.
+  const precedesTransition =
     agree(endMs, localAheadMs(until)) && zone.utcOffsetMinAt(changed.at) !== until.utcOffsetMin;
-  return tooEarly ? [unchanged] : [unchanged, changed];
+  return precedesTransition ? [changed, unchanged] : [unchanged, changed];
 }
 
 /** Every moment, up to the reading's arrival, at which the device's clock could have shown this stamp. */
@@ -76,7 +81,7 @@ export function possibleTimes(
     // After a flight, a stored reading keeps the zone that its clock was in.
     const place = from ?? until;
     const travelled = zone.utcOffsetMinAt(place.at) !== place.utcOffsetMin;
-    return (from ? betweenChecks(stamp, from, until, zone) : beforeFirstCheck(stamp, until, zone))
+    return (from ? listInstantsBetweenChecks(stamp, from, until, zone) : beforeFirstCheck(stamp, until, zone))
       .filter(({ at }) => earliestAt <= at && at <= latestAt)
       .map(({ at, trusted }) => ({
         ...(travelled ? { at, utcOffsetMin: place.utcOffsetMin } : momentAt(at, zone)),

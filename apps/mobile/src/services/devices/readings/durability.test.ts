@@ -2,6 +2,7 @@ import { behaviours } from '@health/dev/devices/measuring/behaviours';
 import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
 import { expect, test } from 'vitest';
 import {
+  setObservable,
   setUpPairedDevice,
   storeMeasurement,
   SYNC_DURATION_MS,
@@ -54,6 +55,23 @@ test('a weight separated from its composition by a disconnection is completed on
   onFirstPacketStored(phone, phone.radio.dropLinks);
   await takeMeasurement(device, weighing({ weight: 70, bodyFatPct: 20, slot: 1 }));
   expect(await phone.listReadings()).toMatchObject([{ values: { weight: 70, bodyFatPct: 20 } }]);
+});
+
+test('deleting a weight also deletes a composition that only another phone received', async () => {
+  const { phone, household, device } = await setUpPairedDevice(behaviours.beurerScale);
+  await phone.syncWithServer();
+  onFirstPacketStored(phone, () => setObservable(phone.radio.switchedOn, false));
+  await takeMeasurement(device, weighing({ weight: 70, bodyFatPct: 20, slot: 1 }));
+  await phone.deleteReading((await phone.listReadings())[0]);
+
+  const secondPhone = await household.addPhone();
+  await secondPhone.syncWithServer();
+  await secondPhone.pairDevice(device);
+  await secondPhone.syncWithServer();
+  expect(household.listServerReadings()).toMatchObject([{ values: { bodyFatPct: 20 } }]);
+
+  await phone.syncWithServer();
+  expect(household.listServerReadings()).toEqual([]);
 });
 
 test('a full disk leaves readings on the device until they can be stored', async () => {
