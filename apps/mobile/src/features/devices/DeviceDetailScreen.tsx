@@ -1,6 +1,5 @@
 import { measuringTypes } from '@health/bluetooth/measuring/measuringDriver';
 import { deviceTypeLabels } from '@health/domain/devices/deviceType';
-import type { DeviceUser } from '@health/domain/devices/deviceUser';
 import { localDayOf } from '@health/domain/time/localDay';
 import { momentAt } from '@health/domain/time/moment';
 import type { ReactNode } from 'react';
@@ -12,47 +11,11 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 import { Spinner } from '../../ui/Spinner';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { useAccount, useUser } from '../shell/contexts';
 import type { ScreenProps } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
+import { DeviceUserSettings } from './DeviceUserSettings';
 import { useForgetDevice } from './useForgetDevice';
-
-function Household({ id, mySlot, otherSlots = [], consentCode, shared = false }: DeviceUser): ReactNode {
-  const { devices } = useAccount();
-  if (mySlot !== undefined && consentCode !== undefined)
-    return (
-      <ListGroup>
-        <ListRow
-          title="Your user number"
-          subtitle="Only this user’s readings are saved."
-          value={String(mySlot)}
-        />
-        <ListRow title="Your code on the scale" value={String(consentCode).padStart(4, '0')} />
-      </ListGroup>
-    );
-  if (mySlot !== undefined || otherSlots.length > 0)
-    return (
-      <ListGroup>
-        <ListRow
-          title="Other users’ readings are left out"
-          subtitle="If you chose the wrong user, you can be asked again at the next sync."
-        >
-          <Button label="Ask me again" variant="secondary" onPress={() => devices.forgetSlot(id)} />
-        </ListRow>
-      </ListGroup>
-    );
-  return (
-    <ListGroup>
-      <SwitchRow
-        title="Shared with others"
-        subtitle="Asks whether each reading is yours, unless the device says whose it is."
-        value={shared}
-        onChange={(next) => devices.setShared(id, next)}
-      />
-    </ListGroup>
-  );
-}
 
 export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDetail'>): ReactNode {
   const { clock } = useAccount().ports;
@@ -90,7 +53,7 @@ export function DeviceDetailScreen({ route, navigation }: ScreenProps<'DeviceDet
       </ListGroup>
       {measuringTypes.includes(device.type) && (
         <Section title="Who uses it">
-          <Household {...user} />
+          <DeviceUserSettings device={device} user={user} />
         </Section>
       )}
       <Section title="Pairing">

@@ -32,7 +32,8 @@ export function FaultNotice({ device, summary }: { device: Device; summary: Sync
   const sentences = [
     failed > 0 && `${device.name} reported ${countOf(failed, 'failed measurement')}.`,
     malformed > 0 && `${countOf(malformed, 'reading')} from ${device.name} arrived incomplete.`,
-    `Nothing was saved for ${failed + malformed === 1 ? 'it' : 'them'}. Measure again, or add what the display shows by hand.`,
+    `Nothing was saved for ${failed + malformed === 1 ? 'it' : 'them'}.`,
+    malformed > 0 ? 'Measure again, or add what the display shows by hand.' : 'Measure again.',
   ];
   return (
     <Notice

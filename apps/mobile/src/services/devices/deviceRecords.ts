@@ -14,7 +14,7 @@ export interface DeviceEdits {
   /** Its readings stay, and so do the user's slot and code, in case it is paired again. */
   forget(deviceId: string): Promise<void>;
   setShared(deviceId: string, shared: boolean): Promise<void>;
-  /** The next readings ask again which user the account's owner is. */
+  /** Clears the slot and consent code, so that the next sync or pairing asks for them again. */
   forgetSlot(deviceId: string): Promise<void>;
   dismissFaults(deviceId: string): Promise<void>;
 }
@@ -94,7 +94,7 @@ export function deviceRecords({ store, ports: { clock } }: AccountContext): Devi
       setShared: (id, shared) => store.write((transaction) => updateDeviceUser(transaction, id, { shared })),
       forgetSlot: (id) =>
         store.write((transaction) =>
-          updateDeviceUser(transaction, id, { mySlot: undefined, otherSlots: [] }),
+          updateDeviceUser(transaction, id, { mySlot: undefined, otherSlots: [], consentCode: undefined }),
         ),
       dismissFaults: (id) =>
         store.write(async (transaction) => {

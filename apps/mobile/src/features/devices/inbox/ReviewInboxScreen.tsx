@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { getInbox } from '../../../data/devices/inboxQueries';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { Row } from '../../../ui/layout';
 import { ListScreen } from '../../../ui/screen/ListScreen';
 import { Screen } from '../../../ui/screen/Screen';
+import { Section } from '../../../ui/Section';
 import { Spinner } from '../../../ui/Spinner';
 import { useAccount } from '../../shell/contexts';
 import type { ScreenProps } from '../../shell/navigation';
@@ -54,17 +54,18 @@ export function ReviewInboxScreen({ navigation }: ScreenProps<'ReviewInbox'>): R
         />
       ))}
       {readings.length > 1 && (
-        <Row wrap justify="flex-end">
+        <Section
+          title={`${readings.length} to check`}
+          action={<Button label="Discard all" variant="quiet" onPress={discardAll} />}
+        >
           {datable.length > 1 && (
             <Button
               label="Use all likeliest times"
               variant="secondary"
-              grow
               onPress={() => inbox.acceptSuggestedTimes(datable)}
             />
           )}
-          <Button label="Discard all" variant="quiet" onPress={discardAll} />
-        </Row>
+        </Section>
       )}
     </>
   );

@@ -7,7 +7,6 @@ import { Button } from '../../../ui/Button';
 import { QuantityField } from '../../../ui/forms/QuantityField';
 import { useValidatedForm } from '../../../ui/forms/useValidatedForm';
 import { Screen } from '../../../ui/screen/Screen';
-import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useUser } from '../../shell/contexts';
 
@@ -23,10 +22,11 @@ export function NumberQuestion({
   const form = useValidatedForm(schema, { value: { text: '' } });
   return (
     <Screen footer={<Button label="Continue" onPress={form.handleSubmit(({ value }) => answer(value))} />}>
-      <Section title={message.title}>
-        <Text color="muted">{message.message}</Text>
-        <QuantityField form={form} name="value" label={label} unit={unit} autoFocus />
-      </Section>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {message.title}
+      </Text>
+      <Text color="muted">{message.message}</Text>
+      <QuantityField form={form} name="value" label={label} unit={unit} autoFocus />
     </Screen>
   );
 }

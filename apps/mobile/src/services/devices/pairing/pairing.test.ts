@@ -146,6 +146,14 @@ describe('a consent scale', () => {
     expect(await phone.listValues()).toEqual([71]);
   });
 
+  test('can be switched to another user', async () => {
+    const { phone, device, deviceId } = await setUpPairedDevice(beurerScale);
+    device.scale.users.push({ code: 2222 });
+    await runUntilSettled(phone.devices.forgetSlot(deviceId));
+    await phone.pairDevice(device, { answer: joinAsUser(2, 2222) });
+    expect(await phone.listDevices()).toMatchObject([{ user: { mySlot: 2, consentCode: 2222 } }]);
+  });
+
   test('is asked to display the code of the chosen slot', async () => {
     const { phone, device } = await setUpDevice(beurerScale);
     device.scale.users.push({ code: 1111 }, { code: 2222 });
