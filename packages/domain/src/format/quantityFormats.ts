@@ -38,8 +38,11 @@ export function createQuantityFormats(locale: string, units: DisplayUnits): Quan
   };
   const parts = (stored: number, unit: DisplayUnit): FigurePart[] => {
     const { major, minor } = splitForDisplay(stored, unit);
-    const last = { number: number(minor, unit.decimals), unit: unit.symbol };
-    return unit.major && major !== 0 ? [{ number: number(major), unit: unit.major.symbol }, last] : [last];
+    const minorPart = { number: number(minor, unit.decimals), unit: unit.symbol };
+    if (!unit.major || major === 0) return [minorPart];
+    const majorPart = { number: number(major), unit: unit.major.symbol };
+    // "7 h" omits its zero minutes; "14 st 0.0 lb" keeps its precision.
+    return minor === 0 && unit.decimals === 0 ? [majorPart] : [majorPart, minorPart];
   };
   const quantity = (stored: number, unit: DisplayUnit): string => figureText(parts(stored, unit));
   return {

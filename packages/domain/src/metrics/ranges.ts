@@ -49,19 +49,6 @@ export const diastolicRanges = ranges(
   ],
 );
 
-/** Both pressures share one axis, so each keeps the part of it where it usually lies. */
-export const pressureChartRanges = ranges(
-  sources.bloodPressure,
-  [80, 100, 120, 130],
-  [
-    ['Normal', 'normal'],
-    ['High', 'high'],
-    ['Normal', 'normal'],
-    ['Elevated', 'elevated'],
-    ['High', 'high'],
-  ],
-);
-
 export const bmiRanges: RangesFor = (person) =>
   isAdult(person) && !person.pregnant
     ? ranges(

@@ -38,7 +38,7 @@ export const MetricChart = memo(function MetricChart({ metric, data }: Props): R
   if (isSingleDailyValue) return <Figure parts={periodReadout.parts} />;
 
   const readout = readoutAt(scrubbedX, metric, data, formats) ?? periodReadout;
-  const source = getChartRanges(metric, data.period, person)?.source;
+  const source = getChartRanges(metric, data, person)?.source;
   return (
     <>
       <Stack gap="none">
@@ -65,6 +65,7 @@ export const MetricChart = memo(function MetricChart({ metric, data }: Props): R
       <ChartLegend shown={data.series.map((series) => series.metric)} model={model} />
       {source ? (
         <Text variant="footnote" color="muted">
+          {metric === 'systolic' && 'The upper bands are for systolic and the lower for diastolic. '}
           Ranges: {source}. They inform and do not diagnose.
         </Text>
       ) : null}

@@ -1,8 +1,8 @@
 import { type MetricId, metrics } from '@health/domain/metrics/catalogue';
-import type { ChartPeriod } from '@health/domain/metrics/chartPeriod';
 import { rangesOf } from '@health/domain/metrics/judge';
-import { pressureChartRanges, type Ranges } from '@health/domain/metrics/ranges';
-import { meanOf } from '@health/domain/metrics/rollup';
+import { getPressureChartRanges } from '@health/domain/metrics/pressureChartRanges';
+import type { Ranges } from '@health/domain/metrics/ranges';
+import { combineSummaries, meanOf } from '@health/domain/metrics/rollup';
 import type { Person } from '@health/domain/profile/person';
 import { DAY_MS } from '@health/domain/time/durations';
 import { midnightOf } from '@health/domain/time/localDay';
@@ -13,17 +13,24 @@ import { appearanceOf } from './appearance';
 import { metricAxisOf } from './metricAxisOf';
 import { timeAxisOf } from './timeAxisOf';
 
-export function getChartRanges(metric: MetricId, period: ChartPeriod, person: Person): Ranges | undefined {
+export function getChartRanges(
+  metric: MetricId,
+  { period, series }: MetricChartData,
+  person: Person,
+): Ranges | undefined {
   // The ranges of a daily total do not apply to its hourly bars.
   if (period === 'day' && metrics[metric].aggregation === 'daily') return undefined;
-  return metric === 'systolic' ? pressureChartRanges : rangesOf(metric, person);
+  if (metric !== 'systolic') return rangesOf(metric, person);
+  const [systolic, diastolic] = series.map(({ points }) => combineSummaries(points));
+  return systolic && diastolic && getPressureChartRanges(systolic.min, diastolic.max);
 }
 
 export function buildMetricChartModel(
   metric: MetricId,
-  { series, period, range, levels, trend, markers }: MetricChartData,
+  data: MetricChartData,
   { formats, person }: OnboardedUser,
 ): ChartModel {
+  const { series, range, levels, trend, markers } = data;
   const { toY, ...yAxis } = metricAxisOf(metric, formats);
   return {
     ...timeAxisOf(range, formats),
@@ -38,7 +45,7 @@ export function buildMetricChartModel(
         high: toY(point.max),
       })),
     })),
-    bands: getChartRanges(metric, period, person)
+    bands: getChartRanges(metric, data, person)
       ?.bands.filter(({ tone }) => tone !== 'neutral')
       .map((band) => ({ ...band, from: toY(band.from), until: toY(band.until) })),
     levels: levels.map(({ value, label }) => ({ y: toY(value), label })),
