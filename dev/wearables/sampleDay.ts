@@ -25,7 +25,11 @@ function getWorkoutBpm(workout: Effort, at: number, baseBpm: number): number {
 }
 
 /** The steps and heart rate that a watch worn for all of `day` would log, up to `plan.clock.now()`. */
-export function generateSampleDay(day: LocalDay, plan: SamplePlan): { steps: Sample[]; hr: Sample[] } {
+export function generateSampleDay(
+  day: LocalDay,
+  plan: SamplePlan,
+  restSampleIntervalMs = REST_SAMPLE_INTERVAL_MS,
+): { steps: Sample[]; hr: Sample[] } {
   const { clock } = plan;
   const { next, normal } = diceFor(plan, 'wearables', day);
   const start = momentOnDay(day, 0, clock);
@@ -63,7 +67,7 @@ export function generateSampleDay(day: LocalDay, plan: SamplePlan): { steps: Sam
     const stepCount = !isInBed && at < walkEndAt ? 25 + 80 * next() : 0;
     steps.push(createSample(at, stepCount));
     const meanBpm = isInBed ? sleepingBpm : awakeBpm + BPM_PER_STEP_PER_MIN * stepCount;
-    if (at % REST_SAMPLE_INTERVAL_MS === 0) hr.push(createSample(at, normal(meanBpm, isInBed ? 1.5 : 4)));
+    if (at % restSampleIntervalMs === 0) hr.push(createSample(at, normal(meanBpm, isInBed ? 1.5 : 4)));
   }
   return { steps, hr };
 }

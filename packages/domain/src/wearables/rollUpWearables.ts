@@ -70,12 +70,13 @@ function stepsOf({ chunks, minutes, imported }: DayInputs, counted: boolean): nu
   return figures.length > 0 ? [Math.max(...figures)] : [];
 }
 
-/** Only a watch measures all day, and knows that the wearer was still. */
-function restingHrOf({ chunks, minutes, sessions, imported }: DayInputs): number[] {
-  const atRest = ({ at }: WornMinute): boolean =>
-    sessions.every(({ startAt, endAt }) => at < startAt || at >= endAt);
+/** Requires watch data, because only a watch measures all day. Falls back to the last imported value. */
+function getRestingHr({ chunks, minutes, sessions, imported }: DayInputs): number[] {
+  let restMinutes = minutes;
+  for (const { startAt, endAt } of sessions)
+    restMinutes = restMinutes.filter(({ at }) => at < startAt || at >= endAt);
   const measured = chunks.some(({ source }) => source === 'watch')
-    ? restingHeartRate(minutes.filter(atRest))
+    ? restingHeartRate(restMinutes)
     : undefined;
   return measured === undefined ? imported('restingHr').slice(-1) : [measured];
 }
@@ -95,26 +96,28 @@ export function rollUpWearables(
   );
 
   return days.map((day) => {
+    const daySteps = stepsOn(day);
+    const dayHeartRate = heartRateOn(day);
     const sessions = records.sessions.filter((session) => daysTouched(session).includes(day));
     const inputs: DayInputs = {
       sessions,
       chunks: chunks.filter((chunk) => touchesDay(chunk, day)),
-      minutes: wornMinutesOf(stepsOn(day), heartRateOn(day)),
+      minutes: wornMinutesOf(daySteps, dayHeartRate),
       imported: (wanted) =>
         measured.get(day)?.flatMap(({ type, value }) => (type === wanted ? value : [])) ?? [],
     };
     const recoveries = sessions
       .filter((session) => localDayOf(momentEnded(session)) === day)
       .sort((a, b) => a.endAt - b.endAt)
-      .flatMap(({ endAt }) => recoveryAfter(heartRateOn(day), endAt) ?? []);
+      .flatMap(({ endAt }) => recoveryAfter(dayHeartRate, endAt) ?? []);
     const rollups = [
-      ...dayRollup('steps', day, stepsOf(inputs, stepsOn(day).length > 0)),
-      ...rollupOf('hr', 'day', day, heartRateParts(heartRateOn(day), HR_PART_MS)),
-      ...dayRollup('restingHr', day, restingHrOf(inputs)),
+      ...dayRollup('steps', day, stepsOf(inputs, daySteps.length > 0)),
+      ...rollupOf('hr', 'day', day, heartRateParts(dayHeartRate, HR_PART_MS)),
+      ...dayRollup('restingHr', day, getRestingHr(inputs)),
       ...dayRollup('hrRecovery', day, recoveries.length > 0 ? recoveries : inputs.imported('hrRecovery')),
     ];
 
-    const seen = stepsOn(day).at(-1) ?? sessions[0];
+    const seen = daySteps.at(-1) ?? sessions[0];
     if (!seen) return { day, rollups };
     if (!records.profile) return { day, rollups, restingBurn: { wholeDayKcal: null, partial: false } };
     const body = bodyOn(day, records.profile, records.measurements);
