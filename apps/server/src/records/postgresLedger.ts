@@ -25,16 +25,21 @@ const ledgerOf = (query: Query, uid: string, head: Head, now: number): Ledger =>
   // The limit keeps this to one index lookup a key, whatever the planner believes about the account's size.
   find: (keys) =>
     query(
-      `select held.* from unnest($2::text[], $3::text[]) as wanted (entity, id), lateral (
-          select entity, id, stamp, data from records
-          where user_id = $1 and entity = wanted.entity and id = wanted.id limit 1
-        ) as held`,
+      `select stored.* from unnest($2::text[], $3::text[]) as requested (entity, id), lateral (
+          select entity, id, stamp, data, seq, recency from records
+          where user_id = $1 and entity = requested.entity and id = requested.id limit 1
+        ) as stored`,
       [uid, keys.map(({ entity }) => entity), keys.map(({ id }) => id)],
     ),
   listAfter: (seq, limit) => query<Entry>(pageOf('seq > $3', 'seq'), [uid, limit, seq]),
   listHistoryBefore: ({ recency, seq }, limit) =>
     query<Entry>(pageOf('(recency, seq) < ($3, $4)', 'recency desc, seq desc'), [uid, limit, recency, seq]),
-  async append(entries, { seq, mark }) {
+  async append(entries, { seq, mark }, replacedEntries) {
+    // Most rows are new, and a plain insert is a third faster than an upsert.
+    if (replacedEntries.length > 0) {
+      const replacedSeqs = replacedEntries.map((entry) => entry.seq);
+      await query('delete from records where user_id = $1 and seq = any($2)', [uid, replacedSeqs]);
+    }
     const columns = (['entity', 'id', 'stamp', 'seq', 'recency'] as const).map((name) =>
       entries.map((entry) => entry[name]),
     );
@@ -44,9 +49,7 @@ const ledgerOf = (query: Query, uid: string, head: Head, now: number): Ledger =>
       `insert into records (user_id, entity, id, stamp, seq, recency, data)
         select $1, * from unnest(
           $2::text[], $3::text[], $4::text[], $5::bigint[], $6::integer[], string_to_array($7, chr(10), 'null')::json[]
-        )
-        on conflict (user_id, entity, id) do update
-        set stamp = excluded.stamp, seq = excluded.seq, recency = excluded.recency, data = excluded.data`,
+        )`,
       [uid, ...columns, lines],
     );
     await query(

@@ -88,7 +88,8 @@ export async function writeRecords(
 
   if (changed.size === 0) return written;
   const head = { seq, mark: rules.randomMark() };
-  await ledger.append([...changed.values()], head);
+  const replacedEntries = [...changed.keys()].flatMap((key) => storedByKey.get(key) ?? []);
+  await ledger.append([...changed.values()], head, replacedEntries);
   return { ...written, head };
 }
 

@@ -25,10 +25,11 @@ export interface Ledger {
   head: Head;
   hasWrite(head: Head): Promise<boolean>;
   count(): Promise<number>;
-  find(records: readonly Pick<SyncRecord, 'entity' | 'id'>[]): Promise<SyncRecord[]>;
+  find(records: readonly Pick<SyncRecord, 'entity' | 'id'>[]): Promise<Entry[]>;
   listAfter(seq: number, limit: number): Promise<Entry[]>;
   listHistoryBefore(place: Place, limit: number): Promise<Entry[]>;
-  append(entries: readonly Entry[], head: Head): Promise<void>;
+  /** `replacedEntries` are the stored versions of those `entries` that already exist. */
+  append(entries: readonly Entry[], head: Head, replacedEntries: readonly Entry[]): Promise<void>;
 }
 
 const UNDATED = 1_000_000;

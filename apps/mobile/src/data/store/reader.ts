@@ -40,17 +40,11 @@ export function createReader(database: Database): Reader {
     get: async (table, id) => (await getMany(table, [id]))[0],
     count: (table, ...clauses) => database.get(table.name).query(clauses).fetchCount(),
     async getRecords(entity, ids) {
-      const [versions, deletions] = await Promise.all([
-        fetchJson<[Stamp, Identified]>(
-          entity,
-          `'[' || json_quote(stamp) || ',' || body || ']'`,
-          selectByIds(entity, ids),
-        ),
-        getMany(
-          tombstones,
-          ids.map((id) => recordKey(entity.name, id)),
-        ),
-      ]);
+      const stampAndBody = `'[' || json_quote(stamp) || ',' || body || ']'`;
+      const versions = await fetchJson<[Stamp, Identified]>(entity, stampAndBody, selectByIds(entity, ids));
+      const foundIds = new Set(versions.map(([, { id }]) => id));
+      const missingKeys = ids.filter((id) => !foundIds.has(id)).map((id) => recordKey(entity.name, id));
+      const deletions = await getMany(tombstones, missingKeys);
       return [
         ...versions.map(([stamp, data]): SyncRecord => ({ entity: entity.name, id: data.id, stamp, data })),
         ...deletions.map(({ recordId, stamp }): SyncRecord => ({

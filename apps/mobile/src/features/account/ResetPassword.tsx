@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { useSession } from '../shell/contexts';
 import { EmailField } from './EmailField';
 import { NewPasswordField } from './NewPasswordField';
+import { useAndroidBack } from './useAndroidBack';
 import { useAttempt } from './useAttempt';
 
 const requestSchema = object({ email: emailField });
@@ -46,6 +47,7 @@ export function ResetPassword({ typedEmail, onBack }: { typedEmail: string; onBa
   const form = useValidatedForm(requestSchema, { email: typedEmail });
   const { attempt, notice } = useAttempt();
   const [requested, setRequested] = useState<Requested>();
+  useAndroidBack(requested ? () => setRequested(undefined) : onBack);
 
   const request = form.handleSubmit(async ({ email }) => {
     const result = await attempt(session.requestReset(email));
