@@ -42,6 +42,12 @@ test('deleting an account leaves other accounts intact', async () => {
   expect((await otherUser.sendRequest('GET', '/measurements')).body.items).toHaveLength(1);
 });
 
+test('deleting an account logs its uid, for erasing it again after a restore', async () => {
+  const user = await server.signUp();
+  await user.sendRequest('DELETE', '', { password: PASSWORD });
+  expect(server.logLines.map((line) => JSON.parse(line).erasedUid)).toContain(user.uid);
+});
+
 test('a push that commits during the deletion is erased too', async () => {
   const user = await server.signUp();
   const unblock = await blockPushCommits(server.database);

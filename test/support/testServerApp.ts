@@ -32,8 +32,10 @@ export function createTestApp(server) {
     fileExchange: {
       pick: async () => [],
       share: async () => void temporaryFiles.add('export'),
-      removeCopies: () => void temporaryFiles.delete('export'),
+      removePickedFiles: () => undefined,
+      removeSharedFiles: () => void temporaryFiles.delete('export'),
     },
+    acquireWakeLock: () => () => undefined,
   };
   const launchApp = (portOverrides = {}) =>
     startSession({ ...ports, ...server.createBackend('Phone', secureStorage), ...portOverrides });
@@ -52,7 +54,6 @@ export function createTestApp(server) {
     ports,
     secureStorage,
     temporaryFiles,
-    databaseDirectory,
     getAccount,
     getSession: () => session,
     listDatabaseFiles: () => readdirSync(databaseDirectory),

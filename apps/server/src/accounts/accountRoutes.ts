@@ -73,12 +73,14 @@ export function accountRoutes(app: FastifyInstance, dependencies: Dependencies):
     summary: 'Erase the account and all of its data',
     params: userParams,
     body: object({ password: passwordField }),
-    async handle({ caller, body }) {
+    async handle({ caller, body, log }) {
       const user = await confirmPassword(caller, body.password);
       await database.transaction(async (query) => {
         await eraseUser(query, user);
         await forgetAttempts(query, user.email);
       });
+      // Restoring an earlier backup revives the account, and the operator needs its id to erase it again.
+      log.warn({ erasedUid: user.uid }, 'account erased');
     },
   });
 }
