@@ -1,5 +1,5 @@
 import { test as base, type BrowserContext, type BrowserContextOptions, expect } from '@playwright/test';
-import { Phone } from './phone';
+import { defaultContextOptions, Phone } from './phone';
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts the phone's clock at this time; `phone.page.clock` then moves it. */
@@ -17,12 +17,7 @@ export const test = base.extend<{ newPhone: (options?: PhoneOptions) => Promise<
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await provide(async ({ time, withoutServer, ...options } = {}) => {
-      const context = await browser.newContext({
-        viewport: { width: 900, height: 884 },
-        locale: 'en-GB',
-        timezoneId: 'Europe/London',
-        ...options,
-      });
+      const context = await browser.newContext({ ...defaultContextOptions, ...options });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(String(error.stack)));

@@ -3,6 +3,12 @@ import { expect, type Page } from '@playwright/test';
 
 export const PASSWORD = 'correct horse battery';
 
+export const defaultContextOptions = {
+  viewport: { width: 900, height: 884 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};
+
 /** One browser context: the app in its frame, and the device bench beside it. */
 export class Phone {
   readonly app;
