@@ -26,18 +26,23 @@ export type RecordRow = CsvRow<RecordKey>;
 
 const sourceLabels = { device: 'Device', watch: 'Watch', manual: 'Typed', app: 'Typed', import: 'Import' };
 
-function timeCells(moment: Moment, dateOnly = false): { date: string; time?: string; offset: string } {
-  const [date = '', time] = new Date(wallTimeOf(moment)).toISOString().split(/[T.]/);
-  const size = new Date(Math.abs(moment.utcOffsetMin) * MINUTE_MS).toISOString().slice(11, 16);
-  // A bare +01:00 would be a formula to a spreadsheet.
+/** The UTC prefix stops a spreadsheet from reading +01:00 as a formula. */
+function formatOffset(utcOffsetMin: number): string {
+  const hours = String(Math.floor(Math.abs(utcOffsetMin) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(utcOffsetMin) % 60).padStart(2, '0');
+  return `UTC${utcOffsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
+function formatTimeCells(moment: Moment, dateOnly = false): { date: string; time?: string; offset: string } {
+  const isoText = new Date(wallTimeOf(moment)).toISOString();
   return {
-    date,
-    time: dateOnly ? undefined : time,
-    offset: `UTC${moment.utcOffsetMin < 0 ? '-' : '+'}${size}`,
+    date: isoText.slice(0, 10),
+    time: dateOnly ? undefined : isoText.slice(11, 19),
+    offset: formatOffset(moment.utcOffsetMin),
   };
 }
 
-const endCell = (moment: Moment): string => Object.values(timeCells(moment)).join(' ');
+const formatEndCell = (moment: Moment): string => Object.values(formatTimeCells(moment)).join(' ');
 
 export const inTimeOrder = <Row extends CsvRow<'date' | 'time'>>(rows: Row[]): Row[] =>
   rows
@@ -47,7 +52,7 @@ export const inTimeOrder = <Row extends CsvRow<'date' | 'time'>>(rows: Row[]): R
 
 export const readingRow = (reading: Reading): RecordRow => ({
   record: titleOf(reading.kind),
-  ...timeCells(momentTaken(reading), reading.dateOnly),
+  ...formatTimeCells(momentTaken(reading), reading.dateOnly),
   ...reading.values,
   flags: reading.flags?.map((flag) => cuffFlagLabels[flag]).join(', '),
   source: sourceLabels[reading.source],
@@ -56,7 +61,7 @@ export const readingRow = (reading: Reading): RecordRow => ({
 
 export const figureRow = (measurement: Measurement): RecordRow => ({
   record: titleOf(measurement.type),
-  ...timeCells(momentTaken(measurement), measurement.dateOnly),
+  ...formatTimeCells(momentTaken(measurement), measurement.dateOnly),
   [measurement.type]: measurement.value,
   source: sourceLabels[measurement.source],
 });
@@ -74,15 +79,15 @@ export function sleepRow(night: SleepNight): RecordRow {
   if (startAt === undefined || endAt === undefined) return row;
   return {
     ...row,
-    ...timeCells({ at: startAt, utcOffsetMin: startUtcOffsetMin }),
-    end: endCell({ at: endAt, utcOffsetMin }),
+    ...formatTimeCells({ at: startAt, utcOffsetMin: startUtcOffsetMin }),
+    end: formatEndCell({ at: endAt, utcOffsetMin }),
   };
 }
 
 export const foodRow = (entry: FoodEntry): RecordRow => ({
   ...entry,
   record: 'Food',
-  ...timeCells(momentEaten(entry)),
+  ...formatTimeCells(momentEaten(entry)),
   food: entry.name,
   meal: mealLabels[entry.meal],
   intakeKcal: entry.kcal,
@@ -92,8 +97,8 @@ export const foodRow = (entry: FoodEntry): RecordRow => ({
 export const sessionRow = (session: ActivitySession): RecordRow => ({
   ...session,
   record: 'Activity',
-  ...timeCells(momentStarted(session)),
-  end: endCell(momentEnded(session)),
+  ...formatTimeCells(momentStarted(session)),
+  end: formatEndCell(momentEnded(session)),
   activity: activityLabels[session.kind],
   burnedKcal: session.kcal,
   source: session.importId
@@ -140,12 +145,12 @@ export function createDetailsRow({ name }: Entity, value: Identified): RecordRow
 
 export const sampleRows = (steps: readonly Sample[], heartRates: readonly Sample[]): CsvRow<SampleKey>[] =>
   inTimeOrder([
-    ...heartRates.map((sample) => ({ ...timeCells(sample), hr: sample.value })),
+    ...heartRates.map((sample) => ({ ...formatTimeCells(sample), hr: sample.value })),
     ...steps
       .filter(({ value }) => value > 0)
       .map((sample) => ({
-        ...timeCells(sample),
+        ...formatTimeCells(sample),
         steps: sample.value,
-        end: endCell({ ...sample, at: sample.at + MINUTE_MS }),
+        end: formatEndCell({ ...sample, at: sample.at + MINUTE_MS }),
       })),
   ]);

@@ -97,6 +97,32 @@ test('an Excel workbook is read with its serial dates', async () => {
   expect(found).toMatchObject([{ at: Date.parse('2024-01-31T07:30Z'), values: { weight: 80.1 } }]);
 });
 
+test('a workbook whose elements have a namespace prefix is read', async () => {
+  const { found } = await read(
+    'log.xlsx',
+    zipOf({
+      'xl/workbook.xml': '<x:workbook/>',
+      'xl/worksheets/sheet1.xml': `<x:worksheet>
+        <x:c r="A1" t="str"><x:v>Date</x:v></x:c><x:c r="B1" t="str"><x:v>kg</x:v></x:c>
+        <x:c r="A2"><x:v>45322</x:v></x:c><x:c r="B2"><x:v>80</x:v></x:c></x:worksheet>`,
+    }),
+  );
+  expect(found).toMatchObject([{ values: { weight: 80 } }]);
+});
+
+test('a workbook in the 1904 date system has its dates rebased', async () => {
+  const { found } = await read(
+    'log.xlsx',
+    zipOf({
+      'xl/workbook.xml': '<workbook><workbookPr date1904="1"/></workbook>',
+      'xl/worksheets/sheet1.xml': `<worksheet>
+        <c r="A1" t="str"><v>Date</v></c><c r="B1" t="str"><v>Steps</v></c>
+        <c r="A2"><v>43860</v></c><c r="B2"><v>43860</v></c></worksheet>`,
+    }),
+  );
+  expect(found).toMatchObject([{ at: Date.parse('2024-01-31T12:00Z'), value: 43860 }]);
+});
+
 test('rows, quoted line breaks and characters survive the edges of the pieces of a long file', async () => {
   const note = 'é, "naïve"\n🙂';
   const rows = Array.from(

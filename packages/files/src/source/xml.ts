@@ -11,6 +11,9 @@ interface XmlHandlers {
   text?: (text: string) => void;
 }
 
+/** Some workbook writers put a namespace prefix on every element, as in `x:worksheet`. */
+const stripPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
+
 /**
  * Calls the handlers for `root` and everything in it, and pauses after each piece of the file.
  * What comes before `root` is passed over: some real DTDs are malformed, and no entity is ever expanded.
@@ -25,12 +28,12 @@ export async function* walkXml(content: Content, root: string, handlers: XmlHand
     if (++state.depth > limits.nesting)
       throw new FinalRefusal(`${content.name} is nested more than ${limits.nesting} levels deep.`);
     state.closed = false;
-    handlers.open(name, attributes, state.linesBefore + parser.line);
+    handlers.open(stripPrefix(name), attributes, state.linesBefore + parser.line);
   });
   parser.on('closetag', ({ name }) => {
     state.depth -= 1;
-    state.closed = name === root;
-    handlers.close(name);
+    state.closed = stripPrefix(name) === root;
+    handlers.close(stripPrefix(name));
   });
   if (handlers.text) parser.on('text', handlers.text);
 
@@ -40,7 +43,7 @@ export async function* walkXml(content: Content, root: string, handlers: XmlHand
     if (state.started) parser.write(text);
     else {
       prolog += text;
-      const start = prolog.indexOf(`<${root}`);
+      const start = prolog.search(new RegExp(`<(\\w+:)?${root}`));
       state.started = start >= 0;
       if (state.started) {
         state.linesBefore = prolog.slice(0, start).split('\n').length - 1;

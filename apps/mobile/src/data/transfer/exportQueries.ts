@@ -6,7 +6,7 @@ import { rollups } from '../rollups/rollupTable';
 import type { Reader } from '../store/store';
 import { listIds } from './importQueries';
 
-const PAGE_LENGTH = 256 * 1024;
+const PAGE_LENGTH = 64 * 1024;
 const MAX_PAGE_VALUES = 500;
 const WINDOW_DAYS = 30;
 

@@ -15,7 +15,8 @@ interface Props {
 /** Progress shows in the row itself: iOS would close the share sheet along with a sheet of ours. */
 export function ExportRow({ work, ...row }: Props): ReactNode {
   const { progress, refusal, run, cancel } = useJob();
-  if (!progress) return <ListRow {...row} subtitle={refusal ?? row.subtitle} onPress={() => run(work)} />;
+  if (!progress)
+    return <ListRow {...row} subtitle={refusal ?? row.subtitle} onPress={() => run('writing', work)} />;
   return (
     <ListRow icon={row.icon} title={row.title}>
       <JobProgress progress={progress} onCancel={cancel} />

@@ -1,3 +1,8 @@
+import type { Formats } from '@health/domain/format/formats';
+import { figureText } from '@health/domain/format/quantityFormats';
+import { dayTaken } from '@health/domain/readings/measurement';
+import type { Reading } from '@health/domain/readings/reading';
+import type { LocalDay } from '@health/domain/time/localDay';
 import { type Category, categoryLabels } from '@health/files/import/plan/tally';
 import type { ReactNode } from 'react';
 import type { ImportPreview, ImportRequest } from '../../services/transfer/previewImport';
@@ -28,8 +33,23 @@ function lookOf(category: Category): { icon: IconName; color?: ColorName } {
   return appearanceOf[category === 'food' ? 'intakeKcal' : category];
 }
 
+function formatCountDetails(
+  newest: Reading | undefined,
+  duplicateCount: number,
+  formats: Formats,
+  today: LocalDay,
+): string {
+  const lines = [];
+  if (newest) {
+    const value = figureText(formats.figure(newest.kind, newest.values));
+    lines.push(`Latest ${value}, ${formats.relativeDay(dayTaken(newest), today)}`);
+  }
+  if (duplicateCount > 0) lines.push(`${counted(formats, duplicateCount, 'duplicate')} left out`);
+  return lines.join('\n');
+}
+
 function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {
-  const { formats } = useUser();
+  const { formats, today } = useUser();
   if (tally.counts.length === 0)
     return (
       <Notice
@@ -50,7 +70,7 @@ function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {
             icon={lookOf(category).icon}
             iconColor={lookOf(category).color}
             title={categoryLabels[category]}
-            subtitle={duplicates > 0 ? `${counted(formats, duplicates, 'duplicate')} left out` : undefined}
+            subtitle={formatCountDetails(tally.newestReadings.get(category), duplicates, formats, today)}
             value={`${formats.number(added)} new`}
           />
         ))}

@@ -43,7 +43,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     setLanded(undefined);
     // The choice shows at once, and a further one starts the reading again.
     setPreview((shown) => (shown?.request.files === request.files ? { ...shown, request } : undefined));
-    const outcome = await run((watcher) => transfer.previewImport(request, watcher));
+    const outcome = await run('reading', (watcher) => transfer.previewImport(request, watcher));
     setPreview((shown) => (shown && shown.request !== request ? shown : outcome?.value));
   }
 
@@ -53,7 +53,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   }
 
   async function land(agreed: ImportPreview): Promise<void> {
-    const outcome = await run((watcher) => transfer.confirmImport(agreed, watcher));
+    const outcome = await run('importing', (watcher) => transfer.confirmImport(agreed, watcher));
     setPreview(undefined);
     setLanded(outcome?.value);
   }
@@ -68,7 +68,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     });
     if (!agreed) return;
     setLanded(undefined);
-    if (await run((watcher) => transfer.undoImport(id, watcher))) toast('Import undone');
+    if (await run('undoing', (watcher) => transfer.undoImport(id, watcher))) toast('Import undone');
   }
 
   function mainAction(): ReactNode {

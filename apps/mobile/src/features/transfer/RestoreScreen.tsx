@@ -67,11 +67,14 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode
 
   async function chooseFile(): Promise<void> {
     const [file] = await ports.fileExchange.pick({ multiple: false });
-    if (file) setState({ preview: (await run((watcher) => transfer.previewRestore(file, watcher)))?.value });
+    if (file)
+      setState({
+        preview: (await run('reading', (watcher) => transfer.previewRestore(file, watcher)))?.value,
+      });
   }
 
   async function restore(agreed: RestorePreview): Promise<void> {
-    const outcome = await run((watcher) => transfer.confirmRestore(agreed, watcher));
+    const outcome = await run('restoring', (watcher) => transfer.confirmRestore(agreed, watcher));
     setState(outcome ? { preview: agreed, landed: outcome.value } : {});
   }
 

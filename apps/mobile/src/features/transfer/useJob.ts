@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Outcome, Progress, Watcher } from '../../services/transfer/jobs';
+import type { Outcome, Progress, Stage, Watcher } from '../../services/transfer/jobs';
 import { useFeedback } from '../../ui/feedback/feedback';
 import { useAccount } from '../shell/contexts';
 
@@ -8,8 +8,11 @@ export interface Job {
   progress: Progress | undefined;
   /** Why the last work was refused. */
   refusal: string | undefined;
-  /** Gives nothing if the work was cancelled, refused or failed. */
-  run<Value>(work: (watcher: Watcher) => Outcome<Value>): Promise<{ value: Value } | undefined>;
+  /** Shows `firstStage` at once, as `work` may be queued. Resolves to undefined if it is cancelled, refused or fails. */
+  run<Value>(
+    firstStage: Stage,
+    work: (watcher: Watcher) => Outcome<Value>,
+  ): Promise<{ value: Value } | undefined>;
   cancel(): void;
 }
 
@@ -25,12 +28,17 @@ export function useJob(): Job {
     progress,
     refusal,
     cancel: () => running.current?.abort(),
-    async run(work) {
+    async run(firstStage, work) {
       running.current?.abort();
       const { signal } = (running.current = new AbortController());
       setRefusal(undefined);
-      const outcome = await work({ signal, onProgress: setProgress }).catch(failed);
-      if (signal === running.current.signal) setProgress(undefined);
+      setProgress({ stage: firstStage, fraction: 0 });
+      const isCurrent = (): boolean => signal === running.current?.signal;
+      const outcome = await work({ signal, onProgress: (next) => isCurrent() && setProgress(next) }).catch(
+        failed,
+      );
+      if (!isCurrent()) return undefined;
+      setProgress(undefined);
       if (outcome?.ok) return outcome;
       if (outcome?.failure.cause === 'refused') setRefusal(outcome.failure.message);
       return undefined;

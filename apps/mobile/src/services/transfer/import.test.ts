@@ -89,6 +89,12 @@ describe('preview', () => {
     expect(tally.range).toEqual({ from: '2020-01-01', until: '2021-12-31' });
   });
 
+  test('gives the newest reading of each kind', async () => {
+    const phone = await openTransferPhone();
+    const { tally } = await phone.previewImport(withingsWeights);
+    expect(tally.newestReadings.get('weight').values.weight).toBe(84.3);
+  });
+
   test('counts exactly the pressures and weights that are then stored', async () => {
     const phone = await openTransferPhone();
     const preview = await phone.previewImport(openFixture('imports/bpmonitor-fl-v1-8.csv'));

@@ -51,7 +51,10 @@ function stageOf(value = ''): FoundSleepStage['stage'] {
 }
 
 /** Reads the export file alone. The phone's health store is never asked. */
-export async function* readAppleHealth(content: Content, context: ReadContext): AsyncGenerator<Found[]> {
+export async function* readAppleHealth(
+  content: Content,
+  context: ReadContext,
+): AsyncGenerator<Found[], void> {
   const { homeZone, now, report } = context;
   // Apple Health states every unit, so only the decimal mark is used.
   const conventions: Conventions = {

@@ -93,6 +93,7 @@ export function planRecords(given: readonly Found[][], held: Held, planning: Pla
     by.readingComparison,
     ({ kind, values }) => (kind === 'systolic' && !values.systolic ? 'pulse' : kind),
   );
+  tally.updateNewestReadings(readings);
   const figures = fresh(
     'figure',
     measurementsOf,

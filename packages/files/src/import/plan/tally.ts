@@ -1,4 +1,5 @@
 import { sum } from '@health/domain/lists';
+import type { Reading } from '@health/domain/readings/reading';
 import { addDays, dayOfWallTime, type DayRange } from '@health/domain/time/localDay';
 import { type Moment, wallTimeOf } from '@health/domain/time/moment';
 
@@ -27,6 +28,8 @@ export interface CategoryCount {
 
 /** What an import found, in the user's terms. */
 export class Tally {
+  /** Shown in the preview, where a wrong unit or date order is easy to spot. */
+  readonly newestReadings = new Map<Category, Reading>();
   private readonly byCategory = new Map<Category, CategoryCount>();
   private earliest = Infinity;
   private latest = -Infinity;
@@ -37,6 +40,14 @@ export class Tally {
     counts[isNew ? 'added' : 'duplicates'] += 1;
     this.earliest = Math.min(this.earliest, wallTimeOf(moment));
     this.latest = Math.max(this.latest, wallTimeOf(moment));
+  }
+
+  updateNewestReadings(readings: readonly Reading[]): void {
+    for (const reading of readings) {
+      const { kind, values, takenAt } = reading;
+      const isNewest = takenAt > (this.newestReadings.get(kind)?.takenAt ?? -Infinity);
+      if (isNewest && values[kind] !== undefined) this.newestReadings.set(kind, reading);
+    }
   }
 
   get counts(): CategoryCount[] {

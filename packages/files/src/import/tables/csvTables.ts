@@ -64,6 +64,6 @@ async function* csvRows(content: Content, delimiter: string): AsyncGenerator<Row
 export async function* readCsvTables(content: Content): AsyncGenerator<TablePart> {
   const separator = separatorOf((await firstOf(textOf(content))) ?? '');
   const decimalMark = separator === ',' ? '.' : undefined;
-  for await (const part of splitTables(content.name, csvRows(content, separator), decimalMark))
+  for await (const part of splitTables(content.name, csvRows(content, separator), { decimalMark }))
     yield expandSeries(part);
 }

@@ -20,6 +20,7 @@ export interface TableSource {
 export interface Layout {
   columns: Column[];
   dialect: Dialect;
+  serialDayOffset: number;
   conventions: Conventions;
   summary: TableSummary;
   /** Gives the user's answer. Until there is one, it notes the question and gives the first option. */
@@ -50,7 +51,7 @@ function decimalMarkIn(columns: readonly Column[]): string | undefined {
 }
 
 export function createLayout(part: TablePart, source: TableSource, { choices, report }: ReadContext): Layout {
-  const { headings, preamble, json = false } = part.head;
+  const { headings, preamble, json = false, serialDayOffset = 0 } = part.head;
   const { file, archived } = source;
   // Separately picked files may use different units, so each has its own id and questions.
   const fileKey = archived || json ? stemOf(file) : file;
@@ -107,5 +108,5 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
     distanceUnit: (example) => ask('distanceUnit', example, ['km', 'mi', 'm']),
     decimalMark: (example) => decimalMark ?? ask('decimalMark', example, ['.', ',']),
   };
-  return { columns, dialect, conventions, summary, ask };
+  return { columns, dialect, serialDayOffset, conventions, summary, ask };
 }

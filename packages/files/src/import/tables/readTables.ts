@@ -97,7 +97,7 @@ function createRowReader(
 }
 
 /** The records of every table in one file. */
-export async function* readTables(source: TableSource, context: ReadContext): AsyncGenerator<Found[]> {
+export async function* readTables(source: TableSource, context: ReadContext): AsyncGenerator<Found[], void> {
   const { report } = context;
   const survey: Survey = { provenOrders: new Set(), people: new Set() };
   let surveyed = false;

@@ -26,6 +26,7 @@ export type TimeReader = (cells: Cells) => Result<Pick<RowSetting, 'start' | 'en
 type TimeRole = 'start' | 'date' | 'time' | 'end';
 type ParsedCell = WrittenTime & { text: string };
 
+const SERIAL_DAY = /^\d{5}(?=\.\d+$|$)/;
 const MIN_BLANK_DATE_COUNT = 2;
 const MIN_BLANK_DATE_SHARE = 0.25;
 
@@ -47,7 +48,7 @@ function hasManyBlankDates(columns: readonly Column[]): boolean {
 
 /** The reader keeps the previous row's date, so it must be given the rows of one table in order. */
 export function createTimeReader(
-  { columns, dialect, ask }: Layout,
+  { columns, dialect, serialDayOffset, ask }: Layout,
   { provenOrders }: Survey,
   { homeZone, now, report }: ReadContext,
 ): TimeReader {
@@ -60,7 +61,8 @@ export function createTimeReader(
   const isTimeOfDay = (role: TimeRole): boolean => role === 'time' && !hasOneTimeColumn;
 
   function parseCell(role: TimeRole, text: string): ParsedCell | undefined {
-    const time = isTimeOfDay(role) ? parseTimeOfDay(text) : parseWrittenTime(text);
+    const rebasedText = text.replace(SERIAL_DAY, (day) => String(Number(day) + serialDayOffset));
+    const time = isTimeOfDay(role) ? parseTimeOfDay(rebasedText) : parseWrittenTime(rebasedText);
     return time && { ...time, offsetMin: time.offsetMin ?? headingOffsets.get(role), text };
   }
 
@@ -89,9 +91,8 @@ export function createTimeReader(
   }
 
   /** An end with no date is on the day of the start, and is dropped if that puts it before the start. */
-  function readEnd(text: string, start: Moment, startMidnight: WallTime, zone: Zone): Moment | undefined {
-    const cell = parseCell('end', text);
-    if (cell?.clockMs === undefined) return undefined;
+  function readEnd(cell: ParsedCell, start: Moment, startMidnight: WallTime, zone: Zone): Moment | undefined {
+    if (cell.clockMs === undefined) return undefined;
     const midnight = cell.day ? getMidnight(cell) : startMidnight;
     if (midnight === undefined) return undefined;
     const end = placeTime(midnight, getClock(cell), zone);
@@ -128,7 +129,9 @@ export function createTimeReader(
     if (!isLikely(start.at, now)) return fail(UNLIKELY_DATE);
     report.usedHomeZone ||= !cells.zone && !start.dateOnly && !clock.offsetMin;
 
-    const end = cells.end && !start.dateOnly ? readEnd(cells.end.text, start, midnight, zone) : undefined;
+    const endCell = cells.end && parseCell('end', cells.end.text);
+    if (cells.end && !endCell) return fail(`${quoted(cells.end.text)} is not an end time`);
+    const end = endCell && !start.dateOnly ? readEnd(endCell, start, midnight, zone) : undefined;
     return succeed({ start, end, day: clock.clockMs === 0 ? placeTime(midnight, {}, zone) : start });
   };
 }

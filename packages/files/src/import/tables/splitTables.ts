@@ -48,7 +48,7 @@ function joinHeadings(upper: readonly string[], lower: readonly string[]): strin
 export async function* splitTables(
   file: string,
   batches: AsyncIterable<Row[]>,
-  decimalMark: string | undefined,
+  cellFormat: Pick<TableHead, 'decimalMark' | 'serialDayOffset'>,
 ): AsyncGenerator<TablePart> {
   const preamble: string[] = [];
   let head: TableHead | undefined;
@@ -60,7 +60,7 @@ export async function* splitTables(
     if (!head && batch.length > 0 && !batch.some(isHeader)) {
       const unknown = unknownHead(batch);
       if (!unknown) throw new Refusal(`${file} holds no table of dates and values.`);
-      head = { headings: unknown.headings, preamble, decimalMark };
+      head = { headings: unknown.headings, preamble, ...cellFormat };
       firstRow = unknown.firstRow;
     }
     let rows: Row[] = [];
@@ -76,7 +76,7 @@ export async function* splitTables(
         if (head && rows.length > 0) yield { head, rows };
         const headings = head && continuesHead ? joinHeadings(head.headings, cells) : cells;
         if (head && number === firstRow) preamble.push(head.headings.join(' '));
-        head = { headings, preamble, decimalMark };
+        head = { headings, preamble, ...cellFormat };
         firstRow = number + 1;
         rows = [];
       } else if (head && number >= firstRow) rows.push(row);

@@ -11,6 +11,8 @@ export interface TableHead {
   preamble: string[];
   /** Where the kind of file settles it. */
   decimalMark?: string;
+  /** Days to add to a serial date, for a workbook in the 1904 date system. */
+  serialDayOffset?: number;
   json?: boolean;
 }
 

@@ -169,6 +169,13 @@ describe('home-made spreadsheets', () => {
     ]);
   });
 
+  test('a row with an unreadable end time is reported', async () => {
+    const { report } = await readLines(['Start,End,Steps', '2024-02-20 07:00,later,96']);
+    expect([...report.skipped.values()]).toMatchObject([
+      { extent: 'row', reason: '“later” is not an end time' },
+    ]);
+  });
+
   test('a header with no rows is rejected with its cause', async () => {
     await expect(readLines(['Date,Weight (kg)'])).rejects.toThrow('no rows of data');
   });

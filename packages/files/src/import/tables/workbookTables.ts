@@ -10,6 +10,8 @@ const WORKBOOK = 'xl/workbook.xml';
 const SHARED_STRINGS = 'xl/sharedStrings.xml';
 const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 
+const DAYS_FROM_1900_TO_1904_EPOCH = 1462;
+
 export const isWorkbook = (members: readonly Content[]): boolean =>
   members.some(({ name }) => name === WORKBOOK);
 
@@ -72,12 +74,12 @@ export async function openSheets(
 ): Promise<{ sheet: Content; tablesOf: (sheet: Content) => AsyncIterable<TablePart> }[]> {
   const part = (path: string): Content | undefined => members.find(({ name }) => name === path);
   const [settings] = await allTextsOf(part(WORKBOOK), 'workbook', 'workbookPr');
-  if (['1', 'true'].includes(settings?.[1].date1904 ?? ''))
-    throw new Refusal(`${file} counts its dates from 1904. Save it as “CSV UTF-8” and choose that file.`);
+  const uses1904Dates = ['1', 'true'].includes(settings?.[1].date1904 ?? '');
+  const cellFormat = { decimalMark: '.', serialDayOffset: uses1904Dates ? DAYS_FROM_1900_TO_1904_EPOCH : 0 };
   const strings = (await allTextsOf(part(SHARED_STRINGS), 'sst', 'si')).map(([text]) => text);
   const sheets = members.filter(({ name }) => SHEET.test(name));
   return sheets.map((sheet, i) => ({
     sheet: { ...sheet, name: sheets.length > 1 ? `${file}, sheet ${i + 1}` : file },
-    tablesOf: (content) => splitTables(content.name, sheetRows(content, strings), '.'),
+    tablesOf: (content) => splitTables(content.name, sheetRows(content, strings), cellFormat),
   }));
 }

@@ -70,9 +70,9 @@ const specs = {
   height: { label: 'Height, to tell people apart' },
   source: { label: 'Device or app' },
   deleted: { label: 'Deleted in that app' },
-  metric: { label: 'What the row measures' },
-  value: { label: 'The row’s value' },
-  unit: { label: 'The row’s unit' },
+  metric: { label: 'Kind of measurement' },
+  value: { label: 'Value' },
+  unit: { label: 'Unit' },
 } satisfies Record<string, RoleSpec>;
 
 /** What a column can mean. */
