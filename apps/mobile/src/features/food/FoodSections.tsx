@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { appearanceOf } from '../metrics/appearance';
 import type { MetricSectionProps } from '../metrics/sectionProps';
 import { useUser } from '../shell/contexts';
@@ -21,11 +22,10 @@ import { useAppNavigation } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
 import { NutrientTotals } from './NutrientTotals';
 
-const MEALS_PER_ROW = 2;
-
 function Breakdown({ days, byMeal }: { days: LocalDay[]; byMeal: boolean }): ReactNode {
   const { formats } = useUser();
   const entries = useLive(listFoodEntriesOn, days).value ?? [];
+  const columnCount = useIsLargeText() ? 1 : 2;
   const dayCount = loggedDayCount(entries);
   if (dayCount === 0) return null;
   const averaged = days.length > 1;
@@ -34,7 +34,7 @@ function Breakdown({ days, byMeal }: { days: LocalDay[]; byMeal: boolean }): Rea
       {byMeal && (
         <Section title={averaged ? 'Daily average by meal' : 'By meal'}>
           <Card>
-            {slicesOf(meals, MEALS_PER_ROW).map((rowMeals) => (
+            {slicesOf(meals, columnCount).map((rowMeals) => (
               <Row key={rowMeals[0]} align="stretch">
                 {rowMeals.map((meal) => (
                   <Stack key={meal} grow>

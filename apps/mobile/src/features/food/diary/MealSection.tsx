@@ -53,8 +53,8 @@ export function MealSection({ diary, meal, onCopy }: Props): ReactNode {
   return (
     <Stack role="group" aria-label={mealLabels[meal]}>
       <ListGroup>
-        <Row gap="xs" style={{ padding: space.m, paddingLeft: space.l }}>
-          <Stack gap="none" grow>
+        <Row wrap gap="xs" style={{ padding: space.m, paddingLeft: space.l }}>
+          <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1 }}>
             <Text variant="heading" role="heading" aria-level={2}>
               {mealLabels[meal]}
             </Text>
@@ -62,15 +62,17 @@ export function MealSection({ diary, meal, onCopy }: Props): ReactNode {
               {entries.length > 0 ? energyText(entries, formats) : 'Nothing logged'}
             </Text>
           </Stack>
-          {entries.length > 0 && (
-            <IconButton label={`Copy ${name}`} icon="content-copy" onPress={() => onCopy(entries)} />
-          )}
-          <IconButton
-            label={`Add to ${name}`}
-            icon="plus"
-            variant="secondary"
-            onPress={() => navigation.navigate('FoodSearch', { day, meal })}
-          />
+          <Row gap="xs">
+            {entries.length > 0 && (
+              <IconButton label={`Copy ${name}`} icon="content-copy" onPress={() => onCopy(entries)} />
+            )}
+            <IconButton
+              label={`Add to ${name}`}
+              icon="plus"
+              variant="secondary"
+              onPress={() => navigation.navigate('FoodSearch', { day, meal })}
+            />
+          </Row>
         </Row>
         {entries.map((entry) => (
           <EntryRow key={entry.id} entry={entry} />

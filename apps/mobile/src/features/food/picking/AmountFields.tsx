@@ -12,6 +12,7 @@ import { FieldFrame } from '../../../ui/forms/FieldFrame';
 import { Input } from '../../../ui/forms/Input';
 import { Row, Stack } from '../../../ui/layout';
 import { Segmented } from '../../../ui/Segmented';
+import { useIsLargeText } from '../../../ui/useIsLargeText';
 import { useUser } from '../../shell/contexts';
 
 interface Props {
@@ -28,6 +29,9 @@ export function AmountFields({ value, onChange, showsError, autoFocus, attach }:
   const portions = withDistinctLabels([...value.portions, ...(profile.units === 'imperial' ? [OUNCE] : [])]);
   const result = readHelping(value, formats);
   const error = showsError && !result.ok ? result.failure : undefined;
+  // With large text, a half-width field clips the leading digits of a weight.
+  const isLargeText = useIsLargeText();
+  const FieldLayout = isLargeText ? Stack : Row;
   const shared = {
     inputMode: 'decimal',
     selectTextOnFocus: true,
@@ -46,9 +50,9 @@ export function AmountFields({ value, onChange, showsError, autoFocus, attach }:
         />
       )}
       <FieldFrame error={error}>
-        <Row align="flex-end">
+        <FieldLayout gap="s">
           {value.portion && (
-            <Stack grow>
+            <Stack grow={!isLargeText}>
               <FieldFrame label="How many">
                 <Input
                   label="How many"
@@ -59,7 +63,7 @@ export function AmountFields({ value, onChange, showsError, autoFocus, attach }:
               </FieldFrame>
             </Stack>
           )}
-          <Stack grow>
+          <Stack grow={!isLargeText}>
             <FieldFrame label="Weight">
               <Input
                 ref={attach}
@@ -72,7 +76,7 @@ export function AmountFields({ value, onChange, showsError, autoFocus, attach }:
               />
             </FieldFrame>
           </Stack>
-        </Row>
+        </FieldLayout>
       </FieldFrame>
     </>
   );

@@ -5,6 +5,7 @@ import { Row, Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
+import { useIsLargeText } from '../../../ui/useIsLargeText';
 import { useUser } from '../../shell/contexts';
 import { amountText, energyText, joinDetails, macronutrientText } from '../wording';
 import { AmountFields } from './AmountFields';
@@ -20,6 +21,7 @@ interface Props extends ComponentProps<typeof AmountFields> {
 
 export function ChosenFood({ open, onOpen, onRemove, ...amount }: Props): ReactNode {
   const { formats } = useUser();
+  const isLargeText = useIsLargeText();
   const { original, origin } = amount.value;
   const result = readHelping(amount.value, formats);
 
@@ -43,8 +45,8 @@ export function ChosenFood({ open, onOpen, onRemove, ...amount }: Props): ReactN
   }
   return (
     <Stack gap="s" style={{ padding: space.l, paddingTop: space.s }}>
-      <Row>
-        <Text variant="heading" grow>
+      <Row wrap={isLargeText} justify="space-between">
+        <Text variant="heading" style={{ flexShrink: 1 }}>
           {original.name}
         </Text>
         <IconButton label={`Remove ${original.name}`} icon="close" onPress={onRemove} />

@@ -85,7 +85,7 @@ export function FoodPicker<Typed extends FieldValues, Valid>(
         <Input
           label="Search foods"
           icon="magnify"
-          placeholder={chosen.length > 0 ? 'Search for another' : 'Search foods'}
+          placeholder={chosen.length > 0 ? 'Add another' : 'Search foods'}
           autoFocus={props.autoFocus}
           autoCorrect={false}
           enterKeyHint="search"
