@@ -2,6 +2,7 @@ import { openGoals, setGoal } from '../goals/steps';
 import { getScheduledNotifications } from '../notifications/steps';
 import { expect, test } from '../support/journey';
 import type { Phone } from '../support/phone';
+import { trackDatabaseActivity } from './databaseActivity';
 import { findDietActivityContent } from './dietActivityContent';
 import {
   prepareEveryScreen,
@@ -64,16 +65,25 @@ async function editProfile(phone: Phone, { birthYear, pregnant, diabetes }) {
   await expect(phone.button(/^Profile/)).toBeVisible();
 }
 
-/** Insights and sparklines are the last parts of the dashboard to render. */
-async function waitForDashboard(phone: Phone) {
+/** Insights load after a delay, and a card's sparkline is drawn only once it has been scrolled to. */
+async function revealWholeDashboard(phone: Phone) {
+  const lastCard = phone.button(/^Temperature, /);
   await expect(phone.button('See all')).toBeVisible();
-  await expect(phone.button(/^Blood pressure, /).locator('canvas')).toBeVisible();
+  await expect(async () => {
+    await lastCard.scrollIntoViewIfNeeded();
+    expect(await lastCard.locator('canvas').count()).toBe(1);
+  }).toPass({ timeout: 60_000 });
 }
 
-async function findContentOnEveryScreen(phone: Phone, skippedRouteNames?: string[]) {
+async function findContentOnEveryScreen(
+  phone: Phone,
+  waitForQueries: () => Promise<void>,
+  skippedRouteNames?: string[],
+) {
   const findings = [];
   async function inspectScreen(screenName: string) {
-    if (screenName === 'Dashboard') await waitForDashboard(phone);
+    if (screenName === 'Dashboard') await revealWholeDashboard(phone);
+    await waitForQueries();
     for (const finding of await findDietActivityContent(phone)) findings.push({ screenName, ...finding });
   }
   await visitEveryScreen(phone, inspectScreen, skippedRouteNames);
@@ -97,11 +107,12 @@ test('no screen or reminder has diet or activity content for a restricted profil
   await setGoal(phone, 'Blood pressure', { 'Systolic target': 129, 'Diastolic target': 79 });
   await prepareEveryScreen(phone);
   await setGoal(phone, 'Steps', { Target: 8000, 'Reminder time': '18:00' });
+  const waitForQueries = await trackDatabaseActivity(phone);
 
   await test.step('control: every kind of content is detected for an unrestricted adult', async () => {
     const controlRouteNames = ['Dashboard', 'Insights', 'ActivityDetail', 'Food'];
     const otherRouteNames = Object.keys(screenOpeners).filter((name) => !controlRouteNames.includes(name));
-    const findings = await findContentOnEveryScreen(phone, otherRouteNames);
+    const findings = await findContentOnEveryScreen(phone, waitForQueries, otherRouteNames);
     expect(new Set(findings.map(({ kind }) => kind))).toEqual(
       new Set(['chart', 'sparkline', 'bar', 'goal', 'goalOffer', 'insight', 'range', 'advice']),
     );
@@ -111,7 +122,8 @@ test('no screen or reminder has diet or activity content for a restricted profil
   for (const profile of restrictedProfiles) {
     await test.step(profile.name, async () => {
       await editProfile(phone, profile);
-      expect.soft(await findContentOnEveryScreen(phone, profile.skippedRouteNames)).toEqual([]);
+      const findings = await findContentOnEveryScreen(phone, waitForQueries, profile.skippedRouteNames);
+      expect.soft(findings).toEqual([]);
       await expect(dietActivityNotifications).toHaveCount(0);
     });
   }

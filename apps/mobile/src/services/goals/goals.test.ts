@@ -6,6 +6,8 @@ import { expect, test } from 'vitest';
 import { dailySteps, openGoalPhone } from '../../../../../test/support/goalPhone';
 import { getCalorieTargetOn } from '../../data/goals/calorieTarget';
 import { getGoalOverlay } from '../../data/goals/goalOverlay';
+import { getUsualValues } from '../../data/goals/measuredDays';
+import { getProfile } from '../../data/profile/profileQueries';
 import { listReadings } from '../../data/readings/readingQueries';
 import { startReadings } from '../readings/startReadings';
 
@@ -137,6 +139,18 @@ async function openScalePhone() {
   }
   return { ...phone, readings, weigh };
 }
+
+test('the first weigh-in replaces the onboarding weight from its day on', async () => {
+  const phone = await openScalePhone();
+  await phone.profile.update({ weightKg: 90 });
+  await phone.waitUntil('2026-06-15T12:00Z');
+  await phone.weigh('2026-06-15', [85]);
+  await phone.settle();
+
+  const profile = await getProfile(phone.store);
+  expect(await getUsualValues(phone.store, [], profile, '2026-06-14')).toEqual({ weight: 90 });
+  expect(await getUsualValues(phone.store, [], profile, '2026-06-15')).toEqual({ weight: 85 });
+});
 
 test('one light day after fourteen steady ones neither moves the trend far nor reaches the goal', async () => {
   const { goals, weigh, detail } = await openScalePhone();
