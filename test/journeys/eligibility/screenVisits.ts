@@ -99,12 +99,17 @@ async function startHomeWeek(phone: Phone) {
   await expect(phone.button('Take your evening readings')).toBeVisible();
 }
 
-/** Gives an onboarded account, started at `SCREEN_VISIT_TIME`, the data that makes every screen reachable. */
-export async function prepareEveryScreen(phone: Phone) {
+/** The records that some screens need and that no sample history contains. */
+export async function addScreenPrerequisites(phone: Phone) {
   await addUndatedReadings(phone);
   await startPausedWorkout(phone);
   await startHomeWeek(phone);
   await setGoal(phone, 'Sleep', { 'Target, h': 7, 'Target, min': 0 });
+}
+
+/** Gives an onboarded account, started at `SCREEN_VISIT_TIME`, the data that makes every screen reachable. */
+export async function prepareEveryScreen(phone: Phone) {
+  await addScreenPrerequisites(phone);
   await phone.loadSampleHistory();
 }
 
