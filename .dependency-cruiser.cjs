@@ -15,7 +15,8 @@ module.exports = {
       'resolvable',
       'An import must lead somewhere.',
       {},
-      { couldNotResolve: true, dependencyTypesNot: ['type-only'] },
+      // Storage is a module built into the watch's firmware.
+      { couldNotResolve: true, dependencyTypesNot: ['type-only'], pathNot: '^Storage$' },
     ),
     forbid(
       'ships-alone',

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
+import { useIsLargeText } from './useIsLargeText';
 
 const kinds = {
   info: { tone: 'low', icon: 'information-outline' },
@@ -31,13 +32,14 @@ export function Notice({
   children,
 }: Props): ReactNode {
   const { text, fill } = useTheme().tones[kinds[kind].tone];
+  const isLargeText = useIsLargeText();
   return (
     <Stack
       role={kind === 'problem' ? 'alert' : undefined}
       style={{ backgroundColor: fill, borderRadius: radius.card, padding: space.l }}
     >
       <Row gap="m" align="flex-start">
-        <Icon name={icon} tint={text} />
+        {!isLargeText && <Icon name={icon} tint={text} />}
         <Stack gap="xs" grow>
           {title ? (
             <Text variant="strong" style={{ color: text }}>

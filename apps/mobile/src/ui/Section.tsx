@@ -14,8 +14,8 @@ export function Section({
 }): ReactNode {
   return (
     <Stack style={{ marginTop: space.m }}>
-      <Row style={{ paddingLeft: space.xs }}>
-        <Text variant="heading" role="heading" aria-level={2} grow>
+      <Row wrap justify="space-between" style={{ paddingLeft: space.xs }}>
+        <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
         {action}

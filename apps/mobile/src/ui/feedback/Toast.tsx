@@ -5,6 +5,7 @@ import { Row } from '../layout';
 import { Text } from '../Text';
 import { MIN_TARGET, radius, space, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
+import { useIsLargeText } from '../useIsLargeText';
 import type { ToastAction } from './feedback';
 
 export interface ToastProps {
@@ -17,9 +18,16 @@ export const CurrentToast = createContext<ToastProps | undefined>(undefined);
 
 function Toast({ message, action, onDismiss }: ToastProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
-      <Text color="ground" grow style={styles.message}>
+    <Row
+      role="status"
+      gap="none"
+      justify="flex-end"
+      wrap={isLargeText}
+      style={[styles.toast, { backgroundColor: colors.text }]}
+    >
+      <Text color="ground" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -61,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     pointerEvents: 'box-none',
   },
-  message: { paddingVertical: space.m, paddingHorizontal: space.l, pointerEvents: 'none' },
+  message: { flexGrow: 1, paddingVertical: space.m, paddingHorizontal: space.l, pointerEvents: 'none' },
   action: { minHeight: MIN_TARGET, justifyContent: 'center', paddingHorizontal: space.l },
 });
