@@ -18,6 +18,7 @@ import type { UserProfile } from '@health/domain/profile/profile';
 import { DAY_MS, HOUR_MS } from '@health/domain/time/durations';
 import { localDayOf, midnightOf } from '@health/domain/time/localDay';
 import { joinSpans, within } from '@health/domain/wearables/sample';
+import { sampleChunks } from '@health/domain/wearables/sampleChunk';
 import type { Derivation } from '../derived/derivations';
 import { getProfile } from '../profile/profileQueries';
 import type { Reader, Transaction } from '../store/store';
@@ -25,7 +26,6 @@ import { listMotionEpochs, listSamples } from '../wearables/sampleQueries';
 import { getWorkout } from './runningWorkout';
 import { listOverlapping } from './sessionQueries';
 import { measureSession } from './sessionSamples';
-import { sampleChunks } from '@health/domain/wearables/sampleChunk';
 
 // A local day lies within this much of the UTC day of the same date.
 const ZONE_REACH_MS = 14 * HOUR_MS;
@@ -64,9 +64,11 @@ async function freeIdFor(reader: Reader, effort: NewEffort, attempt = 0): Promis
   return effort.splitOff ? freeIdFor(reader, effort, attempt + 1) : undefined;
 }
 
-/** An edited session is written in the user's name, or it could never grow. It keeps the kind that they chose. */
-const save = (transaction: Transaction, session: ActivitySession): void =>
-  transaction.save(activitySessions, [session], session.kindEdited ? 'user' : 'automatic');
+/** An automatic save would lose to the user's edit of `kind`, so an edited session is amended instead. */
+function saveSession(transaction: Transaction, session: ActivitySession): void {
+  if (session.kindEdited) transaction.amend(activitySessions, [session]);
+  else transaction.save(activitySessions, [session], 'automatic');
+}
 
 /** On a new phone a session can arrive before its samples, and must keep its figures until they do. */
 const improvesOn = (next: ActivitySession, held: ActivitySession): boolean =>
@@ -85,19 +87,23 @@ async function updateSessions(transaction: Transaction, stale: Span, profile: Us
     activitySessions,
     removed.map(({ id }) => id),
   );
-  for (const session of changed) save(transaction, await measureSession(transaction, session, profile));
+  for (const session of changed)
+    saveSession(transaction, await measureSession(transaction, session, profile));
   for (const effort of added) {
     const { splitOff, ...outline } = effort;
     const id = await freeIdFor(transaction, effort);
     if (id)
-      save(transaction, await measureSession(transaction, { id, ...outline, detectedBy: 'auto' }, profile));
+      saveSession(
+        transaction,
+        await measureSession(transaction, { id, ...outline, detectedBy: 'auto' }, profile),
+      );
   }
 
   const settled = new Set([...changed, ...removed].map(({ id }) => id));
   for (const session of stored) {
     if (settled.has(session.id) || session.weightKg === undefined || !isStale(session)) continue;
     const measured = await measureSession(transaction, session, profile);
-    if (improvesOn(measured, session)) save(transaction, measured);
+    if (improvesOn(measured, session)) saveSession(transaction, measured);
   }
 }
 

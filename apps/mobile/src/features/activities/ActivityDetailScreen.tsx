@@ -29,8 +29,8 @@ import { useOfferUndo } from '../shell/useOfferUndo';
 import { ShareRouteButton } from '../transfer/ShareRouteButton';
 import { HeartSection } from './HeartSection';
 import { RouteCard } from './RouteCard';
-import { SplitsSection } from './SplitsSection';
 import { SessionStats } from './SessionStats';
+import { SplitsSection } from './SplitsSection';
 import { durationParts, kindChoices, kindIcons, stopwatchText } from './wording';
 
 const origins = { auto: 'Found by your watch', manual: 'Started by you' };

@@ -3,10 +3,10 @@ import { drawRoute, roundLengthWithin } from '@health/domain/activities/route/ro
 import type { Track } from '@health/domain/activities/route/track';
 import { figureText } from '@health/domain/format/quantityFormats';
 import { dietActivityEnabled } from '@health/domain/profile/eligibility';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { useIsNearStackTop } from '../../ui/charts/useIsNearStackTop';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -49,7 +49,7 @@ function ScaleBar({ pointsPerMetre }: { pointsPerMetre: number }): ReactNode {
 export function RouteCard({ kind, track }: { kind: ActivityKind; track: Track }): ReactNode {
   const { person, formats } = useUser();
   const { colors } = useTheme();
-  const focused = useIsFocused();
+  const isNearStackTop = useIsNearStackTop();
   const [width, setWidth] = useState(HEIGHT);
   const drawing = useMemo(
     () => drawRoute(track, width - 2 * ROUTE_MARGIN, HEIGHT - 2 * ROUTE_MARGIN),
@@ -71,7 +71,7 @@ export function RouteCard({ kind, track }: { kind: ActivityKind; track: Track })
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         style={[styles.map, { backgroundColor: colors.ground }]}
       >
-        {focused && <RouteCanvas lines={drawing.lines} bandColors={bandColors} />}
+        {isNearStackTop && <RouteCanvas lines={drawing.lines} bandColors={bandColors} />}
       </View>
       <Row wrap justify="space-between">
         <Row wrap gap="m">

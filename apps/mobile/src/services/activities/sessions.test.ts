@@ -199,6 +199,22 @@ describe('a second phone', () => {
     expect(await secondPhone.getOnlySession()).toEqual(await phone.getOnlySession());
   });
 
+  test('keeps its newer edit of the type when the first phone extends the session', async () => {
+    const secondPhone = await openActivityPhone();
+    await syncRun(0, 30);
+    await syncRun(0, 30, secondPhone);
+    const { id } = await phone.getOnlySession();
+    await phone.activities.changeKind(id, 'walk');
+    await secondPhone.advanceMinutes(1);
+    await secondPhone.activities.changeKind(id, 'cycle');
+
+    await phone.advanceMinutes(2);
+    await syncRun(30, 40);
+    await copyRecords(activitySessions, secondPhone);
+
+    expect((await secondPhone.getOnlySession()).kind).toBe('cycle');
+  });
+
   test('removes its own detection of an effort that the first phone deleted', async () => {
     const secondPhone = await openActivityPhone();
     await syncRun(0, 30, secondPhone);

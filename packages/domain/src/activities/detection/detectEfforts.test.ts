@@ -131,6 +131,15 @@ describe('cycling', () => {
     expect(detectSessions([['cycleOutdoors', 30]])).toEqual(['cycle 0-30']);
   });
 
+  test('typing does not complete the opening minutes of a ride', () => {
+    expect(
+      detectSessions([
+        ['cycle', 8],
+        ['type', 10],
+      ]),
+    ).toEqual([]);
+  });
+
   test('driving is not a ride', () => {
     expect(detectSessions([['drive', 30]])).toEqual([]);
   });

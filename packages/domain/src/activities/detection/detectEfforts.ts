@@ -104,6 +104,7 @@ export function detectEfforts(
   // A wrist on a handlebar moves much like one at a keyboard, so a ride also needs a raised pulse.
   const pulseIsRaised = createExertionPredicate(heartRate, maxHr);
   const getLatestBpm = createHeartRateLookup(heartRate);
+  const getOpeningEndBpm = createHeartRateLookup(heartRate);
   const efforts: Effort[] = [];
   let open: Effort | undefined;
 
@@ -114,11 +115,10 @@ export function detectEfforts(
       open = undefined;
 
     const kind = candidateOf(epoch);
-    if (
-      kind !== open?.kind &&
-      (kind !== 'cycle' || pulseIsRaised(at)) &&
-      isActive(minuteFrom(epochs, i), kind)
-    ) {
+    const canOpen =
+      kind !== 'cycle' ||
+      (pulseIsRaised(at) && isModerate(getOpeningEndBpm(at + OPENING_MS - EPOCH_MS), maxHr));
+    if (kind !== open?.kind && canOpen && isActive(minuteFrom(epochs, i), kind)) {
       const effort = { kind, startAt: at, endAt: at + OPENING_MS, utcOffsetMin };
       if (opens(epochs.slice(i, i + OPENING_MS / EPOCH_MS), effort)) {
         efforts.push((open = effort));
@@ -127,7 +127,8 @@ export function detectEfforts(
     }
     // A change of pace is not inactivity, so steps keep any session open.
     if (!open) return;
-    if (kind === 'cycle' && (open.kind !== kind || !isModerate(getLatestBpm(at), maxHr))) return;
+    const continuesRide = open.kind === 'cycle' && (canOpen || isModerate(getLatestBpm(at), maxHr));
+    if (kind === 'cycle' && !continuesRide) return;
     if (isActive(minuteUntil(epochs, i), kind) || isActive(minuteFrom(epochs, i), kind))
       open.endAt = at + EPOCH_MS;
   });
