@@ -21,10 +21,12 @@ export function BarRow({ title, note, value, fraction, color }: Props): ReactNod
   return (
     <Stack accessible role="group" aria-label={[title, note, value].filter(Boolean).join(', ')} gap="xs">
       <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-        <Text>
-          {title}
-          {note ? <Text variant="caption" color="muted">{`  ${note}`}</Text> : null}
-        </Text>
+        <Text>{title}</Text>
+        {note ? (
+          <Text variant="caption" color="muted" style={{ flexGrow: 1 }}>
+            {note}
+          </Text>
+        ) : null}
         <Text variant="strong">{value}</Text>
       </Row>
       {dietActivityEnabled(person) && (

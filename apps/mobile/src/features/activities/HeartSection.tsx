@@ -2,8 +2,7 @@ import type { ActivitySession } from '@health/domain/activities/activitySession'
 import { listZoneRanges } from '@health/domain/heart/zones';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
-import { ListGroup } from '../../ui/ListGroup';
-import { ListRow } from '../../ui/ListRow';
+import { Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useUser } from '../shell/contexts';
@@ -47,13 +46,15 @@ export function HeartSection({
         )}
       </Card>
       {recoveryBpm !== undefined && (
-        <ListGroup>
-          <ListRow
-            title="Recovery"
-            subtitle="The fall in the minute after you stopped"
-            trailing={<Text variant="strong">{formats.metric('hrRecovery', recoveryBpm)}</Text>}
-          />
-        </ListGroup>
+        <Card>
+          <Row wrap justify="space-between">
+            <Text variant="strong">Recovery</Text>
+            <Text variant="strong">{formats.metric('hrRecovery', recoveryBpm)}</Text>
+          </Row>
+          <Text variant="caption" color="muted">
+            The fall in the minute after you stopped
+          </Text>
+        </Card>
       )}
     </Section>
   );

@@ -46,3 +46,13 @@ test('a partial sync followed by the full recording gives the sessions of the fu
     { numRuns: 200 },
   );
 });
+
+test('a session that starts in the opening minutes of an effort is replaced by it', () => {
+  const stored = createSession(1, 11, { detectedBy: 'auto' });
+  expect(reconcile([createSession(0, 10)], [stored], []).removed).toEqual([stored]);
+});
+
+test('a session is kept while only its first samples have arrived', () => {
+  const stored = createSession(15, 30, { detectedBy: 'auto' });
+  expect(reconcile([createSession(0, 20, { kind: 'walk' })], [stored], []).removed).toEqual([]);
+});

@@ -28,6 +28,11 @@ export const isMarkedOut = (session: DeletedSession & { importId?: string }): bo
 const startsInside = (inner: Span, outer: Span): boolean =>
   inner.startAt > outer.startAt && inner.startAt < outer.endAt;
 
+/** Any other overlap may mean that this phone has only part of the session's samples. */
+const isSupersededBy = (session: Span, effort: Span): boolean =>
+  startsInside(session, effort) &&
+  (session.startAt < effort.startAt + OPENING_MS || effort.endAt >= session.startAt + OPENING_MS);
+
 const wasDeleted = (effort: Span, deleted: Span): boolean =>
   overlaps(effort, deleted) && (effort.startAt <= deleted.startAt || effort.endAt <= deleted.endAt);
 
@@ -35,15 +40,14 @@ const wasDeleted = (effort: Span, deleted: Span): boolean =>
  * A stored session that no effort confirms is never simply dropped, because its samples may still be on
  * their way from another phone. It goes only when a longer effort or a manual session takes its place.
  */
-function revise(
+function reviseSession(
   session: ActivitySession,
   efforts: readonly Effort[],
   manual: readonly Span[],
 ): ActivitySession | undefined {
   const same = efforts.find(({ startAt }) => startAt === session.startAt);
   if (same) return { ...session, endAt: same.endAt, kind: session.kindEdited ? session.kind : same.kind };
-  if (efforts.some((effort) => startsInside(session, effort) && effort.endAt >= session.startAt + OPENING_MS))
-    return undefined;
+  if (efforts.some((effort) => isSupersededBy(session, effort))) return undefined;
 
   const inside = efforts.filter((effort) => startsInside(effort, session));
   const endAt = Math.max(session.endAt, ...inside.map((effort) => effort.endAt));
@@ -68,7 +72,7 @@ export function reconcile(
     const doubled = detected.some(({ id, startAt }) => startAt === session.startAt && id > session.id);
     // Detected by a phone that had yet to hear of the delete. The deleted one itself may still be undone.
     const revived = unwanted.some((other) => other.startAt !== session.startAt && wasDeleted(session, other));
-    const revised = doubled || revived ? undefined : revise(session, efforts, manual);
+    const revised = doubled || revived ? undefined : reviseSession(session, efforts, manual);
     if (!revised) removed.push(session);
     else kept.push(revised);
     if (revised && (revised.endAt !== session.endAt || revised.kind !== session.kind)) changed.push(revised);
