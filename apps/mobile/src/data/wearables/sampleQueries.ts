@@ -5,7 +5,6 @@ import { type MotionEpoch, motionStreams, unpackEpochs } from '@health/domain/we
 import { type Sample, type Stream, within } from '@health/domain/wearables/sample';
 import { type SampleChunk, sampleChunks } from '@health/domain/wearables/sampleChunk';
 import { unpackSamples } from '@health/domain/wearables/unpackSamples';
-import { type WornMinute, wornMinutesOf } from '@health/domain/wearables/wornMinutes';
 import { Q } from '@nozbe/watermelondb';
 import { inRange } from '../store/clauses';
 import type { Reader } from '../store/store';
@@ -28,9 +27,6 @@ export async function listSamples(reader: Reader, stream: Stream, span: Span): P
   const counters = stream === 'steps' ? await listChunks(reader, ['stepCounter'], around) : [];
   return within(unpackSamples([...(await listChunks(reader, [stream], span)), ...counters], stream), span);
 }
-
-export const listWornMinutes = async (reader: Reader, span: Span): Promise<WornMinute[]> =>
-  wornMinutesOf(await listSamples(reader, 'steps', span), await listSamples(reader, 'hr', span));
 
 export const listMotionEpochs = async (reader: Reader, span: Span): Promise<MotionEpoch[]> =>
   within(unpackEpochs(await listChunks(reader, motionStreams, span)), span);

@@ -1,8 +1,8 @@
 import { dayTaken, type Measurement, measurements } from '@health/domain/readings/measurement';
 import { addDays, type DayRange, daysIn, type LocalDay, midnightOf } from '@health/domain/time/localDay';
+import { wearableMeasurementTypes, type WearableRecords } from '@health/domain/wearables/rollUpWearables';
 import type { Stream } from '@health/domain/wearables/sample';
 import type { SampleChunk } from '@health/domain/wearables/sampleChunk';
-import { wearableMeasurementTypes, type WearableRecords } from '@health/domain/wearables/rollUpWearables';
 import { dayStreams } from '@health/domain/wearables/wornDays';
 import { Q } from '@nozbe/watermelondb';
 import { listSessions } from '../activities/sessionQueries';

@@ -6,10 +6,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { type ColorName, useTheme } from '../../ui/theme';
 import { useUser } from '../shell/contexts';
 import { type Interval, IntervalTrack } from './IntervalTrack';
 
 const toInterval = ({ startAt, endAt }: Span): Interval => [startAt, endAt];
+
+function LegendItem({ label, color }: { label: string; color: ColorName }): ReactNode {
+  const backgroundColor = useTheme().colors[color];
+  return (
+    <Row gap="xs">
+      <View style={{ width: 12, height: 12, borderRadius: 3, backgroundColor }} />
+      <Text variant="footnote" color="muted">
+        {label}
+      </Text>
+    </Row>
+  );
+}
 
 /** Renders nothing for imported sleep that has no timeline. */
 export function SleepTimeline({ sleep }: { sleep: Sleep }): ReactNode {
@@ -26,9 +39,10 @@ export function SleepTimeline({ sleep }: { sleep: Sleep }): ReactNode {
     `asleep for ${formats.metric('asleepMin', asleepMin)}, awake for ${formats.metric('asleepMin', awakeMin)}`;
   return (
     <Stack accessible role="img" aria-label={summary} gap="xs">
-      <Text variant="footnote" color="temperature">
-        Awake
-      </Text>
+      <Row wrap gap="m">
+        <LegendItem label="Awake" color="temperature" />
+        <LegendItem label="Asleep" color="sleep" />
+      </Row>
       <View>
         <IntervalTrack
           domain={domain}
@@ -38,12 +52,9 @@ export function SleepTimeline({ sleep }: { sleep: Sleep }): ReactNode {
         />
         <IntervalTrack domain={domain} intervals={asleepSpans.map(toInterval)} color="sleep" height={36} />
       </View>
-      <Row wrap justify="space-between">
+      <Row justify="space-between">
         <Text variant="footnote" color="muted">
           {formats.time(bedtime)}
-        </Text>
-        <Text variant="footnote" color="sleep">
-          Asleep
         </Text>
         <Text variant="footnote" color="muted">
           {formats.time(waking)}
