@@ -8,5 +8,3 @@ export interface DeviceStatus {
   /** Why the last attempt came to nothing. */
   failure?: DeviceFailure;
 }
-
-export const isConnected = ({ phase }: DeviceStatus): boolean => phase === 'syncing' || phase === 'connected';
