@@ -12,6 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useAccount } from '../shell/contexts';
 import { useAppNavigation } from '../shell/navigation';
 import { deviceAppearance } from './appearance';
@@ -29,6 +30,7 @@ export const DeviceCard = observer(function DeviceCard({ device, address, summar
   const navigation = useAppNavigation();
   const { devices } = useAccount();
   const forget = useForgetDevice();
+  const isLargeText = useIsLargeText();
   const { id, name, type, lastSyncAt = 0 } = device;
   const { phase, progress, failure } = devices.statusOf(id);
   const { icon, color } = deviceAppearance[type];
@@ -48,7 +50,7 @@ export const DeviceCard = observer(function DeviceCard({ device, address, summar
           onPress={() => navigation.navigate('DeviceDetail', { deviceId: id })}
         >
           <Row gap="m">
-            <IconDisc name={icon} color={color} size={48} />
+            {!isLargeText && <IconDisc name={icon} color={color} size={48} />}
             <Stack gap="none" grow>
               <Text variant="heading">{name}</Text>
               <Text variant="caption" color="muted">
