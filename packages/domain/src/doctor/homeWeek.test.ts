@@ -3,7 +3,7 @@ import { groupIntoReadings, toMeasurements } from '../readings/reading';
 import { MINUTE_MS } from '../time/durations';
 import { homeThresholdsFor, reaches } from './pressureAverage';
 import { progressOf } from './weekProgress';
-import { nextSlotOf } from './weekSchedule';
+import { acceptsReadingAt, nextSlotOf } from './weekSchedule';
 
 const week = { id: 'week', startDay: '2026-03-01' };
 
@@ -105,6 +105,14 @@ test.each([
 
 test('there is no next slot after the last evening', () => {
   expect(nextSlotOf(progressOf(week, []), createMoment(8, '03:00'))).toBeUndefined();
+});
+
+test.each([
+  ['12:02', true],
+  ['12:20', false],
+])('after a first reading at 11:58, the morning accepts a second at %s: %s', (time, expected) => {
+  const [morning] = progressOf(week, createReadings(1, '11:58', ['130/80'])).slots;
+  expect(acceptsReadingAt(morning, createMoment(1, time))).toBe(expected);
 });
 
 describe('home thresholds', () => {

@@ -1,4 +1,5 @@
 import type { PlannedNotification } from '../notifications/notification';
+import { groupIntoSittings } from '../readings/sitting';
 import { localDayOf } from '../time/localDay';
 import type { Moment } from '../time/moment';
 import { isSameSlot, type Slot, slotAt } from './partOfDay';
@@ -15,6 +16,15 @@ export function nextSlotOf(
     day === earliest.day ? part === 'morning' && earliest.part === 'evening' : day < earliest.day;
   const next = slots.find((slot) => !hasPassed(slot) && !isFull(slot));
   return next && { ...next, open: isSameSlot(current, next) };
+}
+
+/** Whether a reading taken at `now` would fall in `slot`: within its hours, or in the sitting of its last reading. */
+export function acceptsReadingAt(slot: FilledSlot, now: Moment): boolean {
+  if (isSameSlot(slotAt(now), slot)) return true;
+  const lastReading = slot.readings.at(-1);
+  if (!lastReading) return false;
+  const nextReading = { ...lastReading, takenAt: now.at };
+  return groupIntoSittings([lastReading, nextReading]).length === 1;
 }
 
 /** One for each morning and evening that still lacks a reading. */

@@ -10,8 +10,8 @@ export const counted = (count: number, noun: string, formats: Formats): string =
   `${formats.number(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export const describeShortfall = (progress: WeekProgress, formats: Formats): string =>
-  `A result needs ${leastForResult.readings} readings after day 1, and ${leastForResult.days} days with readings. ` +
-  `This week has ${counted(progress.counted, 'reading', formats)} after day 1, and ${counted(progress.daysMeasured, 'day', formats)}.`;
+  `A result needs readings on ${leastForResult.days} days, and ${leastForResult.readings} readings after day 1. ` +
+  `This week has readings on ${counted(progress.daysMeasured, 'day', formats)}, and ${counted(progress.counted, 'reading', formats)} after day 1.`;
 
 export function describeHours(part: PartOfDay, formats: Formats): string {
   const time = (minute: number): string => formats.wallTime(minute * MINUTE_MS, 'time');

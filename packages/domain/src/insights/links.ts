@@ -9,18 +9,26 @@ import { criticalT, marginOf } from './statistics/criticalT';
 
 /** Two-sided. Both are well under the usual 5%, because the test is repeated every day. */
 const significanceLevels = { perPair: 0.005, familyWise: 0.015 };
-const FULL_ALPHA_DAY_COUNT = 49;
+const fullAlphaSampleSize = { min: 49, max: 70 };
 
 type FittedPair = Paired & Association & { pair: LinkPair };
 
 const computeTStatistic = ({ slope, standardError }: FittedPair): number => Math.abs(slope) / standardError;
 
+/**
+ * Limits the false positives that accumulate over daily tests. In a small sample, each new day moves the
+ * t statistic a lot. A large sample is retested for as long as the app is used, and has power to spare.
+ */
+function getAlphaFactor({ dayCount, points }: FittedPair): number {
+  const smallSampleFactor = (dayCount / fullAlphaSampleSize.min) ** 3;
+  const largeSampleFactor = (fullAlphaSampleSize.max / points.length) ** 2;
+  return Math.min(1, smallSampleFactor, largeSampleFactor);
+}
+
 /** Applies the Bonferroni correction for `pairCount` pairs. */
 function isSignificant(fit: FittedPair, pairCount: number): boolean {
   const alpha = Math.min(significanceLevels.perPair, significanceLevels.familyWise / pairCount);
-  // In a small sample each new day moves the t statistic a lot, so early tests get a smaller alpha.
-  const sampleSizeFactor = Math.min(1, fit.dayCount / FULL_ALPHA_DAY_COUNT) ** 3;
-  return computeTStatistic(fit) > criticalT(alpha * sampleSizeFactor, fit.degreesOfFreedom);
+  return computeTStatistic(fit) > criticalT(alpha * getAlphaFactor(fit), fit.degreesOfFreedom);
 }
 
 function toLink(fit: FittedPair, pairsTried: number): Link {

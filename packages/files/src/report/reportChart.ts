@@ -81,7 +81,7 @@ function renderMarkers({ markedDays, height }: Plot, x: Scale): Markup {
 
 /** A chart that needs no colour: series differ by place and fill, and guides by their dashes. */
 export function renderChart(plot: Plot, formats: Formats): Markup {
-  const { summary, range, height, series, levels, markedDays } = plot;
+  const { summary, range, height, series, levels } = plot;
   const values = [...series.flat().flatMap(({ min, max }) => [min, max]), ...levels];
   const bottom = height - edge.below;
   const across = scaleLinear([midnightOf(range.from), midnightOf(range.until)], [edge.left, edge.right]);

@@ -1,7 +1,8 @@
-import { metrics } from '@health/domain/metrics/catalogue';
-import { isSameSlot, type Slot, slotAt } from '@health/domain/doctor/partOfDay';
-import { isFull, restBeforeMs } from '@health/domain/doctor/weekProgress';
+import { isSameSlot } from '@health/domain/doctor/partOfDay';
+import { type FilledSlot, isFull, restBeforeMs } from '@health/domain/doctor/weekProgress';
+import { acceptsReadingAt } from '@health/domain/doctor/weekSchedule';
 import { describeHours } from '@health/domain/doctor/wording';
+import { metrics } from '@health/domain/metrics/catalogue';
 import { toSitting } from '@health/domain/readings/sitting';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { type ReactNode, useState } from 'react';
@@ -26,7 +27,7 @@ import { useNow } from './useNow';
 
 const restTitles = { first: 'Sit quietly for five minutes', second: 'Wait a minute, then measure again' };
 
-function NextReading({ which, slot }: { which: 'first' | 'second'; slot: Slot }): ReactNode {
+function NextReading({ ordinal, slot }: { ordinal: 'first' | 'second'; slot: FilledSlot }): ReactNode {
   const navigation = useAppNavigation();
   const { formats } = useUser();
   const [rested, setRested] = useState(false);
@@ -35,8 +36,7 @@ function NextReading({ which, slot }: { which: 'first' | 'second'; slot: Slot })
   );
   const now = useNow(10 * SECOND_MS);
 
-  // A second reading joins its sitting even after the hours end.
-  if (which === 'first' && !isSameSlot(slotAt(now), slot)) {
+  if (!acceptsReadingAt(slot, now)) {
     const hours = describeHours(slot.part, formats);
     return (
       <Notice
@@ -47,14 +47,18 @@ function NextReading({ which, slot }: { which: 'first' | 'second'; slot: Slot })
   }
   if (!rested)
     return (
-      <RestTimer title={restTitles[which]} durationMs={restBeforeMs[which]} onEnd={() => setRested(true)} />
+      <RestTimer
+        title={restTitles[ordinal]}
+        durationMs={restBeforeMs[ordinal]}
+        onEnd={() => setRested(true)}
+      />
     );
   return (
     <Card>
       <EmptyState
         icon="heart-pulse"
         color="heart"
-        title={`Take the ${which} reading`}
+        title={`Take the ${ordinal} reading`}
         message={
           hasCuff
             ? 'Start your cuff. The reading will appear here by itself.'
@@ -82,7 +86,7 @@ export function SittingScreen({ route, navigation }: ScreenProps<'HomeSitting'>)
   const [first, ...rest] = filled.readings;
   const sitting = first && toSitting([first, ...rest]);
   const done = isFull(filled);
-  const which = first ? 'second' : 'first';
+  const ordinal = first ? 'second' : 'first';
   return (
     <Screen footer={done && <Button label="Done" onPress={() => navigation.goBack()} />}>
       {sitting && <AdviceNotice sitting={sitting} />}
@@ -90,7 +94,7 @@ export function SittingScreen({ route, navigation }: ScreenProps<'HomeSitting'>)
       {done ? (
         <Notice kind="success" title="Both readings are in" message={`That is all for this ${slot.part}.`} />
       ) : (
-        <NextReading key={which} which={which} slot={slot} />
+        <NextReading key={ordinal} ordinal={ordinal} slot={filled} />
       )}
       {sitting && (
         <ListGroup>

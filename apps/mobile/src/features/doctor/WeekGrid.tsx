@@ -9,13 +9,15 @@ import {
 import { pressureText } from '@health/domain/doctor/wording';
 import { groupBy } from '@health/domain/lists';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { useUser } from '../shell/contexts';
+
+const DAY_COLUMN_WIDTH = 76;
 
 function Cell({ slot, due }: { slot: FilledSlot; due: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -46,11 +48,13 @@ function Cell({ slot, due }: { slot: FilledSlot; due: boolean }): ReactNode {
 
 export function WeekGrid({ progress, due }: { progress: WeekProgress; due?: Slot }): ReactNode {
   const { formats } = useUser();
+  // Every row, the header included, scales this column equally, so all wrap at the same font scale.
+  const dayColumnStyle = { minWidth: DAY_COLUMN_WIDTH * useWindowDimensions().fontScale };
   return (
     <Card>
       <Stack gap="s">
         <Row wrap aria-hidden style={styles.row}>
-          <View style={styles.day} />
+          <View style={dayColumnStyle} />
           <Row style={styles.cells}>
             {['Morning', 'Evening'].map((heading) => (
               <Text key={heading} variant="label" color="muted" center grow>
@@ -61,7 +65,7 @@ export function WeekGrid({ progress, due }: { progress: WeekProgress; due?: Slot
         </Row>
         {[...groupBy(progress.slots, ({ day }) => day)].map(([day, slots], i) => (
           <Row key={day} wrap style={styles.row}>
-            <View style={styles.day}>
+            <View style={dayColumnStyle}>
               <Text variant="label">Day {i + 1}</Text>
               <Text variant="footnote" color="muted">
                 {formats.day(day, 'weekdayDayMonth')}
@@ -81,7 +85,6 @@ export function WeekGrid({ progress, due }: { progress: WeekProgress; due?: Slot
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
-  day: { minWidth: 76 },
   // With large text the day's name is wider, and the cells move to a line of their own.
   cells: { flexGrow: 1, flexBasis: 170 },
   cell: {

@@ -14,14 +14,14 @@ import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
 import { useUser } from '../shell/contexts';
 import type { ScreenProps } from '../shell/navigation';
-import { burnEvidence } from './burnEvidence';
+import { buildBurnEvidence } from './burnEvidence';
 import { buildComparisonEvidence, sampleEvidence } from './descriptiveEvidence';
 import type { Evidence } from './evidence';
-import { linkEvidence } from './linkEvidence';
+import { buildLinkEvidence } from './linkEvidence';
 
-function evidenceOf(finding: Finding, formats: Formats): Evidence {
-  if (finding.kind === 'link') return linkEvidence(finding, formats);
-  if (finding.kind === 'burn') return burnEvidence(finding, formats);
+function buildEvidence(finding: Finding, formats: Formats): Evidence {
+  if (finding.kind === 'link') return buildLinkEvidence(finding, formats);
+  if (finding.kind === 'burn') return buildBurnEvidence(finding, formats);
   return 'reference' in finding
     ? buildComparisonEvidence(finding, formats)
     : sampleEvidence(finding, formats);
@@ -59,7 +59,7 @@ function EvidenceChart({ evidence, summary }: { evidence: Evidence; summary: str
 export function EvidenceScreen({ route, navigation }: ScreenProps<'Insight'>): ReactNode {
   const { finding } = route.params;
   const { formats } = useUser();
-  const evidence = useMemo(() => evidenceOf(finding, formats), [finding, formats]);
+  const evidence = useMemo(() => buildEvidence(finding, formats), [finding, formats]);
   const { title, text } = describeFinding(finding, formats);
   const metric = finding.kind === 'burn' ? 'weight' : finding.metric;
   return (

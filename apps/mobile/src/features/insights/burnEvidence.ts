@@ -6,7 +6,7 @@ import { appearanceOf } from '../metrics/appearance';
 import type { Evidence } from './evidence';
 import { axisLabelOf, dayChart, dayCountParts, signedParts } from './evidenceParts';
 
-export function burnEvidence({ intake, weighIns, trend, kgPerWeek }: Burn, formats: Formats): Evidence {
+export function buildBurnEvidence({ intake, weighIns, trend, kgPerWeek }: Burn, formats: Formats): Evidence {
   const { color } = appearanceOf.weight;
   const unit = formats.units.of('weight');
   const kcalPerUnit = formats.metric('totalKcal', roundTo(KCAL_PER_KG * unit.toStored(1), -2));
@@ -32,6 +32,7 @@ export function burnEvidence({ intake, weighIns, trend, kgPerWeek }: Burn, forma
       `Your burn is what you ate, plus the energy in any weight you lost, or less that in any you gained. Each ${unit.symbol} counts as ${kcalPerUnit}, a rule of thumb (${KCAL_PER_KG_SOURCE}).`,
       'The likely range allows for daily swings in weight, days you did not log, and that rule being off for you.',
       'It cannot allow for food missing from your diary. If portions or snacks go unlogged, you burn more than this.',
+      'It can differ from Total calories, which comes from a formula and your recorded activity.',
     ],
   };
 }

@@ -34,7 +34,7 @@ function scatterChart({ habit, metric, points, effect, habitStep }: Link, format
   };
 }
 
-export function linkEvidence(link: Link, formats: Formats): Evidence {
+export function buildLinkEvidence(link: Link, formats: Formats): Evidence {
   const { habit, metric, effect, habitStep, pairsTried } = link;
   const weekly = link.timing === 'sameWeek';
   const [low, high] = [effect.low, effect.high].map((end) => figureText(signedParts(metric, end, formats)));
@@ -55,7 +55,7 @@ export function linkEvidence(link: Link, formats: Formats): Evidence {
       { label: 'Based on', parts: dayCountParts(link.dayCount, formats) },
     ],
     notes: [
-      `The true size is likely between ${low} and ${high}.`,
+      `The true size is likely ${low === high ? `close to ${low}` : `between ${low} and ${high}`}.`,
       weekly
         ? 'Slow drifts over months are taken out first, so the dots can differ from your readings.'
         : 'Slow drifts and your usual weekday pattern are taken out first, so the dots can differ from your readings. Extreme days are left out.',
