@@ -84,6 +84,15 @@ describe('a real effect', () => {
     ]);
   });
 
+  test('blood pressure keeps a link for each habit', () => {
+    const generate = createSeriesGenerator(6);
+    const steps = generate(140, 8000, 2000);
+    const asleepMin = generate(140, 420, 60);
+    const systolic = asleepMin.map((minutes, index) => 160 - minutes / 20 - (steps[index - 1] ?? 8000) / 700);
+    const habits = findLinksIn({ steps, asleepMin, systolic }).map(({ habit }) => habit);
+    expect(habits.sort()).toEqual(['asleepMin', 'steps']);
+  });
+
   test('weight that oscillates with pressure over a year is detected in over 90% of histories', () => {
     const getOscillation = (index) => 3 * Math.sin(index / 35);
     const createSeries = (generate) => ({

@@ -55,9 +55,9 @@ function toLink(fit: FittedPair, pairsTried: number): Link {
 const hasMinimumEffect = ({ effect, metric }: Link): boolean =>
   Math.abs(effect.value) >= smallestDifference[metric] / 2;
 
-/** Steps and active minutes both measure activity, so their links to one outcome are duplicates. */
+/** Links to one outcome mostly overlap, so they count as duplicates. Blood pressure keeps one per habit. */
 const getDuplicateKey = ({ habit, metric }: Link): string =>
-  `${habit === 'activeMin' ? 'steps' : habit} ${metric}`;
+  metric === 'systolic' ? `${habit} ${metric}` : metric;
 
 /** Returns the significant links, strongest first. */
 export function findLinks(history: History, today: LocalDay): Link[] {
