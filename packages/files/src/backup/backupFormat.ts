@@ -10,7 +10,7 @@ import { type Content, firstOf, textOf } from '../source/sourceFile';
 const FORMAT = 'connected-health-tracker-backup';
 
 /** Raise it when an older app would misread a backup. Every earlier version must stay readable. */
-export const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 1;
 
 /** Some records of one entity. It is one line of a backup. */
 export interface RecordPage {

@@ -5,7 +5,6 @@ import { FinalRefusal, Refusal } from '../source/refusal';
 import { type Content, contentOf, fileOfBytes, firstOf, type SourceFile, textOf } from '../source/sourceFile';
 import { isZip, listZip } from '../source/zip';
 import { isAppleHealth, readAppleHealth } from './apple/readAppleHealth';
-import { remembering } from './cells/zones';
 import type { Found } from './found';
 import type { ReadContext } from './report';
 import { readCsvTables } from './tables/csvTables';
@@ -106,9 +105,8 @@ async function* readDocument(
 /** Streams what the files hold and fills in the context's report. Throws a `Refusal` where it cannot go on. */
 export async function* readFiles(
   files: readonly SourceFile[],
-  given: ReadContext,
+  context: ReadContext,
 ): AsyncGenerator<FoundBatch> {
-  const context = { ...given, homeZone: remembering(given.homeZone) };
   const tooLarge = files.find(({ size }) => size > limits.fileBytes);
   if (tooLarge) throw new Refusal(`${tooLarge.name} is larger than ${limits.fileBytes / GB} GB.`);
   const totalBytes = sum(files.map(({ size }) => size)) || 1;

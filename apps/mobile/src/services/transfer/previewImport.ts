@@ -1,6 +1,6 @@
 import { groupBy, slicesOf } from '@health/domain/lists';
 import { importedId, MAX_IMPORT_NAME_LENGTH } from '@health/domain/transfer/pastImport';
-import { zoneNamed } from '@health/files/import/cells/zones';
+import { findZone } from '@health/files/import/cells/zones';
 import type { Found } from '@health/files/import/found';
 import { joinParts } from '@health/files/import/plan/joinParts';
 import { planRecords } from '@health/files/import/plan/planRecords';
@@ -112,7 +112,7 @@ export async function previewImport(
     recordCount: 0,
   };
   const { id: importId, report, tally } = preview;
-  const homeZone = (request.homeZone && zoneNamed(request.homeZone)) || ports.clock;
+  const homeZone = (request.homeZone && findZone(request.homeZone)) || ports.clock;
   const batches = readFiles(request.files, { choices: request, homeZone, now: ports.clock.now(), report });
   await pause('reading', 0);
   const { countByWeek, fileNames } = await sortIntoWeeks(store, batches, pause);

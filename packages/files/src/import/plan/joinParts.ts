@@ -11,15 +11,15 @@ export type LeaveOut = (reason: string, row?: number) => void;
 // A broken file can give every row the same time, and each would be compared with all the others.
 const MOST_AT_ONE_TIME = 50;
 
-export const typesIn = ({ values }: FoundReading): MeasurementType[] =>
+const listValueTypes = ({ values }: FoundReading): MeasurementType[] =>
   Object.keys(values) as MeasurementType[];
 
-export const kindOf = (reading: FoundReading): ReadingKind =>
-  readingKindOf(typesIn(reading)[0] ?? 'weight') ?? 'weight';
+const getReadingKind = (reading: FoundReading): ReadingKind =>
+  readingKindOf(listValueTypes(reading)[0] ?? 'weight') ?? 'weight';
 
 /** Two equal rows in one minute are two readings, unless they share a second or come from different apps. */
 function isSameReading(first: FoundReading, second: FoundReading): boolean {
-  const shared = typesIn(second).filter((type) => type in first.values);
+  const shared = listValueTypes(second).filter((type) => type in first.values);
   if (shared.some((type) => Math.abs((first.values[type] ?? 0) - (second.values[type] ?? 0)) > 0.01))
     return false;
   if (first.by !== second.by) return shared.length > 0;
@@ -27,11 +27,11 @@ function isSameReading(first: FoundReading, second: FoundReading): boolean {
 }
 
 function joinReadings(readings: readonly FoundReading[], leaveOut: LeaveOut): FoundReading[] {
-  return [...groupBy(readings, (reading) => `${kindOf(reading)}/${reading.at}`).values()].flatMap(
+  return [...groupBy(readings, (reading) => `${getReadingKind(reading)}/${reading.at}`).values()].flatMap(
     (atOneTime) => {
       const joined: FoundReading[] = [];
       // The fullest go first, because they show which values belong together.
-      for (const reading of atOneTime.sort((a, b) => typesIn(b).length - typesIn(a).length)) {
+      for (const reading of atOneTime.sort((a, b) => listValueTypes(b).length - listValueTypes(a).length)) {
         const same = joined.slice(-MOST_AT_ONE_TIME).find((other) => isSameReading(other, reading));
         if (!same) joined.push({ ...reading });
         else {

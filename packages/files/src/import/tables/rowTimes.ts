@@ -12,7 +12,7 @@ import {
   parseWrittenTime,
   type WrittenTime,
 } from '../cells/writtenTime';
-import { zoneNamed } from '../cells/zones';
+import { findZone } from '../cells/zones';
 import type { RowSetting } from '../records/recordsOfRow';
 import type { ReadContext } from '../report';
 import { fold } from '../vocabulary/spelling';
@@ -120,7 +120,7 @@ export function createTimeReader(
     const midnight = getMidnight(date);
     if (midnight === undefined) return fail(`${quoted(date.text)} has its day and month the other way round`);
 
-    const zone = cells.zone ? zoneNamed(cells.zone.text) : homeZone;
+    const zone = cells.zone ? findZone(cells.zone.text) : homeZone;
     if (!zone) return fail(`${quoted(cells.zone?.text ?? '')} is not a time zone`);
     const clockCell =
       parsedCells.find(({ clockMs }) => clockMs) ?? parsedCells.find(({ clockMs }) => clockMs === 0);
