@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { computeMinuteRates } from './minuteRates';
 import { recoveryAfter } from './recovery';
-import { restingHeartRate } from './restingRate';
+import { computeRestingHeartRate } from './restingRate';
 import { listZoneRanges, maxHrOf, zoneOf } from './zones';
+
+const createSample = (second: number, value: number) => ({ at: second * 1000, utcOffsetMin: 0, value });
 
 describe('zones', () => {
   test.each([
@@ -34,37 +37,40 @@ describe('zones', () => {
   });
 });
 
+test('the rate of a minute is the mean of its samples', () => {
+  const samples = [createSample(0, 60), createSample(30, 70), createSample(120, 80)];
+  expect([...computeMinuteRates(samples).bpm]).toEqual([65, 0, 80]);
+});
+
 describe('resting heart rate', () => {
-  const createMinutes = (rates: (number | undefined)[]) =>
-    rates.map((bpm, index) => ({ at: index * 60_000, utcOffsetMin: 0, steps: 0, bpm }));
+  const createRates = (...bpm: number[]) => ({ startAt: 0, bpm: Uint16Array.from(bpm) });
 
   test('is the lowest five-minute mean', () => {
-    expect(restingHeartRate(createMinutes([80, 60, 60, 50, 60, 60, 80]))).toBe(58);
+    expect(computeRestingHeartRate(createRates(80, 60, 60, 50, 60, 60, 80), [])).toBe(58);
   });
 
   test('accepts a sample every second minute', () => {
-    expect(restingHeartRate(createMinutes([54, undefined, 56, undefined, 58]))).toBe(56);
+    expect(computeRestingHeartRate(createRates(54, 0, 56, 0, 58), [])).toBe(56);
   });
 
   test('is undefined with only two samples in five minutes', () => {
-    expect(restingHeartRate(createMinutes([54, undefined, undefined, undefined, 58]))).toBeUndefined();
+    expect(computeRestingHeartRate(createRates(54, 0, 0, 0, 58), [])).toBeUndefined();
   });
 
-  test('excludes a window that contains steps', () => {
-    const minutes = createMinutes([60, 60, 60, 60, 60]);
-    minutes[2].steps = 12;
-    expect(restingHeartRate(minutes)).toBeUndefined();
+  test('excludes a window that overlaps activity', () => {
+    expect(
+      computeRestingHeartRate(createRates(60, 60, 60, 60, 60), [{ startAt: 120_000, endAt: 180_000 }]),
+    ).toBeUndefined();
   });
 
-  test('excludes a window that contains a gap', () => {
-    const minutes = createMinutes([60, 60, 60, 60, 60, 60]).filter((_, index) => index !== 2);
-    expect(restingHeartRate(minutes)).toBeUndefined();
+  test('ignores activity before the first sample', () => {
+    expect(
+      computeRestingHeartRate(createRates(60, 60, 60, 60, 60), [{ startAt: -120_000, endAt: -60_000 }]),
+    ).toBe(60);
   });
 });
 
 describe('recovery', () => {
-  const createSample = (second: number, value: number) => ({ at: second * 1000, utcOffsetMin: 0, value });
-
   test('is the decrease in the 60 seconds after a session', () => {
     expect(recoveryAfter([createSample(0, 152), createSample(30, 140), createSample(60, 128)], 0)).toBe(24);
   });

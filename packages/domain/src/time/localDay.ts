@@ -13,7 +13,18 @@ export interface DayRange {
 
 export const ALL_DAYS: DayRange = { from: '1900-01-01', until: '2201-01-01' };
 
-export const dayOfWallTime = (wallTime: WallTime): LocalDay => new Date(wallTime).toISOString().slice(0, 10);
+const daysByNumber = new Map<number, LocalDay>();
+
+/** Memoised by day, because formatting a Date is slow and every write converts each of its records. */
+export function dayOfWallTime(wallTime: WallTime): LocalDay {
+  const dayNumber = Math.floor(wallTime / DAY_MS);
+  let day = daysByNumber.get(dayNumber);
+  if (day === undefined) {
+    day = new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+    daysByNumber.set(dayNumber, day);
+  }
+  return day;
+}
 
 export const midnightOf = (day: LocalDay): WallTime => Date.parse(day);
 

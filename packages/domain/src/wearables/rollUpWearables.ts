@@ -1,8 +1,9 @@
 import { type ActivitySession, daysTouched, momentEnded } from '../activities/activitySession';
 import { dayActivity } from '../energy/dayActivity';
 import { heartRateParts } from '../heart/heartRateParts';
+import { computeMinuteRates, type MinuteRates } from '../heart/minuteRates';
 import { recoveryAfter } from '../heart/recovery';
-import { restingHeartRate } from '../heart/restingRate';
+import { computeRestingHeartRate } from '../heart/restingRate';
 import { maxHrOf } from '../heart/zones';
 import { groupBy } from '../lists';
 import type { MetricId } from '../metrics/catalogue';
@@ -15,7 +16,7 @@ import { bodyOn, shareElapsed, wholeDayRestingKcal } from './dayEnergy';
 import type { SampleChunk } from './sampleChunk';
 import { unpackHeartRate, unpackSamples } from './unpackSamples';
 import { byLocalDay, touchesDay } from './wornDays';
-import { type WornMinute, wornMinutesOf } from './wornMinutes';
+import { listSteppedMinutes, type WornMinute } from './wornMinutes';
 
 export const wearableMetrics: readonly MetricId[] = [
   'steps',
@@ -55,7 +56,8 @@ export interface WearableDay {
 
 interface DayInputs {
   chunks: readonly SampleChunk[];
-  minutes: readonly WornMinute[];
+  rates: MinuteRates;
+  steppedMinutes: readonly WornMinute[];
   sessions: readonly ActivitySession[];
   imported(type: MeasurementType): number[];
 }
@@ -63,20 +65,18 @@ interface DayInputs {
 export const HR_PART_MS = 10 * MINUTE_MS;
 
 /** A daily total cannot be split into minutes, so it counts only on a day when no wearable counted steps. */
-function stepsOf({ chunks, minutes, imported }: DayInputs, counted: boolean): number[] {
-  const sampled = minutes.reduce((total, { steps }) => total + steps, 0);
+function getDaySteps({ chunks, steppedMinutes, imported }: DayInputs, counted: boolean): number[] {
+  const sampled = steppedMinutes.reduce((total, { steps }) => total + steps, 0);
   const worn = sampled > 0 && chunks.some(({ source, stream }) => source !== 'import' && stream !== 'hr');
   const figures = [...(counted ? [sampled] : []), ...(worn ? [] : imported('steps'))];
   return figures.length > 0 ? [Math.max(...figures)] : [];
 }
 
 /** Requires watch data, because only a watch measures all day. Falls back to the last imported value. */
-function getRestingHr({ chunks, minutes, sessions, imported }: DayInputs): number[] {
-  let restMinutes = minutes;
-  for (const { startAt, endAt } of sessions)
-    restMinutes = restMinutes.filter(({ at }) => at < startAt || at >= endAt);
+function getRestingHr({ chunks, rates, steppedMinutes, sessions, imported }: DayInputs): number[] {
+  const steppedSpans = steppedMinutes.map(({ at }) => ({ startAt: at, endAt: at + MINUTE_MS }));
   const measured = chunks.some(({ source }) => source === 'watch')
-    ? restingHeartRate(restMinutes)
+    ? computeRestingHeartRate(rates, [...steppedSpans, ...sessions])
     : undefined;
   return measured === undefined ? imported('restingHr').slice(-1) : [measured];
 }
@@ -98,11 +98,13 @@ export function rollUpWearables(
   return days.map((day) => {
     const daySteps = stepsOn(day);
     const dayHeartRate = heartRateOn(day);
+    const rates = computeMinuteRates(dayHeartRate);
     const sessions = records.sessions.filter((session) => daysTouched(session).includes(day));
     const inputs: DayInputs = {
       sessions,
       chunks: chunks.filter((chunk) => touchesDay(chunk, day)),
-      minutes: wornMinutesOf(daySteps, dayHeartRate),
+      rates,
+      steppedMinutes: listSteppedMinutes(daySteps, rates),
       imported: (wanted) =>
         measured.get(day)?.flatMap(({ type, value }) => (type === wanted ? value : [])) ?? [],
     };
@@ -111,7 +113,7 @@ export function rollUpWearables(
       .sort((a, b) => a.endAt - b.endAt)
       .flatMap(({ endAt }) => recoveryAfter(dayHeartRate, endAt) ?? []);
     const rollups = [
-      ...dayRollup('steps', day, stepsOf(inputs, daySteps.length > 0)),
+      ...dayRollup('steps', day, getDaySteps(inputs, daySteps.length > 0)),
       ...rollupOf('hr', 'day', day, heartRateParts(dayHeartRate, HR_PART_MS)),
       ...dayRollup('restingHr', day, getRestingHr(inputs)),
       ...dayRollup('hrRecovery', day, recoveries.length > 0 ? recoveries : inputs.imported('hrRecovery')),
@@ -121,7 +123,7 @@ export function rollUpWearables(
     if (!seen) return { day, rollups };
     if (!records.profile) return { day, rollups, restingBurn: { wholeDayKcal: null, partial: false } };
     const body = bodyOn(day, records.profile, records.measurements);
-    const { activeKcal, activeMin } = dayActivity(day, inputs.minutes, sessions, body);
+    const { activeKcal, activeMin } = dayActivity(day, inputs.steppedMinutes, sessions, body);
     const wholeDayKcal = wholeDayRestingKcal(body);
     const share = shareElapsed(day, { at: nowAt, utcOffsetMin: seen.utcOffsetMin });
     rollups.push(

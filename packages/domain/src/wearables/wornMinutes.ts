@@ -1,6 +1,7 @@
+import { getMinuteIndex, type MinuteRates } from '../heart/minuteRates';
 import { MINUTE_MS } from '../time/durations';
 import type { Moment } from '../time/moment';
-import type { Sample } from './sample';
+import { type Sample, startOfMinute } from './sample';
 
 /** A minute in which some source counted steps or measured the heart rate. */
 export interface WornMinute extends Moment {
@@ -12,8 +13,6 @@ export interface WornMinute extends Moment {
 /** Takes and gives lists that are oldest first. */
 export function wornMinutesOf(steps: readonly Sample[], heartRate: readonly Sample[]): WornMinute[] {
   const minutes: WornMinute[] = [];
-  // Read once: the bundler compiles each use of an import to a getter call, and this loop runs for every sample.
-  const minuteMs = MINUTE_MS;
   let nextStep = 0;
   let nextRate = 0;
   for (;;) {
@@ -21,10 +20,10 @@ export function wornMinutesOf(steps: readonly Sample[], heartRate: readonly Samp
     let rate = heartRate[nextRate];
     const first = step && (!rate || step.at <= rate.at) ? step : rate;
     if (!first) return minutes;
-    const at = Math.floor(first.at / minuteMs) * minuteMs;
+    const at = startOfMinute(first.at);
     const firstRate = nextRate;
     let total = 0;
-    for (; rate && rate.at < at + minuteMs; rate = heartRate[++nextRate]) total += rate.value;
+    for (; rate && rate.at < at + MINUTE_MS; rate = heartRate[++nextRate]) total += rate.value;
     if (first === step) nextStep += 1;
     minutes.push({
       at,
@@ -34,3 +33,14 @@ export function wornMinutesOf(steps: readonly Sample[], heartRate: readonly Samp
     });
   }
 }
+
+/** Only the minutes with steps, which are all that daily calories and active minutes depend on. */
+export const listSteppedMinutes = (steps: readonly Sample[], rates: MinuteRates): WornMinute[] =>
+  steps
+    .filter(({ value }) => value > 0)
+    .map(({ at, utcOffsetMin, value }) => ({
+      at,
+      utcOffsetMin,
+      steps: value,
+      bpm: rates.bpm[getMinuteIndex(rates, at)] || undefined,
+    }));

@@ -44,7 +44,7 @@ export function runDerivations(store: Store, reportError: (error: unknown) => vo
     try {
       while (state.pending && !state.stopped) {
         state.pending = false;
-        await store.write(takeTurn);
+        await store.write(takeTurn, { isRecomputable: true });
       }
     } finally {
       running = undefined;

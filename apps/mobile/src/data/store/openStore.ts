@@ -5,7 +5,7 @@ import { migrate, type OpenFailure } from './migrate';
 import { createReader } from './reader';
 import { migrations, toAppSchema } from './schema';
 import { type SerialSql, serialSql } from './serialSql';
-import type { Databases } from './sql';
+import type { Databases, SqlStatement } from './sql';
 import type { Store } from './store';
 import { beginTransaction } from './transaction';
 import { watermelonAdapter } from './watermelonAdapter';
@@ -60,9 +60,14 @@ export async function openStore(options: StoreOptions): Promise<Result<Store, Op
   const node = options.randomId().slice(-6);
   let queuedAt = 0;
 
+  async function commitStatements(statements: SqlStatement[], isRecomputable: boolean): Promise<void> {
+    await sql.all([`pragma synchronous = ${isRecomputable ? 'normal' : 'full'}`, []]);
+    await database.adapter.unsafeExecute({ sqls: statements });
+  }
+
   return succeed<Store>({
     ...reader,
-    write: (work) =>
+    write: (work, { isRecomputable = false } = {}) =>
       database.write(async () => {
         const phoneTime = options.now();
         queuedAt = Math.max(phoneTime, queuedAt + 1);
@@ -70,7 +75,7 @@ export async function openStore(options: StoreOptions): Promise<Result<Store, Op
         const value = await work(transaction);
         const { statements, changedTables } = await prepare();
         if (statements.length > 0) {
-          await database.adapter.unsafeExecute({ sqls: statements });
+          await commitStatements(statements, isRecomputable);
           listeners.forEach((listener) => listener(changedTables));
         }
         return value;

@@ -38,10 +38,18 @@ export interface Transaction extends Reader {
   markStale(source: Table, days: readonly LocalDay[]): void;
 }
 
+interface WriteOptions {
+  /** Skips the fsync. A power loss may roll the whole commit back, which leaves its days stale. */
+  isRecomputable?: boolean;
+}
+
 /** One account's database. */
 export interface Store extends Reader {
   /** The one write path. Writers take turns, so never start a write inside another. */
-  write<Value>(work: (transaction: Transaction) => Value | Promise<Value>): Promise<Value>;
+  write<Value>(
+    work: (transaction: Transaction) => Value | Promise<Value>,
+    options?: WriteOptions,
+  ): Promise<Value>;
   /** Hears the names of the tables that each commit changed. */
   subscribe(listener: (changed: ReadonlySet<string>) => void): () => void;
   close(): Promise<void>;

@@ -1,4 +1,5 @@
 import { heartRateParts } from '@health/domain/heart/heartRateParts';
+import { computeMinuteRates } from '@health/domain/heart/minuteRates';
 import { sum } from '@health/domain/lists';
 import type { MetricId } from '@health/domain/metrics/catalogue';
 import { summaryOfValue } from '@health/domain/metrics/rollup';
@@ -14,7 +15,7 @@ import {
 import { HR_PART_MS } from '@health/domain/wearables/rollUpWearables';
 import { unpackHeartRate, unpackSamples } from '@health/domain/wearables/unpackSamples';
 import { byLocalDay } from '@health/domain/wearables/wornDays';
-import { wornMinutesOf } from '@health/domain/wearables/wornMinutes';
+import { listSteppedMinutes } from '@health/domain/wearables/wornMinutes';
 import type { Reader } from '../store/store';
 import { getMetricMeans } from './metricMeans';
 import { getWearableRecords } from './wearableRecords';
@@ -52,7 +53,7 @@ export async function listSamplePoints(
 
   if (!profile || totals.totalKcal === undefined) return [];
   const inputs = {
-    minutes: wornMinutesOf(steps, heartRate),
+    minutes: listSteppedMinutes(steps, computeMinuteRates(heartRate)),
     sessions,
     body: bodyOn(day, profile, measurements),
   };
