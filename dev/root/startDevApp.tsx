@@ -16,8 +16,8 @@ import { TextSizePanel } from './TextSizePanel';
 /** The browser's root: the real app and storage, with stand-ins for what only a phone has. */
 export function startDevApp(): void {
   const browser = { ...corePorts(), reportError: console.error };
-  const serverUrl =
-    new URLSearchParams(location.search).get('server') ?? String(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  const searchParams = new URLSearchParams(location.search);
+  const serverUrl = searchParams.get('server') ?? String(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
   const sync = syncKit(browser, serverUrl || undefined);
   const core = { ...browser, ...sync.ports };
   const devices = deviceKit(core);
@@ -36,6 +36,7 @@ export function startDevApp(): void {
     ...transfer.ports,
   });
 
+  if (searchParams.get('bench') === 'off') return;
   const panels = [
     sync.Panel,
     SamplePanel,
