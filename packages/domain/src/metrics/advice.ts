@@ -32,6 +32,12 @@ const advice = {
     urgent: true,
     source: sources.severePressure,
   },
+  severeRepeated: {
+    title: 'Your pressure is still very high',
+    text: `Call a health professional at once. ${EMERGENCY_SIGNS}`,
+    urgent: true,
+    source: sources.severePressure,
+  },
   low: {
     title: 'This reading is under 90/60',
     text: 'Low readings often cause no trouble. See a doctor if you keep feeling dizzy, faint, sick, weak or confused, or your vision blurs.',
@@ -54,10 +60,17 @@ function pressureAdvice(systolic: number, diastolic: number, pregnant: boolean):
   return undefined;
 }
 
-/** What the cited sources say to do about a single reading, where a badge alone would say too little. */
-export function adviceFor({ systolic, diastolic, tempC }: MetricValues, person: Person): Advice | undefined {
+function getReadingAdvice({ systolic, diastolic, tempC }: MetricValues, person: Person): Advice | undefined {
   if (systolic !== undefined && diastolic !== undefined) {
     return pressureAdvice(roundTo(systolic, 0), roundTo(diastolic, 0), person.pregnant);
   }
   return tempC !== undefined && roundTo(tempC, 1) < 35 ? advice.cold : undefined;
+}
+
+/** The cited advice for the last of `sittingValues`, which are one sitting's readings in time order. */
+export function getAdvice(sittingValues: readonly MetricValues[], person: Person): Advice | undefined {
+  const adviceByReading = sittingValues.map((values) => getReadingAdvice(values, person));
+  const lastAdvice = adviceByReading.at(-1);
+  const isSevereRepeated = lastAdvice === advice.severe && adviceByReading.at(-2) === advice.severe;
+  return isSevereRepeated ? advice.severeRepeated : lastAdvice;
 }

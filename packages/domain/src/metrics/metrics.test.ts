@@ -4,7 +4,7 @@ import { dietActivityEnabled } from '../profile/eligibility';
 import { personOn } from '../profile/person';
 import { periodAround } from '../time/calendar';
 import { addDays, isInRange } from '../time/localDay';
-import { adviceFor } from './advice';
+import { getAdvice } from './advice';
 import { chartWindowOf } from './chartPeriod';
 import { judge, judgeValue } from './judge';
 
@@ -66,7 +66,7 @@ test.each([
   [140, 70, true, 'Call your midwife or doctor now'],
   [130, 110, true, 'Get medical attention immediately'],
 ])('%d/%d (pregnant: %s) gets the advice: %s', (systolic, diastolic, pregnant, title) => {
-  expect(adviceFor({ systolic, diastolic }, { ...adult, pregnant })?.title).toBe(title);
+  expect(getAdvice([{ systolic, diastolic }], { ...adult, pregnant })?.title).toBe(title);
 });
 
 test('diet and activity advice comes on with the 18th birthday', () => {
@@ -91,4 +91,20 @@ test('a chart period holds its last day, is made of whole rollups, and all time 
       },
     ),
   );
+});
+
+test('a second very high reading in a sitting advises a call, not another measurement', () => {
+  const sittingValues = [
+    { systolic: 184, diastolic: 84 },
+    { systolic: 180, diastolic: 84 },
+  ];
+  expect(getAdvice(sittingValues, adult)?.text).toMatch(/^Call a health professional at once/);
+});
+
+test('a lower second reading ends the advice for a very high one', () => {
+  const sittingValues = [
+    { systolic: 184, diastolic: 84 },
+    { systolic: 150, diastolic: 84 },
+  ];
+  expect(getAdvice(sittingValues, adult)).toBeUndefined();
 });

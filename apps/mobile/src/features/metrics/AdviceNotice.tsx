@@ -1,4 +1,4 @@
-import { adviceFor } from '@health/domain/metrics/advice';
+import { getAdvice } from '@health/domain/metrics/advice';
 import { dayTaken } from '@health/domain/readings/measurement';
 import type { Sitting } from '@health/domain/readings/sitting';
 import { daysBetween } from '@health/domain/time/localDay';
@@ -6,10 +6,13 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
 import { useUser } from '../shell/contexts';
 
-/** Advice follows the last reading of a sitting, since it says to measure again, and lapses once that is old. */
+/** Advice expires at the end of the day after `sitting`. */
 export function AdviceNotice({ sitting }: { sitting: Sitting }): ReactNode {
   const { person, today } = useUser();
-  const advice = adviceFor(sitting.readings.at(-1)?.values ?? {}, person);
+  const advice = getAdvice(
+    sitting.readings.map(({ values }) => values),
+    person,
+  );
   if (!advice || daysBetween(dayTaken(sitting), today) > 1) return null;
   return (
     <Notice
