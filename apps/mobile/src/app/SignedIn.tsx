@@ -13,7 +13,7 @@ export const SignedIn = observer(function SignedIn(): ReactNode {
   const account = useAccount();
   const { locale, unitConverter } = account.ports;
   const today = account.today.get();
-  const { loaded, value: profile } = useLive(getProfile);
+  const { loaded, value: profile = account.firstScreenData?.profile } = useLive(getProfile);
   const [onboardedHere, setOnboardedHere] = useState(false);
   const user = useMemo(
     () =>
@@ -26,8 +26,8 @@ export const SignedIn = observer(function SignedIn(): ReactNode {
     [profile, today, locale, unitConverter],
   );
 
-  if (!loaded) return null;
   if (!user) {
+    if (!loaded) return null;
     return (
       <AfterFirstPull>
         <Onboarding onFinish={() => setOnboardedHere(true)} />

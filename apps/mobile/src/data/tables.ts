@@ -2,7 +2,6 @@ import type { Table } from '@health/domain/entities/definition';
 import { entities } from '@health/domain/entities/registry';
 import { activityTables } from './activities/tables';
 import { deviceTables } from './devices/tables';
-import { foodTables } from './food/tables';
 import { goalTables } from './goals/tables';
 import { rollups } from './rollups/rollupTable';
 import { systemTables } from './store/systemTables';
@@ -16,7 +15,6 @@ export const allTables: readonly Table[] = [
   ...deviceTables,
   ...wearableTables,
   ...activityTables,
-  ...foodTables,
   ...goalTables,
   ...transferTables,
 ];

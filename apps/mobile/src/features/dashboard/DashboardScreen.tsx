@@ -32,8 +32,8 @@ function AdviceSections(): ReactNode {
 }
 
 export function DashboardScreen(): ReactNode {
-  const { sync, devices } = useAccount();
-  const cards = useLive(listDashboardCards, useUser().today).value;
+  const { sync, devices, firstScreenData } = useAccount();
+  const cards = useLive(listDashboardCards, useUser().today).value ?? firstScreenData?.cards;
   const syncEverything = (): Promise<unknown> => Promise.all([sync.syncNow(), devices.syncAll()]);
   const refreshControl = useRefreshControl(syncEverything);
 

@@ -17,6 +17,7 @@ import { Touchable } from '../../ui/Touchable';
 import { CardGoal } from '../goals/CardGoal';
 import { AdviceNotice } from '../metrics/AdviceNotice';
 import { appearanceOf } from '../metrics/appearance';
+import { CuffFlags, formatCuffFlags } from '../metrics/CuffFlags';
 import { describeSitting, spoken } from '../metrics/wording';
 import { type OnboardedUser, useUser } from '../shell/contexts';
 import { useAppNavigation } from '../shell/navigation';
@@ -70,7 +71,8 @@ export const MetricCard = memo(function MetricCard({ card, isTrendVisible }: Pro
             )}
           </Row>
         </Touchable>
-        {/* Outside the button, whose label would hide it from screen readers. */}
+        {/* Outside the button, whose label would hide them from screen readers. */}
+        <CuffFlags text={formatCuffFlags(sitting)} />
         <CardGoal metric={metric} />
       </Card>
       {sitting && <AdviceNotice sitting={sitting} />}

@@ -2,18 +2,16 @@ import { figureText } from '@health/domain/format/quantityFormats';
 import type { MetricId } from '@health/domain/metrics/catalogue';
 import { judge, type MetricValues } from '@health/domain/metrics/judge';
 import { meanOf, type Rollup } from '@health/domain/metrics/rollup';
-import { cuffFlagLabels } from '@health/domain/readings/measurement';
 import { type Sitting, toSitting } from '@health/domain/readings/sitting';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../ui/Badge';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { useUser } from '../shell/contexts';
 import { useAppNavigation } from '../shell/navigation';
+import { CuffFlags, formatCuffFlags } from './CuffFlags';
 import { describeSitting, spoken } from './wording';
 
 interface ValueRowProps {
@@ -37,14 +35,7 @@ function ValueRow({ metric, values, subtitle, warning, note, onPress }: ValueRow
       trailing={verdict && <Badge {...verdict} />}
       onPress={onPress}
     >
-      {warning ? (
-        <Row gap="xs">
-          <Icon name="alert-outline" size={18} color="temperature" />
-          <Text variant="label" color="temperature">
-            {warning}
-          </Text>
-        </Row>
-      ) : null}
+      <CuffFlags text={warning} />
       {note ? (
         <Text variant="caption" numberOfLines={3}>
           {note}
@@ -60,7 +51,7 @@ export function SittingRow({ metric, sitting }: { metric: MetricId; sitting: Sit
   const { today, formats } = useUser();
   const { values, readings } = sitting;
   const pulse =
-    metric !== 'pulse' && values.pulse !== undefined ? ` · pulse ${formats.number(values.pulse)}` : '';
+    metric !== 'pulse' && values.pulse !== undefined ? ` · pulse\u00a0${formats.number(values.pulse)}` : '';
   const when = describeSitting(sitting, formats, today);
 
   if (readings.length > 1) {
@@ -88,7 +79,7 @@ export function SittingRow({ metric, sitting }: { metric: MetricId; sitting: Sit
       metric={metric}
       values={values}
       subtitle={when + pulse}
-      warning={reading.flags?.map((flag) => cuffFlagLabels[flag]).join(', ')}
+      warning={formatCuffFlags(sitting)}
       note={reading.note}
       onPress={() => navigation.navigate('ReadingForm', { kind: reading.kind, reading })}
     />

@@ -14,6 +14,7 @@ import { useUser } from '../shell/contexts';
 import { useAppNavigation } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
 import { AdviceNotice } from './AdviceNotice';
+import { CuffFlags, formatCuffFlags } from './CuffFlags';
 import { describeSitting } from './wording';
 
 export function LatestReading({ metric, kind }: { metric: MetricId; kind: ReadingKind }): ReactNode {
@@ -45,6 +46,7 @@ export function LatestReading({ metric, kind }: { metric: MetricId; kind: Readin
             <Figure size="hero" parts={formats.figure(metric, values)} />
             {verdict && <Badge {...verdict} />}
           </Row>
+          <CuffFlags text={formatCuffFlags(sitting)} />
         </Stack>
         {companions.length > 0 && (
           <Row wrap align="stretch">

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useUser } from '../shell/contexts';
 import { ChartLegend } from './ChartLegend';
-import { readoutAt, readoutOfPeriod } from './chartReadout';
+import { getPeriodReadout, readoutAt } from './chartReadout';
 import { buildMetricChartModel, getChartRanges } from './metricChartModel';
 import { spoken } from './wording';
 
@@ -21,11 +21,11 @@ interface Props {
 
 export const MetricChart = memo(function MetricChart({ metric, data }: Props): ReactNode {
   const user = useUser();
-  const { formats, person } = user;
+  const { formats, person, today } = user;
   const [scrubbedX, setScrubbedX] = useState<number>();
   const model = useMemo(() => buildMetricChartModel(metric, data, user), [metric, data, user]);
 
-  const periodReadout = readoutOfPeriod(metric, data, formats);
+  const periodReadout = getPeriodReadout(metric, data, formats, today);
   if (!periodReadout)
     return (
       <Text color="muted" center style={{ paddingVertical: space.xxl }}>

@@ -1,11 +1,11 @@
 import type { Formats } from '@health/domain/format/formats';
 import { type FigurePart, figureText } from '@health/domain/format/quantityFormats';
 import { type MetricId, metrics } from '@health/domain/metrics/catalogue';
-import { combineSummaries, meanOf, type Summary } from '@health/domain/metrics/rollup';
+import { combineSummaries, meanOf, type Rollup, type Summary } from '@health/domain/metrics/rollup';
 import type { TimePoint } from '@health/domain/metrics/timeSeries';
 import { readingKindOf } from '@health/domain/readings/readingKind';
 import { DAY_MS } from '@health/domain/time/durations';
-import { dayOfWallTime } from '@health/domain/time/localDay';
+import { dayOfWallTime, type LocalDay } from '@health/domain/time/localDay';
 import type { MetricPeriod } from '../../data/metrics/metricPeriod';
 
 /** A chart, or the point under the finger, in words. */
@@ -50,20 +50,29 @@ export function readoutAt(
   return point && { caption: whenOf(point, formats), ...describe(metric, found, formats) };
 }
 
-export function readoutOfPeriod(
+/** Today's steps and calories are still accumulating, so they would lower the average of a longer period. */
+function listCompleteRollups(metric: MetricId, { rollups, grain }: MetricPeriod, today: LocalDay): Rollup[] {
+  if (!metrics[metric].dietActivity || grain !== 'day' || rollups.length < 2) return rollups;
+  return rollups.filter(({ start }) => start !== today);
+}
+
+export function getPeriodReadout(
   metric: MetricId,
-  { series, rollups }: MetricPeriod,
+  period: MetricPeriod,
   formats: Formats,
+  today: LocalDay,
 ): Readout | undefined {
   const daily = metrics[metric].aggregation === 'daily';
-  // A day's points are its hours, and their mean is not the day's figure.
-  const summaries = series.map(({ metric: id, points }): [MetricId, Summary | undefined] => [
+  const rollups = listCompleteRollups(metric, period, today);
+  // The points of a daily metric can be hourly, so its average comes from the rollups.
+  const summaries = period.series.map(({ metric: id, points }): [MetricId, Summary | undefined] => [
     id,
     combineSummaries(daily ? rollups : points),
   ]);
   const count = summaries[0]?.[1]?.count;
   if (!count) return undefined;
-  const noun = daily ? 'day' : 'reading';
+  const dayNoun = rollups.length < period.rollups.length ? 'full day' : 'day';
+  const noun = daily ? dayNoun : 'reading';
   const counted = count === 1 ? `One ${noun}` : `Average of ${formats.number(count)} ${noun}s`;
   return {
     caption: daily || readingKindOf(metric) ? counted : 'Average',
