@@ -72,13 +72,18 @@ export function deviceRecords({ store, ports: { clock } }: AccountContext): Devi
       }),
 
     saveSync: (id, { batteryPct, firmware }) =>
-      store.write((transaction) =>
-        update(transaction, id, (device) => ({
+      store.write(async (transaction) => {
+        const device = await transaction.get(devices, id);
+        if (!device) return;
+        const syncedDevice: Device = {
+          ...device,
           lastSyncAt: clock.now(),
           batteryPct: batteryPct ?? device.batteryPct,
           firmware: deviceText(firmware ?? device.firmware),
-        })),
-      ),
+        };
+        // `save` would overwrite a `name` or `state` that another phone changed and this one has not pulled.
+        transaction.amend(devices, [syncedDevice]);
+      }),
 
     edits: {
       rename: (id, name) =>
