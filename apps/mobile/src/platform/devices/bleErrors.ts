@@ -9,10 +9,10 @@ export const bleErrorCodes = {
   resetting: 104,
   connectionFailed: 200,
   disconnected: 201,
-  alreadyConnected: 203,
   notFound: 204,
   notConnected: 205,
   subscribeFailed: 403,
+  characteristicNotFound: 404,
   locationOff: 601,
 };
 
@@ -20,6 +20,8 @@ export const bleErrorCodes = {
 const BOND_STATUSES = [0x05, 0x08, 0x0f, 0x89];
 const IOS_PEER_REMOVED_PAIRING = 14;
 const IOS_ENCRYPTION_TIMED_OUT = 15;
+/** `CBError` notConnected, connectionTimeout and peripheralDisconnected. */
+const IOS_DISCONNECTION_CODES = [3, 6, 7];
 
 const reasonByErrorCode: Record<number, FailureReason> = {
   [bleErrorCodes.cancelled]: 'cancelled',
@@ -32,6 +34,8 @@ const reasonByErrorCode: Record<number, FailureReason> = {
   [bleErrorCodes.notFound]: 'notBonded',
   [bleErrorCodes.disconnected]: 'disconnected',
   [bleErrorCodes.notConnected]: 'disconnected',
+  // Only discovered characteristics are used, and the library removes those from its cache on disconnection.
+  [bleErrorCodes.characteristicNotFound]: 'disconnected',
 };
 
 type ErrorCodes = Partial<
@@ -49,6 +53,8 @@ export function getFailureReason(error: unknown): FailureReason {
   // errorCode takes precedence: on a disconnection, Android's status 8 is a supervision timeout.
   const reason = reasonByErrorCode[getErrorCode(error)];
   if (reason) return reason;
+  if (typeof iosErrorCode === 'number' && IOS_DISCONNECTION_CODES.includes(iosErrorCode))
+    return 'disconnected';
 
   const status = attErrorCode ?? androidErrorCode;
   if (typeof status === 'number') return BOND_STATUSES.includes(status) ? 'notBonded' : 'refused';

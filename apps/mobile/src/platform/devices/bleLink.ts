@@ -33,9 +33,7 @@ function writeCharacteristic(characteristic: Characteristic, bytes: Uint8Array):
 export async function openBleLink(manager: BleManager, bleId: string, ending: LinkEnding): Promise<Link> {
   const characteristics = new Map<string, Characteristic>();
   const subscriptions = createBleSubscriptions(ending);
-  const disconnectListener = manager.onDeviceDisconnected(bleId, (error) =>
-    ending.end(error && getFailureReason(error) === 'staleBond' ? 'staleBond' : 'disconnected'),
-  );
+  const disconnectListener = manager.onDeviceDisconnected(bleId, () => ending.end('disconnected'));
   let cancellation: Promise<void> | undefined;
   ending.onClose(() => {
     disconnectListener.remove();

@@ -122,6 +122,7 @@ describe('connecting', () => {
 
   test.each([
     ['android', 'unreachable', status133Error],
+    ['android', 'unreachable', createBleError(BleErrorCode.DeviceAlreadyConnected)],
     ['ios', 'staleBond', createBleError(200, { iosErrorCode: 14 })],
   ])('on %s, a connection error maps to "%s"', async (platform, expectedReason, error) => {
     const { manager, connect } = await setUpRadio(platform);
@@ -154,6 +155,39 @@ describe('connecting', () => {
     const { manager, connect } = await setUpRadio('android');
     await (await connect()).close();
     expect(manager.connections.size).toBe(0);
+  });
+});
+
+test('on iOS, pairing a device again survives a switch to another app', async () => {
+  const createRadio = () => createTestBleRadio('ios');
+  const { phone, device, deviceId } = await setUpPairedDevice(behaviours.beurerScale, { createRadio });
+  await phone.updateProfile({ backgroundSync: true });
+  await runUntilSettled(phone.devices.forgetSlot(deviceId));
+  device.inPairingMode = true;
+  const pairing = phone.devices.startPairing('scale');
+  await advanceTime(1000);
+  void pairing.pair(pairing.stage.nearby[0]);
+  await advanceTime(1000);
+
+  setObservable(phone.ports.inForeground, false);
+  await advanceTime(5000);
+  setObservable(phone.ports.inForeground, true);
+
+  expect(pairing.stage.name).toBe('choosing');
+});
+
+describe('an iOS read that fails before the disconnection event', () => {
+  const createReadError = (iosErrorCode) =>
+    createBleError(BleErrorCode.CharacteristicReadFailed, { iosErrorCode });
+
+  test.each([
+    ['CharacteristicNotFound', createBleError(BleErrorCode.CharacteristicNotFound)],
+    ['CBError.notConnected', createReadError(3)],
+    ['CBError.connectionTimeout', createReadError(6)],
+    ['CBError.peripheralDisconnected', createReadError(7)],
+  ])('%s maps to "disconnected"', async (_, error) => {
+    const { connect } = await setUpRadio('ios', { overrides: { read: () => Promise.reject(error) } });
+    await expect((await connect()).read(attribute)).rejects.toThrow('disconnected');
   });
 });
 

@@ -21,14 +21,14 @@ const toAdvert = ({ id, localName, name, serviceUUIDs, manufacturerData }: Devic
   manufacturerData: manufacturerData ? toByteArray(manufacturerData) : undefined,
 });
 
+/** On iOS this resolves at once for a connection that state restoration has already opened. */
 async function connectDevice(manager: BleManager, bleId: string, timeoutMs?: number): Promise<void> {
   try {
     await manager.connectToDevice(bleId, timeoutMs === undefined ? {} : { timeout: timeoutMs });
   } catch (error) {
     // On Android the library reports an expired `timeout` as a cancellation.
     if (getErrorCode(error) === bleErrorCodes.cancelled) throw new BluetoothError('timedOut');
-    // iOS may have restored the connection when it relaunched the app.
-    if (getErrorCode(error) !== bleErrorCodes.alreadyConnected) throw error;
+    throw error;
   }
 }
 

@@ -64,7 +64,7 @@ export function startDevices(
   const connections = startConnections(context, {
     ...shared,
     driverOf,
-    mayConnect: (target) => radioIsReady() && !pairing.get()?.needs(target),
+    mayConnect: (target) => radioIsReady() && !pairing.get()?.reservesDevice(target),
     isListening: () => inForeground.get() || switchedOn.get() === true,
   });
   context.onClose(() => pairing.get()?.close());

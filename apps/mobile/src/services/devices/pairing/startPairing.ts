@@ -20,8 +20,8 @@ export interface Pairing {
   /** Resolves once the stage is `paired` or `failed`. */
   pair(nearby: NearbyDevice): Promise<void>;
   scanAgain(): void;
-  /** A paired device that might be the one wanted is left alone, or it would never appear in the list. */
-  needs(target: Target): boolean;
+  /** Whether automatic connections to `target` must pause. A connected device does not advertise. */
+  reservesDevice(target: Target): boolean;
   close(): Promise<void>;
 }
 
@@ -94,6 +94,14 @@ export function startPairing(type: DeviceType, driver: DeviceDriver, options: Pa
     }
   }
 
+  function reservesDevice({ device }: Target): boolean {
+    const { name } = stage.get();
+    if (closed.get() || device.type !== type || name === 'paired') return false;
+    // An attempt keeps the reservation in the background, because iOS would share its link with an automatic sync.
+    const isAttemptInProgress = name !== 'scanning' && name !== 'failed';
+    return isAttemptInProgress || options.mayScan();
+  }
+
   return {
     get stage() {
       return stage.get();
@@ -104,8 +112,7 @@ export function startPairing(type: DeviceType, driver: DeviceDriver, options: Pa
     steps: driver.pairingSteps(type),
     pair: (nearby) => (stage.get().name === 'scanning' ? (attempt = pair(nearby)) : attempt),
     scanAgain: () => setStage({ name: 'scanning', nearby: [] }),
-    needs: ({ device }) =>
-      !closed.get() && options.mayScan() && stage.get().name !== 'paired' && device.type === type,
+    reservesDevice,
     close: action(() => {
       closed.set(true);
       stopFollowing();
