@@ -5,10 +5,15 @@ import Database from 'libsql';
 // WatermelonDB would warn that the writer of a killed process never finishes.
 logger.silence();
 
+/** Empty databases from closed storages. Reusing one avoids creating its schema and preparing its statements. */
+const databasePool = [];
+
+const acquireDatabase = () =>
+  databasePool.pop() ?? { database: new Database(':memory:'), preparedStatements: new Map() };
+
 /** One phone's SQLite database, in memory, with fault injection. It outlives the app processes that open it. */
 export function createPhoneStorage() {
-  const database = new Database(':memory:');
-  const preparedStatements = new Map();
+  const { database, preparedStatements } = acquireDatabase();
   let processId = 0;
   let pendingKill: { remainingCalls: number; onKill: () => void } | undefined;
 
@@ -53,7 +58,13 @@ export function createPhoneStorage() {
     /** Calls `onKill` after `callCount` more SQL calls, before the next one runs. */
     scheduleKill: (callCount: number, onKill: () => void) =>
       void (pendingKill = { remainingCalls: callCount, onKill }),
-    close: () => database.close(),
+    /** Deletes every row and returns the database to the pool. */
+    close() {
+      storage.abandonConnections();
+      const tables = runStatement(["select name from sqlite_schema where type = 'table'", []]);
+      for (const { name } of tables) runStatement([`delete from "${name}"`, []]);
+      databasePool.push({ database, preparedStatements });
+    },
   };
   return storage;
 }
