@@ -1,5 +1,7 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
 import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import { slotAt } from '@health/domain/doctor/partOfDay';
+import { momentTaken } from '@health/domain/readings/measurement';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@health/domain/time/durations';
 import { describe, expect, test } from 'vitest';
 import {
@@ -59,6 +61,17 @@ describe('after a flight from London to Los Angeles', () => {
     await wakeDevice(device);
     await wakeDevice(device);
     expect(await listTimes(phone)).toEqual([['2026-01-12T07:00', 0]]);
+  });
+
+  test('a 07:00 reading first synced after the flight counts as that day’s morning', async () => {
+    const { phone, device, clock } = await setUpPairedDevice(beurerCuff, options);
+    clock.setTime('2026-01-12T07:00:00Z');
+    storeMeasurement(device, measurement);
+    clock.skipTime(15 * HOUR_MS);
+    clock.setTimeZone('America/Los_Angeles');
+    await wakeDevice(device);
+    const [reading] = await phone.listReadings();
+    expect(slotAt(momentTaken(reading))).toEqual({ day: '2026-01-12', part: 'morning' });
   });
 
   test('a live reading stamped in London time takes the local time', async () => {
