@@ -14,7 +14,7 @@ const LAST_STEP = 'Choose it below, and accept if your phone asks to pair.';
 const cuff = {
   pairing: [
     'Close the maker’s own app, so that it does not take the connection.',
-    'Omron: hold the Bluetooth button until “P” flashes. A&D: hold Start until “Pr” shows. Others: take a measurement.',
+    'Omron: hold the Bluetooth button until “P” flashes.\nA&D: hold Start until “Pr” shows.\nOthers: take a measurement.',
     LAST_STEP,
   ],
   wake: 'Take a measurement, or press its Bluetooth or memory button. The reading then arrives by itself.',

@@ -4,16 +4,16 @@ import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/feedback';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { useAccount } from '../shell/contexts';
 import { useAppNavigation } from '../shell/navigation';
+import { SharedDeviceSwitch } from './SharedDeviceSwitch';
 
 /** Shows one of three variants: a consent scale, a device with user slots, or a device with neither. */
 export function DeviceUserSettings({ device, user }: Pick<DeviceEntry, 'device' | 'user'>): ReactNode {
   const navigation = useAppNavigation();
   const { devices } = useAccount();
   const { confirm } = useFeedback();
-  const { mySlot, otherSlots = [], consentCode, shared = false } = user;
+  const { mySlot, otherSlots = [], consentCode } = user;
 
   async function changeScaleUser(): Promise<void> {
     const confirmed = await confirm({
@@ -49,14 +49,5 @@ export function DeviceUserSettings({ device, user }: Pick<DeviceEntry, 'device' 
         </ListRow>
       </ListGroup>
     );
-  return (
-    <ListGroup>
-      <SwitchRow
-        title="Shared with others"
-        subtitle="Asks whether each reading is yours, unless the device says whose it is."
-        value={shared}
-        onChange={(next) => devices.setShared(device.id, next)}
-      />
-    </ListGroup>
-  );
+  return <SharedDeviceSwitch deviceId={device.id} />;
 }

@@ -6,6 +6,7 @@ import { Spinner } from '../../../ui/Spinner';
 import { useAccount } from '../../shell/contexts';
 import type { ScreenProps, TabRoutes } from '../../shell/navigation';
 import { deviceAppearance } from '../appearance';
+import { SharedDeviceSwitch } from '../SharedDeviceSwitch';
 import { wordsFor } from '../wording';
 import { NumberQuestion } from './NumberQuestion';
 import { PairingPage } from './PairingPage';
@@ -84,7 +85,9 @@ export const PairDeviceScreen = observer(function PairDeviceScreen({
           title={`${stage.device.name} is paired`}
           message={stage.nextStep ?? usual}
           footer={<Button label="Done" onPress={leaveFor('Devices')} />}
-        />
+        >
+          {measuringTypes.includes(type) && <SharedDeviceSwitch deviceId={stage.device.id} />}
+        </PairingPage>
       );
     }
   }
