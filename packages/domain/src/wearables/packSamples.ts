@@ -15,21 +15,21 @@ import { concatSamples, splitIntoRuns } from './sampleRuns';
 const LATEST_AT = Date.UTC(2199, 0, 1);
 const RESOLUTION_MS = 1000;
 
+const roundSample = ({ at, utcOffsetMin, value }: Sample): Sample => ({
+  at: Math.floor(at / RESOLUTION_MS) * RESOLUTION_MS,
+  utcOffsetMin,
+  value: Math.round(value),
+});
+
 /** Drops out-of-bounds samples, rounds values and timestamps, sorts, and removes duplicates. */
 function normalizeSamples(stream: Stream, samples: readonly Sample[]): readonly Sample[] {
   const { min, max } = streamBounds[stream];
-  const kept: Sample[] = [];
-  let lastAt = -Infinity;
-  let ordered = true;
-  for (const sample of samples) {
-    const at = Math.floor(sample.at / RESOLUTION_MS) * RESOLUTION_MS;
-    const value = Math.round(sample.value);
-    if (!(value >= min && value <= max && at >= 0 && at < LATEST_AT)) continue;
-    kept.push(at === sample.at && value === sample.value ? sample : { ...sample, at, value });
-    ordered &&= at > lastAt;
-    lastAt = at;
-  }
-  return ordered ? kept : uniteSamples(kept);
+  const isInBounds = ({ at, value }: Sample): boolean =>
+    value >= min && value <= max && at >= 0 && at < LATEST_AT;
+  const isRounded = ({ at, value }: Sample): boolean =>
+    Number.isInteger(at / RESOLUTION_MS) && Number.isInteger(value);
+  const isValid = samples.every((sample) => isRounded(sample) && isInBounds(sample));
+  return uniteSamples(isValid ? samples : samples.map(roundSample).filter(isInBounds));
 }
 
 function packStream(

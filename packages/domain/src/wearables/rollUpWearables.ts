@@ -1,6 +1,6 @@
 import { type ActivitySession, daysTouched, momentEnded } from '../activities/activitySession';
 import { dayActivity } from '../energy/dayActivity';
-import { heartRateParts } from '../heart/heartRateParts';
+import { bucketHeartRate } from '../heart/bucketHeartRate';
 import { computeMinuteRates, type MinuteRates } from '../heart/minuteRates';
 import { recoveryAfter } from '../heart/recovery';
 import { computeRestingHeartRate } from '../heart/restingRate';
@@ -114,7 +114,7 @@ export function rollUpWearables(
       .flatMap(({ endAt }) => recoveryAfter(dayHeartRate, endAt) ?? []);
     const rollups = [
       ...dayRollup('steps', day, getDaySteps(inputs, daySteps.length > 0)),
-      ...rollupOf('hr', 'day', day, heartRateParts(dayHeartRate, HR_PART_MS)),
+      ...rollupOf('hr', 'day', day, bucketHeartRate(dayHeartRate, HR_PART_MS)),
       ...dayRollup('restingHr', day, getRestingHr(inputs)),
       ...dayRollup('hrRecovery', day, recoveries.length > 0 ? recoveries : inputs.imported('hrRecovery')),
     ];

@@ -13,17 +13,14 @@ const getNextMidnightAt = (at: number, offsetMs: number): number =>
  */
 export function splitIntoRuns(samples: readonly Sample[]): SampleRun[] {
   const runs: SampleRun[] = [];
-  let run: SampleRun | undefined;
-  let runEndAt = 0;
-  for (const sample of samples) {
-    const { at, utcOffsetMin } = sample;
-    if (run && at < runEndAt && utcOffsetMin === run[0].utcOffsetMin) {
-      run.push(sample);
-    } else {
-      run = [sample];
-      runs.push(run);
-      runEndAt = Math.min(getNextMidnightAt(at, 0), getNextMidnightAt(at, utcOffsetMin * MINUTE_MS));
-    }
+  let index = 0;
+  for (let first = samples[0]; first; first = samples[index]) {
+    const { at, utcOffsetMin } = first;
+    const runEndAt = Math.min(getNextMidnightAt(at, 0), getNextMidnightAt(at, utcOffsetMin * MINUTE_MS));
+    const startIndex = index;
+    let next = samples[++index];
+    while (next && next.at < runEndAt && next.utcOffsetMin === utcOffsetMin) next = samples[++index];
+    runs.push(samples.slice(startIndex, index) as SampleRun);
   }
   return runs;
 }

@@ -1,4 +1,4 @@
-import { heartRateParts } from '@health/domain/heart/heartRateParts';
+import { bucketHeartRate } from '@health/domain/heart/bucketHeartRate';
 import { computeMinuteRates } from '@health/domain/heart/minuteRates';
 import { sum } from '@health/domain/lists';
 import type { MetricId } from '@health/domain/metrics/catalogue';
@@ -41,7 +41,7 @@ export async function listSamplePoints(
   const range = daysEnding(day, 1);
   const { chunks, measurements, sessions, profile } = await getWearableRecords(reader, range);
   const heartRate = byLocalDay(unpackHeartRate(chunks, measurements))(day);
-  if (metric === 'hr') return heartRateParts(heartRate, HR_PART_MS);
+  if (metric === 'hr') return bucketHeartRate(heartRate, HR_PART_MS);
 
   const steps = byLocalDay(unpackSamples(chunks, 'steps'))(day);
   const totals = await getMetricMeans(reader, ['steps', 'activeKcal', 'totalKcal'], { grain: 'day', range });

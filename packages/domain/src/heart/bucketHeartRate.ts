@@ -1,14 +1,15 @@
 import type { TimePoint } from '../metrics/timeSeries';
-import { wallTimeOf } from '../time/moment';
+import { MINUTE_MS } from '../time/durations';
 import type { Sample } from '../wearables/sample';
 
-/** One point for each part of time that has samples, so that the dense samples of exercise weigh no more than others. */
-export function heartRateParts(samples: readonly Sample[], spanMs: number): TimePoint[] {
+/** Returns the mean of each `spanMs` bucket that has samples, so that dense exercise samples carry no extra weight. */
+export function bucketHeartRate(samples: readonly Sample[], spanMs: number): TimePoint[] {
   const parts: TimePoint[] = [];
   let part = parts[0];
-  for (const sample of samples) {
-    const from = Math.floor(wallTimeOf(sample) / spanMs) * spanMs;
-    const { value } = sample;
+  // Read once: the bundler compiles each use of an import to a getter call, and the loop runs for every sample.
+  const minuteMs = MINUTE_MS;
+  for (const { at, utcOffsetMin, value } of samples) {
+    const from = Math.floor((at + utcOffsetMin * minuteMs) / spanMs) * spanMs;
     if (part?.from !== from) {
       part = { from, spanMs, count: 0, sum: 0, min: value, max: value, last: value };
       parts.push(part);
