@@ -39,7 +39,7 @@ export function DeleteAccountScreen(): ReactNode {
         title="This erases everything"
         message="Your readings, meals, activities, goals, email and password are erased from the server and this phone at once, and from your other phones when they are next online."
       />
-      <Text color="muted">To keep a copy, go back to Settings and save a backup first.</Text>
+      <Text color="muted">To keep a copy, go back to Settings and make a backup first.</Text>
       {notice}
       <PasswordField form={form} name="password" label="Password" autoComplete="current-password" />
     </Screen>

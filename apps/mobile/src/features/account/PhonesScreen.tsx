@@ -5,11 +5,13 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFeedback } from '../../ui/feedback/feedback';
+import { Stack } from '../../ui/layout';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { useAccount, useUser } from '../shell/contexts';
 import { useAttempt } from './useAttempt';
 
@@ -66,7 +68,9 @@ export function PhonesScreen(): ReactNode {
                 subtitle={`${lastUse(phone)}\nSigned in: ${formats.relativeMoment(momentAt(phone.signedInAt, clock), today)}`}
               >
                 {!phone.current && (
-                  <Button label="Sign out" variant="danger" onPress={() => signOut(phone)} />
+                  <Stack style={{ marginTop: space.s }}>
+                    <Button label="Sign out" variant="danger" onPress={() => signOut(phone)} />
+                  </Stack>
                 )}
               </ListRow>
             ))}
