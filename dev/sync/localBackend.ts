@@ -14,9 +14,9 @@ import {
   normalEmail,
   RESET_CODE_DIGITS,
 } from '@health/sync/auth/credentialFields';
+import { createKeyring, type SecureStorage } from '@health/sync/auth/keyring';
 import { RESET_CODE_MINUTES, RESET_CODE_TRIES, resetMail } from '@health/sync/auth/resetMail';
 import type { Backend } from '@health/sync/backend';
-import { createKeyring, type SecureStorage } from '@health/sync/auth/keyring';
 import type { SessionEnd } from '@health/sync/remote/remoteStore';
 import type { LocalAccount, LocalServer } from './localServer';
 

@@ -43,7 +43,7 @@ function convert(description: SchemaFieldDescription): JsonSchema {
   const has = (rule: string): boolean => tests.some(({ name }) => name === rule);
   const jsonType = has('integer') ? 'integer' : type.replace('tuple', 'array');
   return Object.assign(
-    { ...meta } as JsonSchema,
+    { ...meta },
     type !== 'mixed' && { type: nullable ? [jsonType, 'null'] : jsonType },
     oneOf.length > 0 && { enum: nullable ? [...oneOf, null] : oneOf },
     type === 'string' && has('required') && { minLength: 1 },

@@ -10,9 +10,9 @@ import {
   type User,
 } from '../auth/authService';
 import { MAX_PHONE_NAME_LENGTH, normalEmail } from '../auth/credentialFields';
+import type { Keyring } from '../auth/keyring';
 import { sessionEnds } from '../remote/remoteStore';
 import { type ApiCall, type ApiFailure, callApi } from './callApi';
-import type { Keyring } from '../auth/keyring';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 

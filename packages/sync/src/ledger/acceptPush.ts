@@ -3,7 +3,7 @@ import { fail, type Result, succeed } from '@health/domain/result';
 import { type mergeRecords, sameData } from '../records/merge';
 import { isReadable, recordKey, type SyncRecord } from '../records/record';
 import { correctedStamp } from '../records/stamp';
-import type { Push, PushReply, Refusal } from '../remote/remoteStore';
+import type { Push, PushReply } from '../remote/remoteStore';
 import { positionOf, progressAt } from './cursor';
 import { type Entry, type Head, type Ledger, recencyOf } from './ledger';
 

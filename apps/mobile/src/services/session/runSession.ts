@@ -1,6 +1,7 @@
 import type { Result } from '@health/domain/result';
 import type { AuthResult, User } from '@health/sync/auth/authService';
 import { type SessionEnd, sessionEnds } from '@health/sync/remote/remoteStore';
+import { takeTurns } from '@health/sync/takeTurns';
 import { action, observable, reaction } from 'mobx';
 import type { OpenFailure } from '../../data/store/migrate';
 import { type AccountContext, databaseNameOf } from '../account/context';
@@ -8,7 +9,6 @@ import type { CorePorts } from '../account/corePorts';
 import type { SyncPorts } from '../sync/ports';
 import type { SyncService } from '../sync/startSync';
 import type { SessionOf, SessionState } from './session';
-import { takeTurns } from '@health/sync/takeTurns';
 
 export function runSession<Account extends AccountContext & { sync: SyncService }>(
   { auth, databases, inForeground, online, reportError }: CorePorts & SyncPorts,
