@@ -33,8 +33,7 @@ export async function getPullFraction(reader: Reader): Promise<number | undefine
 }
 
 /** False on a new phone until all of the account's history has arrived. */
-export const hasWholeHistory = async (reader: Reader): Promise<boolean> =>
-  (await getSyncState(reader)).caughtUpOnce;
+const hasWholeHistory = async (reader: Reader): Promise<boolean> => (await getSyncState(reader)).caughtUpOnce;
 
 export const needsOnboarding = async (reader: Reader): Promise<boolean> =>
   (await hasWholeHistory(reader)) && !(await getProfile(reader));
