@@ -16,7 +16,8 @@ export function WeekSummary(): ReactNode {
   const { today, formats } = useUser();
   const sessions = withoutImportedTwins(useLive(listSessions, daysEnding(today, 7)).value ?? []);
   if (sessions.length === 0) return null;
-  const distanceM = sum(sessions.map((session) => session.distanceM ?? 0));
+  const distancesM = sessions.flatMap((session) => session.distanceM ?? []);
+  const distanceM = sum(distancesM);
   return (
     <Card>
       <Text variant="strong" color="activity" role="heading" aria-level={2}>
@@ -27,6 +28,11 @@ export function WeekSummary(): ReactNode {
         <Stat label="Time" parts={durationParts(sum(sessions.map(({ durationS }) => durationS)), formats)} />
         {distanceM > 0 && <Stat label="Distance" parts={formats.parts(distanceM, formats.units.distance)} />}
       </Row>
+      {distanceM > 0 && distancesM.length < sessions.length && (
+        <Text variant="footnote" color="muted">
+          Distance was measured in {distancesM.length} of these {sessions.length} activities.
+        </Text>
+      )}
     </Card>
   );
 }

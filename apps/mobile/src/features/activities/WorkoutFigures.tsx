@@ -8,11 +8,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { getRouteProgress } from '../../data/activities/runningWorkout';
 import { getSessionSamples } from '../../data/activities/sessionSamples';
+import { listHeartRateDevices } from '../../data/heart/heartQueries';
 import { getWeightKgOn } from '../../data/profile/profileQueries';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -23,10 +25,19 @@ import { GpsStatus } from './GpsStatus';
 import { SessionStats } from './SessionStats';
 import { stopwatchText } from './wording';
 
-const LiveRate = observer(function LiveRate(): ReactNode {
-  const { bpm } = useAccount().wearables.liveHeartRate;
+const LiveRate = observer(function LiveRate({ isPaused }: { isPaused: boolean }): ReactNode {
+  const { bpm, deviceName } = useAccount().wearables.liveHeartRate;
   const { person, formats } = useUser();
-  if (bpm === undefined) return null;
+  const pairedDevices = useLive(listHeartRateDevices).value ?? [];
+  if (bpm === undefined) {
+    // A pause switches the sensor off, so a missing rate is expected then.
+    if (isPaused || pairedDevices.length === 0) return null;
+    return deviceName === undefined ? (
+      <Notice icon="heart-off-outline" message="No live heart rate: your device is not connected." />
+    ) : (
+      <Notice icon="heart-search" message={`${deviceName} is looking for your pulse.`} />
+    );
+  }
   const zone = zoneOf(bpm, maxHrOf(person));
   return (
     <Card>
@@ -72,8 +83,8 @@ export const WorkoutFigures = observer(function WorkoutFigures({ workout }: { wo
         </Stack>
         <SessionStats session={session} />
       </Card>
+      <LiveRate isPaused={workout.paused !== undefined} />
       {workout.withGps && <GpsStatus hasFix={now - (progress.lastFixAt ?? 0) <= LOST_SIGNAL_MS} />}
-      <LiveRate />
     </>
   );
 });
