@@ -1,4 +1,4 @@
-import { overlaps, type Span } from '../activities/span';
+import { lengthMs, overlaps, type Span } from '../activities/span';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { localDayOf } from '../time/localDay';
 import { MOVEMENT_EPOCH_S, type Sample } from '../wearables/sample';
@@ -6,6 +6,7 @@ import { sliceSpan } from '../wearables/sampleRuns';
 import { EPOCH_MS, findRest, LONGEST_RESTLESS_MS } from './findRest';
 import { scoreSleep } from './scoreSleep';
 import type { SleepNight } from './sleepNight';
+import { LONGEST_BREAK_MS } from './sleepOfDay';
 import { figuresOf } from './timeline';
 
 export type DetectedSleep = Omit<SleepNight, 'id'> & Span;
@@ -23,7 +24,8 @@ function inBedAround(rest: Span, walked: readonly Sample[]): Span {
   return { startAt: lastBefore ? lastBefore.at + MINUTE_MS : startAt, endAt: firstAfter?.at ?? endAt };
 }
 
-function sleepIn(epochs: readonly Sample[]): DetectedSleep[] {
+/** The result is dated by `wakeAt`, which defaults to the last of `epochs`. */
+function buildSleep(epochs: readonly Sample[], wakeAt?: number): DetectedSleep[] {
   const [first, last] = [epochs[0], epochs.at(-1)];
   if (!first || !last) return [];
   const indexOf = ({ at }: Sample): number => Math.floor((at - first.at) / EPOCH_MS);
@@ -34,7 +36,7 @@ function sleepIn(epochs: readonly Sample[]): DetectedSleep[] {
   const clockChange = first.utcOffsetMin !== last.utcOffsetMin && { startUtcOffsetMin: first.utcOffsetMin };
   return [
     {
-      date: localDayOf(last),
+      date: localDayOf({ at: wakeAt ?? last.at, utcOffsetMin: last.utcOffsetMin }),
       startAt: first.at,
       endAt: last.at + EPOCH_MS,
       utcOffsetMin: last.utcOffsetMin,
@@ -43,6 +45,10 @@ function sleepIn(epochs: readonly Sample[]): DetectedSleep[] {
     },
   ];
 }
+
+/** True if the break between the two is no longer than `rest`, which separates a broken night from an evening nap. */
+const isContinuedBy = (rest: Span, nextRest: Span): boolean =>
+  nextRest.startAt - rest.endAt <= Math.min(lengthMs(rest), LONGEST_BREAK_MS);
 
 /** The samples that `detectSleep` needs for a span that has changed. */
 export const sleepContextOf = ({ startAt, endAt }: Span): Span => ({
@@ -62,9 +68,13 @@ export function detectSleep(
     endAt: changed.endAt + LONGEST_RESTLESS_MS,
   };
   const walked = steps.filter(({ value }) => value > 0);
-  const sleeps = rests
-    .filter((rest) => overlaps(rest, reach))
-    .flatMap((rest) => sleepIn(sliceSpan(movement, inBedAround(rest, walked))));
+  const sleeps = rests.flatMap((rest, index) => {
+    const nextRest = rests[index + 1];
+    // The first part of a broken night can end before midnight, so its date comes from the part that follows.
+    const wakeAt = nextRest && isContinuedBy(rest, nextRest) ? nextRest.endAt : undefined;
+    if (!overlaps({ startAt: rest.startAt, endAt: wakeAt ?? rest.endAt }, reach)) return [];
+    return buildSleep(sliceSpan(movement, inBedAround(rest, walked)), wakeAt);
+  });
   return { sleeps, unworn: lifeless };
 }
 

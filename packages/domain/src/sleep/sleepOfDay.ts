@@ -1,8 +1,8 @@
 import { lengthMs, overlaps, type Span } from '../activities/span';
 import { sum } from '../lists';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import type { LocalDay } from '../time/localDay';
-import { minuteOfDay, type Moment } from '../time/moment';
+import { type LocalDay, midnightOf } from '../time/localDay';
+import { type Moment, wallTimeOf } from '../time/moment';
 import { joinSpans } from '../wearables/sample';
 import { sleepEfficiencyPct, type SleepNight } from './sleepNight';
 
@@ -26,7 +26,7 @@ export interface SleepOfDay {
 }
 
 export const LONGEST_NAP_MS = 3 * HOUR_MS;
-const LONGEST_BREAK_MS = 3 * HOUR_MS;
+export const LONGEST_BREAK_MS = 3 * HOUR_MS;
 const END_OF_MORNING_MIN = 10 * 60;
 
 export const isTimed = (record: SleepNight): record is SleepNight & Span =>
@@ -35,7 +35,9 @@ export const isTimed = (record: SleepNight): record is SleepNight & Span =>
 const endOf = ({ endAt, utcOffsetMin = 0 }: SleepNight & Span): Moment => ({ at: endAt, utcOffsetMin });
 
 const couldBeNight = (record: SleepNight): boolean =>
-  !isTimed(record) || lengthMs(record) >= LONGEST_NAP_MS || minuteOfDay(endOf(record)) < END_OF_MORNING_MIN;
+  !isTimed(record) ||
+  lengthMs(record) >= LONGEST_NAP_MS ||
+  wallTimeOf(endOf(record)) < midnightOf(record.date) + END_OF_MORNING_MIN * MINUTE_MS;
 
 const areCopies = (first: SleepNight, second: SleepNight): boolean =>
   isTimed(first) && isTimed(second) ? overlaps(first, second) : couldBeNight(first) && couldBeNight(second);

@@ -113,3 +113,37 @@ test('a night in London keeps its 07:00 wake time when first synced in Los Angel
   const { night } = await getSleepOfDay(store, '2026-01-12');
   expect(Math.abs(minuteOfDay(night.waking) - 7 * 60)).toBeLessThanOrEqual(MODEL_TOLERANCE_MIN);
 });
+
+test('deleting an evening nap does not delete the night that follows it', async () => {
+  const { watch, clock, syncDevices, store, wearables, context, getDayValue } = await createPhoneWithWatch({
+    time: '2026-06-09T22:30+01:00',
+  });
+  watch.wear(createActs(['sit', 10], ['sleep', 40], ['sit', 10]), Date.parse('2026-06-09T21:30+01:00'));
+  await syncDevices();
+  await wearables.removeSleep((await getSleepOfDay(store, '2026-06-09')).naps[0]);
+  await context.deletes.commitAll();
+
+  clock.set('2026-06-10T08:00+01:00');
+  sleepLastNight(watch, clock);
+  await syncDevices();
+  expect(Math.abs((await getDayValue('asleepMin')) - 450)).toBeLessThanOrEqual(MODEL_TOLERANCE_MIN);
+});
+
+test.each([
+  { eveningSleepMin: 150, expectedPartCount: 2 },
+  { eveningSleepMin: 40, expectedPartCount: 1 },
+])(
+  'after $eveningSleepMin minutes of evening sleep and 90 awake across midnight, the night has $expectedPartCount part(s)',
+  async ({ eveningSleepMin, expectedPartCount }) => {
+    const { watch, syncDevices, store } = await createPhoneWithWatch();
+    watch.wear(
+      createActs(['sit', 180 - eveningSleepMin], ['sleep', eveningSleepMin], ['sit', 80]),
+      Date.parse('2026-06-09T20:30+01:00'),
+    );
+    await syncDevices();
+    watch.wear(createActs(['sit', 10], ['sleep', 300], ['sit', 10]), Date.parse('2026-06-10T00:50+01:00'));
+    await syncDevices();
+
+    expect((await getSleepOfDay(store, '2026-06-10')).night.parts).toHaveLength(expectedPartCount);
+  },
+);
