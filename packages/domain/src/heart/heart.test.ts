@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { createSession } from '../../../../test/support/activityFixtures';
 import { computeMinuteRates } from './minuteRates';
-import { recoveryAfter } from './recovery';
+import { listRecoveries, recoveryAfter } from './recovery';
 import { computeRestingHeartRate } from './restingRate';
 import { listZoneRanges, maxHrOf, zoneOf } from './zones';
 
@@ -77,5 +78,13 @@ describe('recovery', () => {
 
   test('is undefined without a sample near 60 seconds', () => {
     expect(recoveryAfter([createSample(0, 152), createSample(120, 110)], 0)).toBeUndefined();
+  });
+
+  test('is listed once for a session that was both recorded and imported', () => {
+    const recorded = createSession(0, 30);
+    const imported = createSession(0, 30, { id: 'imported', importId: 'import' });
+    const endS = recorded.endAt / 1000;
+    const heartRate = [createSample(endS, 152), createSample(endS + 60, 128)];
+    expect(listRecoveries(heartRate, [recorded, imported])).toEqual([createSample(endS, 24)]);
   });
 });

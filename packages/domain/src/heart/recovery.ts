@@ -1,3 +1,4 @@
+import { type ActivitySession, momentEnded, withoutImportedTwins } from '../activities/activitySession';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import type { Sample } from '../wearables/sample';
 
@@ -14,3 +15,15 @@ export function recoveryAfter(heartRate: readonly Sample[], endAt: number): numb
   const later = rateAt(heartRate, endAt + MINUTE_MS);
   return atEnd === undefined || later === undefined ? undefined : Math.max(0, atEnd - later);
 }
+
+/** One sample at the end of each session whose recovery `heartRate` covers, oldest first. */
+export const listRecoveries = (
+  heartRate: readonly Sample[],
+  sessions: readonly ActivitySession[],
+): Sample[] =>
+  withoutImportedTwins(sessions)
+    .flatMap((session) => {
+      const value = recoveryAfter(heartRate, session.endAt);
+      return value === undefined ? [] : { ...momentEnded(session), value };
+    })
+    .sort((a, b) => a.at - b.at);

@@ -1,11 +1,13 @@
 import { bucketHeartRate } from '@health/domain/heart/bucketHeartRate';
 import { computeMinuteRates } from '@health/domain/heart/minuteRates';
+import { listRecoveries } from '@health/domain/heart/recovery';
 import { sum } from '@health/domain/lists';
 import type { MetricId } from '@health/domain/metrics/catalogue';
 import { summaryOfValue } from '@health/domain/metrics/rollup';
 import type { TimePoint } from '@health/domain/metrics/timeSeries';
 import { HOUR_MS } from '@health/domain/time/durations';
 import { daysEnding, type LocalDay, midnightOf } from '@health/domain/time/localDay';
+import { wallTimeOf } from '@health/domain/time/moment';
 import { bodyOn, wholeDayRestingKcal } from '@health/domain/wearables/dayEnergy';
 import {
   computeHourlyActivity,
@@ -20,7 +22,14 @@ import type { Reader } from '../store/store';
 import { getMetricMeans } from './metricMeans';
 import { getWearableRecords } from './wearableRecords';
 
-const sampledMetrics: readonly MetricId[] = ['hr', 'steps', 'activeMin', 'activeKcal', 'totalKcal'];
+const sampledMetrics: readonly MetricId[] = [
+  'hr',
+  'hrRecovery',
+  'steps',
+  'activeMin',
+  'activeKcal',
+  'totalKcal',
+];
 
 const toHourlyPoints = (day: LocalDay, values: readonly number[]): TimePoint[] =>
   values
@@ -42,6 +51,12 @@ export async function listSamplePoints(
   const { chunks, measurements, sessions, profile } = await getWearableRecords(reader, range);
   const heartRate = byLocalDay(unpackHeartRate(chunks, measurements))(day);
   if (metric === 'hr') return bucketHeartRate(heartRate, HR_PART_MS);
+  if (metric === 'hrRecovery')
+    return listRecoveries(heartRate, sessions).map((recovery) => ({
+      ...summaryOfValue(recovery.value),
+      from: wallTimeOf(recovery),
+      spanMs: 0,
+    }));
 
   const steps = byLocalDay(unpackSamples(chunks, 'steps'))(day);
   const totals = await getMetricMeans(reader, ['steps', 'activeKcal', 'totalKcal'], { grain: 'day', range });

@@ -14,9 +14,11 @@ export function SleepSections({ metric, window }: MetricSectionProps): ReactNode
   const overview = useLive(getSleepOverview, window.range).value;
   if (!overview) return null;
   const { date, night, naps, regularity } = overview;
+  // In the day period, the chart above already names the date.
+  const title = window.period === 'day' ? 'Timeline' : `Latest: ${formats.relativeDay(date, today)}`;
   return (
     <>
-      <Section title={formats.relativeDay(date, today)}>
+      <Section title={title}>
         {night && <SleepCard kind="Night" sleep={night} currentMetric={metric} />}
         {naps.map((nap) => (
           <SleepCard key={nap.recordIds.join()} kind="Nap" sleep={nap} currentMetric={metric} />
