@@ -5,7 +5,7 @@ import type { DevicePorts } from '@health/mobile/src/services/devices/ports';
 import { autorun, observable } from 'mobx';
 import { useEffect } from 'react';
 import type { Kit } from '../root/kit';
-import { benchDevices } from './bench/benchDevices';
+import { createBenchDevices } from './bench/benchDevices';
 import { DevicePanels } from './bench/DevicePanels';
 import { RadioPanel } from './bench/RadioPanel';
 import { RawPacketPanel } from './bench/RawPacketPanel';
@@ -19,23 +19,23 @@ export interface DeviceKit extends Kit<DevicePorts> {
 
 export function deviceKit({ clock, reportError }: CorePorts): DeviceKit {
   const ports = { radio: simulatedRadio(), backgroundWork: simulatedBackgroundWork() };
-  const named = benchDevices(clock);
-  const devices = Object.values(named);
+  const devicesByName = createBenchDevices(clock);
+  const devices = Object.values(devicesByName);
   [...devices, renphoScale, vendorOnlyCuff].forEach(ports.radio.add);
 
   const acceptsPairing = observable.box(true);
   autorun(() =>
     devices.forEach((device) => (device.bondFailure = acceptsPairing.get() ? undefined : 'notBonded')),
   );
-  const pairOnly = (bleIds: unknown[]): void =>
-    devices.forEach((device) => (device.inPairingMode = !bleIds.includes(device.bleId)));
+  const updatePairingModes = (pairedBleIds: unknown[]): void =>
+    devices.forEach((device) => (device.inPairingMode = !pairedBleIds.includes(device.bleId)));
 
   const Panel: Kit['Panel'] = ({ account }) => {
     useEffect(
       () =>
         account &&
         observe(account.store, listDeviceEntries, {
-          next: (entries) => pairOnly(entries.map(({ address }) => address?.bleId)),
+          next: (entries) => updatePairingModes(entries.map(({ address }) => address?.bleId)),
           error: reportError,
         }),
       [account],
@@ -43,7 +43,7 @@ export function deviceKit({ clock, reportError }: CorePorts): DeviceKit {
     return (
       <>
         <RadioPanel {...ports} acceptsPairing={acceptsPairing} />
-        <DevicePanels devices={named} />
+        <DevicePanels devices={devicesByName} />
         <RawPacketPanel devices={devices} />
       </>
     );

@@ -1,6 +1,6 @@
 import type { Behaviour } from '@health/dev/devices/measuring/behaviours';
 import type { Use } from '@health/dev/devices/measuring/encodePackets';
-import { type MeasuringDevice, measuringDevice } from '@health/dev/devices/measuring/measuringDevice';
+import { type MeasuringDevice, createMeasuringDevice } from '@health/dev/devices/measuring/measuringDevice';
 import { pairSimulated } from '@health/dev/devices/pairSimulated';
 import type { SimulatedPeripheral } from '@health/dev/devices/radio/peripheral';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
@@ -115,7 +115,7 @@ export function createHousehold(clock) {
       phones.forEach(({ radio }) => radio.add(peripheral));
       return peripheral;
     },
-    addDevice: (behaviour: Behaviour) => household.addPeripheral(measuringDevice(behaviour, clock)),
+    addDevice: (behaviour: Behaviour) => household.addPeripheral(createMeasuringDevice(behaviour, clock)),
     async addPhone(options?: Parameters<typeof openPhone>[1]) {
       const phone = await openPhone(household, options);
       phones.push(phone);

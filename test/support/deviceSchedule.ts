@@ -45,7 +45,7 @@ function summariseReading({ values: { musclePct, waterPct, boneKg, ...values }, 
 export async function runSchedule(clock, modelName, steps) {
   const { hasSlots, createCase } = scheduleModels[modelName];
   const household = createHousehold(clock);
-  const device = household.addDevice({ ...behaviours[modelName], hangsUpAfterMs: 40 });
+  const device = household.addDevice({ ...behaviours[modelName], idleTimeoutMs: 40 });
   const hasMemory = device.behaviour.memory !== 'none';
   const phones = [];
   let expectedReadings = [];

@@ -7,7 +7,7 @@ export interface VendorService {
   weighNow: number;
 }
 
-/** The ways in which a simulated device is awkward, each as documented for the model that it stands for. */
+/** The documented protocol behaviour of the model that a simulated device represents. */
 export interface Behaviour {
   name: string;
   serial: string;
@@ -22,17 +22,17 @@ export interface Behaviour {
   /** What it waits for, beyond the subscription, before it sends its memory. */
   gate?: 'recordAccess' | 'consent';
   vendorService?: VendorService;
-  /** After its last packet. */
-  hangsUpAfterMs: number;
+  /** The delay between the last packet and the disconnection. */
+  idleTimeoutMs: number;
   batteryPct?: number;
   manufacturerData?: Uint8Array;
 }
 
-const hangsUpAtOnce = { hangsUpAfterMs: 0 };
+const noIdleTimeout = { idleTimeoutMs: 0 };
 
 export const behaviours = {
   andCuff: {
-    ...hangsUpAtOnce,
+    ...noIdleTimeout,
     name: 'A&D_UA-651BLE_5C31A0',
     serial: '5170900417',
     channels: ['bloodPressure'],
@@ -47,12 +47,12 @@ export const behaviours = {
     clock: 'announced',
     memory: 'erases',
     gate: 'recordAccess',
-    hangsUpAfterMs: 500,
+    idleTimeoutMs: 500,
     batteryPct: 0,
     manufacturerData: Uint8Array.of(0x0e, 0x02, 0x01, 0b10_1001),
   },
   beurerCuff: {
-    ...hangsUpAtOnce,
+    ...noIdleTimeout,
     name: 'Beurer BM85',
     serial: '85-002291',
     channels: ['bloodPressure'],
@@ -68,11 +68,11 @@ export const behaviours = {
     memory: 'erases',
     gate: 'consent',
     vendorService: { service: 0xffff, userList: 0x0001, weighNow: 0x0006 },
-    hangsUpAfterMs: 1000,
+    idleTimeoutMs: 1000,
     batteryPct: 64,
   },
   andScale: {
-    ...hangsUpAtOnce,
+    ...noIdleTimeout,
     name: 'A&D_UC-352BLE_0E77C4',
     serial: '5180200963',
     channels: ['weight'],
@@ -81,7 +81,7 @@ export const behaviours = {
     batteryPct: 100,
   },
   thermometer: {
-    ...hangsUpAtOnce,
+    ...noIdleTimeout,
     name: 'Pyle PHTM60BTBL',
     serial: '',
     channels: ['temperature'],

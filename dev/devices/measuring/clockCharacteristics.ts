@@ -7,27 +7,28 @@ import type { WallTime } from '@health/domain/time/moment';
 import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/peripheral';
 import type { Behaviour } from './behaviours';
 
-export interface ClockFace {
-  shown(): WallTime;
-  set(wallTime: WallTime): void;
+export interface DeviceClock {
+  getTime(): WallTime;
+  setTime(wallTime: WallTime): void;
 }
 
-export function clockCharacteristics(
+export function createClockCharacteristics(
   { clock, channels: [channel] }: Behaviour,
-  face: ClockFace,
+  deviceClock: DeviceClock,
   connection: PeripheralConnection,
   onSet: () => void,
 ): SimulatedCharacteristic[] {
   if (clock === 'none' || clock === 'hidden' || !channel) return [];
   const attribute = clock === 'demanded' ? dateTimeBeside(attributes[channel]) : attributes.currentTime;
-  const read = (): Uint8Array => (clock === 'demanded' ? encodeDateTime : encodeCurrentTime)(face.shown());
+  const read = (): Uint8Array =>
+    (clock === 'demanded' ? encodeDateTime : encodeCurrentTime)(deviceClock.getTime());
   let writable = clock === 'settable' || clock === 'demanded';
 
   function write(bytes: Uint8Array): void {
     const time = readDateTime(new ByteReader(bytes));
     if (!writable || time === undefined || bytes.length !== read().length)
       throw new BluetoothError('refused');
-    face.set(time);
+    deviceClock.setTime(time);
     onSet();
   }
 

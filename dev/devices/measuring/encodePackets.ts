@@ -16,15 +16,15 @@ export interface Use {
 
 const SFLOAT_NAN = 0x07ff;
 
-const u16 = (value: number): number[] => u16Bytes(Math.round(value));
-const sfloat = (value: number): number[] =>
-  u16(Number.isNaN(value) ? SFLOAT_NAN : Math.round(value) & 0x0fff);
-const timeBytes = (stamp: WallTime | undefined): number[] =>
+const encodeU16 = (value: number): number[] => u16Bytes(Math.round(value));
+const encodeSfloat = (value: number): number[] =>
+  encodeU16(Number.isNaN(value) ? SFLOAT_NAN : Math.round(value) & 0x0fff);
+const encodeTime = (stamp: WallTime | undefined): number[] =>
   stamp === undefined ? [] : [...encodeDateTime(stamp)];
-const slotBytes = (slot: number | undefined): number[] => (slot === undefined ? [] : [slot]);
-const bits = (...set: unknown[]): number =>
+const encodeSlot = (slot: number | undefined): number[] => (slot === undefined ? [] : [slot]);
+const packBits = (...set: unknown[]): number =>
   set.reduce<number>((all, on, bit) => all | (on ? 1 << bit : 0), 0);
-const packet = (channel: Channel, ...fields: number[][]): Packet => ({
+const createPacket = (channel: Channel, ...fields: number[][]): Packet => ({
   channel,
   bytes: Uint8Array.from(fields.flat()),
 });
@@ -40,20 +40,20 @@ export interface Pressure {
   irregularPulse?: boolean;
 }
 
-export function pressure(taken: Pressure, layout: 'standard' | 'beurerBm85' = 'standard'): Use {
-  const { systolic, diastolic, pulse = 64, slot } = taken;
-  const pressures = [systolic, diastolic, (systolic + 2 * diastolic) / 3].flatMap(sfloat);
-  const status = u16(bits(taken.bodyMovement, taken.cuffLoose, taken.irregularPulse));
+export function pressure(values: Pressure, layout: 'standard' | 'beurerBm85' = 'standard'): Use {
+  const { systolic, diastolic, pulse = 64, slot } = values;
+  const pressures = [systolic, diastolic, (systolic + 2 * diastolic) / 3].flatMap(encodeSfloat);
+  const status = encodeU16(packBits(values.bodyMovement, values.cuffLoose, values.irregularPulse));
   const tail =
     layout === 'standard'
-      ? [sfloat(pulse), slotBytes(slot), status]
-      : [sfloat(pulse).reverse(), [slot ?? 0], status.reverse()];
-  const flags = (stamped: boolean): number =>
-    layout === 'standard' ? bits(false, stamped, true, slot !== undefined, true) : 0x56;
+      ? [encodeSfloat(pulse), encodeSlot(slot), status]
+      : [encodeSfloat(pulse).reverse(), [slot ?? 0], status.reverse()];
+  const getFlags = (stamped: boolean): number =>
+    layout === 'standard' ? packBits(false, stamped, true, slot !== undefined, true) : 0x56;
   return {
     slot,
     encode: (stamp) => [
-      packet('bloodPressure', [flags(stamp !== undefined)], pressures, timeBytes(stamp), ...tail),
+      createPacket('bloodPressure', [getFlags(stamp !== undefined)], pressures, encodeTime(stamp), ...tail),
     ],
   };
 }
@@ -67,27 +67,27 @@ export interface Weighing {
 }
 
 export function weighing({ weight, inPounds, slot, bodyFatPct }: Weighing): Use {
-  const mass = (value: number): number[] => u16(value * (inPounds ? 100 : 200));
+  const encodeMass = (value: number): number[] => encodeU16(value * (inPounds ? 100 : 200));
   const fatFreeShare = bodyFatPct ? 1 - bodyFatPct / 100 : 0;
-  const composition = packet(
+  const composition = createPacket(
     'bodyComposition',
-    u16(0x0398 | bits(inPounds)),
-    u16((bodyFatPct ?? 0) * 10),
-    u16(6800),
-    u16(fatFreeShare * 500),
-    mass(weight * fatFreeShare * 0.95),
-    mass(weight * fatFreeShare * 0.7),
-    u16(bodyFatPct ? 4500 : 0),
+    encodeU16(0x0398 | packBits(inPounds)),
+    encodeU16((bodyFatPct ?? 0) * 10),
+    encodeU16(6800),
+    encodeU16(fatFreeShare * 500),
+    encodeMass(weight * fatFreeShare * 0.95),
+    encodeMass(weight * fatFreeShare * 0.7),
+    encodeU16(bodyFatPct ? 4500 : 0),
   );
   return {
     slot,
     encode: (stamp) => [
-      packet(
+      createPacket(
         'weight',
-        [bits(inPounds, stamp !== undefined, slot !== undefined)],
-        mass(weight),
-        timeBytes(stamp),
-        slotBytes(slot),
+        [packBits(inPounds, stamp !== undefined, slot !== undefined)],
+        encodeMass(weight),
+        encodeTime(stamp),
+        encodeSlot(slot),
       ),
       ...(bodyFatPct === undefined ? [] : [composition]),
     ],
@@ -99,12 +99,12 @@ const HUNDREDTHS = 0xfe;
 
 export const temperature = (tempC: number): Use => ({
   encode: (stamp) => [
-    packet(
+    createPacket(
       'temperature',
-      [bits(false, stamp !== undefined, true)],
-      u16(tempC * 100),
+      [packBits(false, stamp !== undefined, true)],
+      encodeU16(tempC * 100),
       [0, HUNDREDTHS],
-      timeBytes(stamp),
+      encodeTime(stamp),
       [EAR_DRUM],
     ),
   ],

@@ -24,7 +24,7 @@ export interface MeasuringDevice extends SimulatedPeripheral, Hardware {
   removeBatteries(): void;
 }
 
-export function measuringDevice(
+export function createMeasuringDevice(
   behaviour: Behaviour,
   clock: Clock,
   scale: ScaleState = { users: [] },
@@ -32,7 +32,7 @@ export function measuringDevice(
   const { name, serial, batteryPct, manufacturerData } = behaviour;
   const services = behaviour.channels.map((channel) => attributes[channel].service);
   let aheadMs = wallTimeOf(currentMoment(clock)) - clock.now();
-  let awake: ReturnType<typeof setTimeout> | undefined;
+  let sleepTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Checks `bondFailure` on each operation, because bonding can complete during a connection. */
   function requireBond(characteristic: SimulatedCharacteristic): SimulatedCharacteristic {
@@ -53,32 +53,35 @@ export function measuringDevice(
     behaviour,
     scale,
     memory: new Set(),
-    face: { shown: () => clock.now() + aheadMs, set: (wallTime) => void (aheadMs = wallTime - clock.now()) },
+    deviceClock: {
+      getTime: () => clock.now() + aheadMs,
+      setTime: (wallTime) => void (aheadMs = wallTime - clock.now()),
+    },
     inRange: observable.box(true),
     inPairingMode: false,
     bondFailure: undefined,
 
     measure(use) {
-      const stamp = behaviour.clock === 'none' ? undefined : device.face.shown();
+      const stamp = behaviour.clock === 'none' ? undefined : device.deviceClock.getTime();
       device.memory.add({ slot: use.slot, packets: use.encode(stamp) });
       device.wake();
     },
     wake() {
-      clearTimeout(awake);
-      awake = setTimeout(device.sleep, ADVERTISES_FOR_MS);
+      clearTimeout(sleepTimer);
+      sleepTimer = setTimeout(device.sleep, ADVERTISES_FOR_MS);
     },
     sleep() {
-      clearTimeout(awake);
-      awake = undefined;
+      clearTimeout(sleepTimer);
+      sleepTimer = undefined;
       if (behaviour.memory === 'none') device.memory.clear();
     },
     removeBatteries() {
-      device.face.set(0);
+      device.deviceClock.setTime(0);
       scale.users.length = 0;
     },
 
     advert: () =>
-      device.inRange.get() && (awake !== undefined || device.inPairingMode)
+      device.inRange.get() && (sleepTimer !== undefined || device.inPairingMode)
         ? { name, services, manufacturerData }
         : undefined,
     accept(connection) {

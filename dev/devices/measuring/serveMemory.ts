@@ -4,7 +4,7 @@ import { omronRecordAccess } from '@health/bluetooth/measuring/recordAccess';
 import { SECOND_MS } from '@health/domain/time/durations';
 import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/peripheral';
 import type { Behaviour } from './behaviours';
-import { clockCharacteristics, type ClockFace } from './clockCharacteristics';
+import { createClockCharacteristics, type DeviceClock } from './clockCharacteristics';
 import type { Packet } from './encodePackets';
 import { createUserDataService, type ScaleState } from './userDataService';
 
@@ -18,7 +18,7 @@ export interface StoredRecord {
 
 export interface Hardware {
   behaviour: Behaviour;
-  face: ClockFace;
+  deviceClock: DeviceClock;
   scale: ScaleState;
   memory: Set<StoredRecord>;
   /** The error that protected operations throw while the bond is missing or stale. */
@@ -29,7 +29,7 @@ export interface Hardware {
 /** One connection of a simulated device: once its conditions are met, it sends its memory packet by packet. */
 export function serveMemory(hardware: Hardware, connection: PeripheralConnection): SimulatedCharacteristic[] {
   const { behaviour, memory } = hardware;
-  const met = {
+  const preconditions = {
     time: behaviour.clock !== 'demanded',
     subscription: false,
     gate: behaviour.gate === undefined,
@@ -39,64 +39,70 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
   let sending: { record: StoredRecord; unsent: Packet[] } | undefined;
   let idleMs = 0;
 
-  const waiting = (): StoredRecord[] =>
+  const listUnsentRecords = (): StoredRecord[] =>
     [...memory].filter(
       (record) => !sent.has(record) && (record.slot ?? onlySlot) === (onlySlot ?? record.slot),
     );
 
-  function idle(limitMs: number): void {
+  function advanceIdleTimer(timeoutMs: number): void {
     idleMs += PACKET_INTERVAL_MS;
-    if (idleMs <= limitMs) return;
+    if (idleMs <= timeoutMs) return;
     hardware.sleep();
     connection.hangUp();
   }
 
-  function tick(): void {
+  function sendNextPacket(): void {
     // The device's timeouts start once the link is encrypted.
     if (hardware.bondFailure) return;
-    if (!met.subscription) return idle(behaviour.clock === 'demanded' ? TIME_DEADLINE_MS : Infinity);
-    if (!met.gate) return;
+    if (!preconditions.subscription)
+      return advanceIdleTimer(behaviour.clock === 'demanded' ? TIME_DEADLINE_MS : Infinity);
+    if (!preconditions.gate) return;
     if (!sending?.unsent.length) {
       // Erased only if the link outlived it, so the record that ends one batch can open the next.
       if (sending && behaviour.memory === 'erases') memory.delete(sending.record);
-      const [record] = waiting();
+      const [record] = listUnsentRecords();
       sending = record && { record, unsent: [...record.packets] };
     }
     const packet = sending?.unsent.shift();
-    if (!sending || !packet) return idle(behaviour.hangsUpAfterMs);
+    if (!sending || !packet) return advanceIdleTimer(behaviour.idleTimeoutMs);
     idleMs = 0;
     sent.add(sending.record);
     if (behaviour.memory === 'none') memory.delete(sending.record);
     connection.send(attributes[packet.channel], packet.bytes);
   }
 
-  const ticker = setInterval(tick, PACKET_INTERVAL_MS);
-  connection.onClose(() => clearInterval(ticker));
+  const sendTimer = setInterval(sendNextPacket, PACKET_INTERVAL_MS);
+  connection.onClose(() => clearInterval(sendTimer));
 
   function accessRecords([opcode]: Uint8Array): void {
-    if (opcode === 0x01) met.gate = true;
+    if (opcode === 0x01) preconditions.gate = true;
     if (opcode === 0x02) memory.clear();
     if (opcode === 0x04)
       connection.send(omronRecordAccess, Uint8Array.of(0x05, 0x00, ...u16Bytes(memory.size)));
   }
 
-  function admit(slot: number): void {
+  function grantConsent(slot: number): void {
     onlySlot = slot;
-    met.gate = true;
+    preconditions.gate = true;
   }
 
   return [
     ...behaviour.channels.map((channel) => ({
       attribute: attributes[channel],
       onSubscribe() {
-        met.subscription = met.time;
+        preconditions.subscription = preconditions.time;
         idleMs = 0;
       },
     })),
-    ...clockCharacteristics(behaviour, hardware.face, connection, () => (met.time = true)),
+    ...createClockCharacteristics(
+      behaviour,
+      hardware.deviceClock,
+      connection,
+      () => (preconditions.time = true),
+    ),
     ...(behaviour.gate === 'recordAccess' ? [{ attribute: omronRecordAccess, write: accessRecords }] : []),
     ...(behaviour.gate === 'consent'
-      ? createUserDataService(hardware.scale, behaviour.vendorService, connection, admit)
+      ? createUserDataService(hardware.scale, behaviour.vendorService, connection, grantConsent)
       : []),
   ];
 }

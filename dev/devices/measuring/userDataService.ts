@@ -5,7 +5,7 @@ import { userOpcodes, userResults } from '@health/bluetooth/measuring/userData';
 import type { PeripheralConnection, SimulatedCharacteristic } from '../radio/peripheral';
 import type { VendorService } from './behaviours';
 
-const SLOTS = 8;
+const SLOT_COUNT = 8;
 const profileFields = ['birthDate', 'sex', 'height', 'changeCounter'] as const;
 
 export type ScaleUser = { code: number } & Partial<Record<(typeof profileFields)[number], number[]>>;
@@ -25,31 +25,31 @@ export function createUserDataService(
   connection: PeripheralConnection,
   onConsent: (slot: number) => void,
 ): SimulatedCharacteristic[] {
-  let consented = 0;
-  function consentedUser(): ScaleUser {
-    const user = scale.users[consented - 1];
+  let consentedSlot = 0;
+  function getConsentedUser(): ScaleUser {
+    const user = scale.users[consentedSlot - 1];
     if (!user) throw new BluetoothError('refused');
     return user;
   }
 
-  function resultOf(opcode: number, request: ByteReader): number[] {
+  function executeRequest(opcode: number, request: ByteReader): number[] {
     if (opcode === userOpcodes.register)
-      return scale.users.length < SLOTS
+      return scale.users.length < SLOT_COUNT
         ? [userResults.success, scale.users.push({ code: request.u16() })]
         : [userResults.failed];
     const slot = request.u8();
     if (scale.users[slot - 1]?.code !== request.u16()) return [userResults.notAuthorised];
-    consented = slot;
+    consentedSlot = slot;
     onConsent(slot);
     return [userResults.success];
   }
 
-  function control(bytes: Uint8Array): void {
+  function handleControlWrite(bytes: Uint8Array): void {
     const request = new ByteReader(bytes);
     const opcode = request.u8();
     connection.send(
       attributes.userControl,
-      Uint8Array.of(userOpcodes.answer, opcode, ...resultOf(opcode, request)),
+      Uint8Array.of(userOpcodes.answer, opcode, ...executeRequest(opcode, request)),
     );
   }
 
@@ -62,16 +62,16 @@ export function createUserDataService(
       attribute: attributeAt(service, userList),
       write: ([byte = 0]) => void (scale.displayedCode = scale.users[byte - 0x11]?.code),
     },
-    { attribute: attributeAt(service, weighNow), write: () => void (scale.weighsNextAs = consented) },
+    { attribute: attributeAt(service, weighNow), write: () => void (scale.weighsNextAs = consentedSlot) },
   ];
 
   return [
-    { attribute: attributes.userControl, write: control },
+    { attribute: attributes.userControl, write: handleControlWrite },
     ...(vendorService ? createVendorCharacteristics(vendorService) : []),
     ...profileFields.map((field): SimulatedCharacteristic => ({
       attribute: attributes[field],
-      read: () => Uint8Array.from(consentedUser()[field] ?? []),
-      write: (bytes) => void (consentedUser()[field] = [...bytes]),
+      read: () => Uint8Array.from(getConsentedUser()[field] ?? []),
+      write: (bytes) => void (getConsentedUser()[field] = [...bytes]),
     })),
   ];
 }

@@ -2,7 +2,7 @@ import { expect } from '../support/journey';
 import type { Phone } from '../support/phone';
 
 /** Each simulated device by its bench panel: the kind to choose in the app, and the name that it is listed under. */
-const benchDevices = {
+const createBenchDevices = {
   'Upper arm cuff': ['Upper arm blood pressure monitor', /^A&D UA-651BLE/],
   'Two-user cuff': ['Upper arm blood pressure monitor', /^Beurer BM85/],
   'Wrist cuff': ['Wrist blood pressure monitor', /^Omron/],
@@ -11,7 +11,7 @@ const benchDevices = {
   Thermometer: ['Ear thermometer', /^Pyle/],
 } as const;
 
-type BenchDevice = keyof typeof benchDevices;
+type BenchDevice = keyof typeof createBenchDevices;
 
 export async function startPairing(phone: Phone, kind: string, name: RegExp) {
   await phone.openTab('Devices');
@@ -33,7 +33,7 @@ export async function pairDevice(phone: Phone, kind: string, name: RegExp) {
 }
 
 export async function pairBenchDevice(phone: Phone, device: BenchDevice) {
-  const [kind, name] = benchDevices[device];
+  const [kind, name] = createBenchDevices[device];
   await startPairing(phone, kind, name);
   if (device === 'Scale') await phone.tap('Add me as a new user');
   await finishPairing(phone);

@@ -69,7 +69,7 @@ function timeOf(
 
   const trusted = possible.filter((time) => time.trusted);
   const recent = trusted.find(isRecent);
-  // A believable earlier time outweighs having come last: a button may have woken the device.
+  // A trusted earlier time overrides origin `last`, because a button press may have woken the device.
   if (origin === 'live' || (origin === 'last' && (recent || trusted.length === 0)))
     return { certain: true, moment: toMoment(recent ?? arrived) };
   const [first] = trusted;

@@ -6,9 +6,9 @@ import { useLive } from '../shell/useLive';
 import { FailureNotice, FaultNotice } from './DeviceNotices';
 import { InboxNotice } from './inbox/InboxNotice';
 import { RadioNotice } from './RadioNotice';
-import { wordsFor } from './wording';
+import { getFailureText } from './wording';
 
-/** For the dashboard: whatever keeps a reading from appearing there and will not mend by itself. */
+/** The radio, inbox and sync problems that block readings until the user acts. */
 export const DeviceBanners = observer(function DeviceBanners(): ReactNode {
   const { devices } = useAccount();
   const entries = useLive(listDeviceEntries).value ?? [];
@@ -18,10 +18,11 @@ export const DeviceBanners = observer(function DeviceBanners(): ReactNode {
       <InboxNotice />
       {entries.map(({ device, summary }) => {
         const { failure } = devices.statusOf(device.id);
-        const lasting = failure && (failure.reason === 'notSaved' || wordsFor(failure).recovery);
+        const needsUserAction =
+          failure && (failure.reason === 'notSaved' || getFailureText(failure).recovery);
         return (
           <Fragment key={device.id}>
-            {lasting && <FailureNotice device={device} failure={failure} named />}
+            {needsUserAction && <FailureNotice device={device} failure={failure} showDeviceName />}
             {summary && <FaultNotice device={device} summary={summary} />}
           </Fragment>
         );

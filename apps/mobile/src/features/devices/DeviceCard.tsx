@@ -35,11 +35,11 @@ export const DeviceCard = observer(function DeviceCard({ device, address, summar
   const { phase, progress, failure } = devices.statusOf(id);
   const { icon, color } = deviceAppearance[type];
   // The advice to wake it stays until the next sync.
-  const [asleepAfter, setAsleepAfter] = useState<number>();
+  const [lastSyncAtWhenAsleep, setLastSyncAtWhenAsleep] = useState<number>();
 
   async function syncNow(): Promise<void> {
-    setAsleepAfter(undefined);
-    if ((await devices.syncNow(id)) === 'asleep') setAsleepAfter(lastSyncAt);
+    setLastSyncAtWhenAsleep(undefined);
+    if ((await devices.syncNow(id)) === 'asleep') setLastSyncAtWhenAsleep(lastSyncAt);
   }
 
   return (
@@ -67,7 +67,7 @@ export const DeviceCard = observer(function DeviceCard({ device, address, summar
         )}
         {failure && <FailureNotice device={device} failure={failure} />}
         {summary && <FaultNotice device={device} summary={summary} />}
-        {asleepAfter === lastSyncAt && phase !== 'syncing' && (
+        {lastSyncAtWhenAsleep === lastSyncAt && phase !== 'syncing' && (
           <Notice
             icon="sleep"
             title="It is asleep or out of reach"

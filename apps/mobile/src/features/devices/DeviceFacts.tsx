@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useAccount, useUser } from '../shell/contexts';
-import { countOf } from './wording';
+import { formatCount } from './wording';
 
 const LOW_BATTERY_PCT = 20;
 
@@ -56,7 +56,7 @@ export function DeviceFacts({ device, summary, activity }: Props): ReactNode {
         </Fact>
       )}
       {summary && summary.saved > 0 && (
-        <Fact icon="check" text={`Last received: ${countOf(summary.saved, 'reading')}`} />
+        <Fact icon="check" text={`Last received: ${formatCount(summary.saved, 'reading')}`} />
       )}
       {summary?.otherUsers && (
         <Fact icon="account-multiple-outline" text="Another user’s readings were left out" />

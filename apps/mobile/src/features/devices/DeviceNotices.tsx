@@ -6,16 +6,20 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useAccount } from '../shell/contexts';
 import { useAppNavigation } from '../shell/navigation';
-import { countOf, wordsFor } from './wording';
+import { formatCount, getFailureText } from './wording';
 
-/** A sync that failed, with the way to mend it. `named` is for a place that does not show the device. */
-export function FailureNotice(props: { device: Device; failure: DeviceFailure; named?: boolean }): ReactNode {
+/** A sync failure and its recovery actions. Set `showDeviceName` outside the device card. */
+export function FailureNotice(props: {
+  device: Device;
+  failure: DeviceFailure;
+  showDeviceName?: boolean;
+}): ReactNode {
   const { radio } = useAccount().ports;
   const navigation = useAppNavigation();
   const { name, type } = props.device;
-  const { title, message, recovery } = wordsFor(props.failure);
+  const { title, message, recovery } = getFailureText(props.failure);
   return (
-    <Notice kind="warning" title={title} message={props.named ? `${name}: ${message}` : message}>
+    <Notice kind="warning" title={title} message={props.showDeviceName ? `${name}: ${message}` : message}>
       {recovery === 'bluetoothSettings' && (
         <Button label="Open settings" onPress={() => radio.openSettings('bluetooth')} />
       )}
@@ -24,14 +28,14 @@ export function FailureNotice(props: { device: Device; failure: DeviceFailure; n
   );
 }
 
-/** Packets that held no reading. */
+/** Reports the `failed` and `malformed` packet counts of `summary`. */
 export function FaultNotice({ device, summary }: { device: Device; summary: SyncSummary }): ReactNode {
   const { devices } = useAccount();
   const { failed, malformed } = summary;
   if (failed + malformed === 0) return null;
   const sentences = [
-    failed > 0 && `${device.name} reported ${countOf(failed, 'failed measurement')}.`,
-    malformed > 0 && `${countOf(malformed, 'reading')} from ${device.name} arrived incomplete.`,
+    failed > 0 && `${device.name} reported ${formatCount(failed, 'failed measurement')}.`,
+    malformed > 0 && `${formatCount(malformed, 'reading')} from ${device.name} arrived incomplete.`,
     `Nothing was saved for ${failed + malformed === 1 ? 'it' : 'them'}.`,
     malformed > 0 ? 'Measure again, or add what the display shows by hand.' : 'Measure again.',
   ];

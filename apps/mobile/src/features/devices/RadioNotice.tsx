@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useAccount } from '../shell/contexts';
 
-const obstacles: Partial<Record<RadioState, { title: string; message: string; page?: SettingsPage }>> = {
+const noticeByState: Partial<Record<RadioState, { title: string; message: string; page?: SettingsPage }>> = {
   off: {
     title: 'Bluetooth is off',
     message: 'Switch it on to pair devices and receive their readings.',
@@ -32,15 +32,15 @@ const obstacles: Partial<Record<RadioState, { title: string; message: string; pa
   },
 };
 
-/** Says why Bluetooth cannot be used, and shows nothing while it can. */
+/** Explains a `RadioState` that blocks Bluetooth. Renders nothing in other states. */
 export const RadioNotice = observer(function RadioNotice(): ReactNode {
   const { devices, ports } = useAccount();
   const state = devices.radioState();
-  const obstacle = obstacles[state];
-  if (!obstacle) return null;
-  const { page, ...words } = obstacle;
+  const notice = noticeByState[state];
+  if (!notice) return null;
+  const { page, ...content } = notice;
   return (
-    <Notice kind="warning" icon="bluetooth-off" {...words}>
+    <Notice kind="warning" icon="bluetooth-off" {...content}>
       {page && <Button label="Open settings" onPress={() => ports.radio.openSettings(page)} />}
       {state === 'unasked' && <Button label="Continue" onPress={ports.radio.requestPermission} />}
     </Notice>

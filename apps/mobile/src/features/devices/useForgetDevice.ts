@@ -2,7 +2,7 @@ import type { Device } from '@health/domain/devices/device';
 import { useFeedback } from '../../ui/feedback/feedback';
 import { useAccount } from '../shell/contexts';
 
-/** Asks first, and resolves with whether the device was forgotten. */
+/** Shows a confirmation dialog, and resolves with whether the device was forgotten. */
 export function useForgetDevice(): (device: Device) => Promise<boolean> {
   const { devices, ports } = useAccount();
   const { confirm, toast } = useFeedback();

@@ -1,15 +1,15 @@
 import type { DeviceFailure, FailureReason } from '@health/bluetooth/gatt/failure';
 
-export interface FailureWords {
+export interface FailureText {
   title: string;
   message: string;
   /** What the user can do beyond trying again. */
   recovery?: 'bluetoothSettings' | 'pairAgain' | 'addByHand';
 }
 
-const COME_CLOSER = 'Bring it close to your phone, wake it and try again.';
+const RETRY_ADVICE = 'Bring it close to your phone, wake it and try again.';
 
-const byReason: Record<FailureReason, FailureWords> = {
+const failureTextByReason: Record<FailureReason, FailureText> = {
   radioOff: {
     title: 'Bluetooth went off',
     message: 'Switch it on and try again.',
@@ -17,11 +17,11 @@ const byReason: Record<FailureReason, FailureWords> = {
   },
   unreachable: {
     title: 'Could not connect',
-    message: `${COME_CLOSER} If that fails, switch Bluetooth off and on.`,
+    message: `${RETRY_ADVICE} If that fails, switch Bluetooth off and on.`,
   },
-  disconnected: { title: 'The connection dropped', message: COME_CLOSER },
-  timedOut: { title: 'The device did not answer', message: COME_CLOSER },
-  cancelled: { title: 'The connection was stopped', message: COME_CLOSER },
+  disconnected: { title: 'The connection dropped', message: RETRY_ADVICE },
+  timedOut: { title: 'The device did not answer', message: RETRY_ADVICE },
+  cancelled: { title: 'The connection was stopped', message: RETRY_ADVICE },
   refused: { title: 'The device is busy', message: 'Wait until it has finished measuring, and try again.' },
   notBonded: {
     title: 'Pairing was not accepted',
@@ -57,9 +57,10 @@ const byReason: Record<FailureReason, FailureWords> = {
   },
 };
 
-export const wordsFor = ({ reason, advice }: DeviceFailure): FailureWords => ({
-  ...byReason[reason],
-  message: advice ?? byReason[reason].message,
+export const getFailureText = ({ reason, advice }: DeviceFailure): FailureText => ({
+  ...failureTextByReason[reason],
+  message: advice ?? failureTextByReason[reason].message,
 });
 
-export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const formatCount = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

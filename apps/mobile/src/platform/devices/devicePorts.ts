@@ -18,8 +18,8 @@ function openSettings(page: SettingsPage): Promise<void> {
 }
 
 export function devicePorts({ inForeground, reportError }: CorePorts): DevicePorts {
-  // With these options iOS relaunches the app for a pending connection. There is nothing to restore by hand:
-  // the services start, connect to each paired device as usual, and find that one already connected.
+  // With these options iOS relaunches the app for a pending connection. `restoreStateFunction` has no work to do:
+  // the services connect to each paired device at start-up, which reuses a restored connection.
   const manager = new BleManager({
     restoreStateIdentifier: 'devices',
     restoreStateFunction: () => undefined,

@@ -9,24 +9,24 @@ import { space } from '../../../ui/theme';
 import { useAccount, useUser } from '../../shell/contexts';
 import { useAppNavigation } from '../../shell/navigation';
 import { useOfferUndo } from '../../shell/useOfferUndo';
-import { useReadingWords } from './useReadingWords';
+import { useFormatReading } from './useFormatReading';
 
-const whose = { title: 'Is this reading yours?', keep: 'Mine', discard: 'Not mine' };
-const unnamed = { ...whose, why: 'The device did not say who was measured.' };
+const ownerQuestion = { title: 'Is this reading yours?', keep: 'Mine', discard: 'Not mine' };
+const unknownUserQuestion = { ...ownerQuestion, reason: 'The device did not say who was measured.' };
 
-const questions: Record<Doubt, typeof unnamed> = {
-  slot: unnamed,
-  owner: unnamed,
-  weight: { ...whose, why: 'It is far from your usual weight.' },
+const questionByDoubt: Record<Doubt, typeof unknownUserQuestion> = {
+  slot: unknownUserQuestion,
+  owner: unknownUserQuestion,
+  weight: { ...ownerQuestion, reason: 'It is far from your usual weight.' },
   range: {
     title: 'Keep this unusual reading?',
-    why: 'It is outside the range that the app expects. Measure again to be sure.',
+    reason: 'It is outside the range that the app expects. Measure again to be sure.',
     keep: 'Keep',
     discard: 'Discard',
   },
   time: {
     title: 'When was this taken?',
-    why: 'The device’s clock was not set, or had been changed.',
+    reason: 'The device’s clock was not set, or had been changed.',
     keep: 'Set the time',
     discard: 'Discard',
   },
@@ -43,13 +43,13 @@ export function HeldReadingRow({
   const { inbox } = useAccount().devices;
   const { formats, today } = useUser();
   const offerUndo = useOfferUndo();
-  const { figure, when } = useReadingWords()(reading);
+  const { figure, when } = useFormatReading()(reading);
   const {
     id,
     time,
     doubts: [doubt = 'time'],
   } = reading;
-  const { title, why, keep, discard } = questions[doubt];
+  const { title, reason, keep, discard } = questionByDoubt[doubt];
   const suggested = doubt === 'time' && time.moment && formats.relativeMoment(time.moment, today);
   return (
     <Stack role="group" aria-label={`${title} ${figureText(figure)}`} style={{ padding: space.l }}>
@@ -60,7 +60,7 @@ export function HeldReadingRow({
           {[when, deviceName].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      <Text variant="caption">{suggested ? `${why} The likeliest time is: ${suggested}.` : why}</Text>
+      <Text variant="caption">{suggested ? `${reason} The likeliest time is: ${suggested}.` : reason}</Text>
       {suggested && <Button label="Use that time" onPress={() => inbox.acceptSuggestedTimes([id])} />}
       <Row wrap>
         <Button

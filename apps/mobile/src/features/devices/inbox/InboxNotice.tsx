@@ -8,7 +8,7 @@ import { useLive } from '../../shell/useLive';
 import { HeldReadingRow } from './HeldReadingRow';
 import { SlotQuestionCard } from './SlotQuestionCard';
 
-/** A single question is asked on the spot, so that one tap settles it. More lead to the inbox. */
+/** Renders a single question inline. Several questions render a link to the inbox screen. */
 export function InboxNotice(): ReactNode {
   const navigation = useAppNavigation();
   const inbox = useLive(getInbox).value;

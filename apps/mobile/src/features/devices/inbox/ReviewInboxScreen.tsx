@@ -38,7 +38,7 @@ export function ReviewInboxScreen({ navigation }: ScreenProps<'ReviewInbox'>): R
     );
 
   const ids = readings.map(({ id }) => id);
-  const datable = readings
+  const idsWithSuggestedTime = readings
     .filter(({ doubts, time }) => doubts[0] === 'time' && time.moment)
     .map(({ id }) => id);
   const discardAll = async (): Promise<void> =>
@@ -58,11 +58,11 @@ export function ReviewInboxScreen({ navigation }: ScreenProps<'ReviewInbox'>): R
           title={`${readings.length} to check`}
           action={<Button label="Discard all" variant="quiet" onPress={discardAll} />}
         >
-          {datable.length > 1 && (
+          {idsWithSuggestedTime.length > 1 && (
             <Button
               label="Use all likeliest times"
               variant="secondary"
-              onPress={() => inbox.acceptSuggestedTimes(datable)}
+              onPress={() => inbox.acceptSuggestedTimes(idsWithSuggestedTime)}
             />
           )}
         </Section>

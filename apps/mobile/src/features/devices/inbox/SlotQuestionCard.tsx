@@ -8,8 +8,8 @@ import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useAccount } from '../../shell/contexts';
 import { useOfferUndo } from '../../shell/useOfferUndo';
-import { countOf } from '../wording';
-import { useReadingWords } from './useReadingWords';
+import { formatCount } from '../wording';
+import { useFormatReading } from './useFormatReading';
 
 const PREVIEW_COUNT = 3;
 
@@ -24,7 +24,7 @@ export function SlotQuestionCard(props: Props): ReactNode {
   const { confirm } = useFeedback();
   const { inbox } = useAccount().devices;
   const offerUndo = useOfferUndo();
-  const wordsOf = useReadingWords();
+  const formatReading = useFormatReading();
   const title = readings.length === 1 ? 'Is this reading yours?' : 'Are these readings yours?';
   const rejectSlot = async (): Promise<void> =>
     offerUndo('That user is left out', await inbox.disownSlot(deviceId, slot));
@@ -33,7 +33,7 @@ export function SlotQuestionCard(props: Props): ReactNode {
     const confirmed =
       !hasOtherSlots ||
       (await confirm({
-        title: `Save ${countOf(readings.length, 'reading')} as yours?`,
+        title: `Save ${formatCount(readings.length, 'reading')} as yours?`,
         message: 'The readings of the device’s other users are then removed from this phone.',
         confirmLabel: 'Save as mine',
       }));
@@ -47,14 +47,14 @@ export function SlotQuestionCard(props: Props): ReactNode {
         <Stack gap="xs">
           {readings.slice(0, PREVIEW_COUNT).map((reading) => (
             <Row key={reading.id} wrap justify="space-between">
-              <Figure parts={wordsOf(reading).figure} size="heading" />
+              <Figure parts={formatReading(reading).figure} size="heading" />
               <Text variant="caption" color="muted">
-                {wordsOf(reading).when}
+                {formatReading(reading).when}
               </Text>
             </Row>
           ))}
           {readings.length > PREVIEW_COUNT && (
-            <Text color="muted">and {countOf(readings.length - PREVIEW_COUNT, 'earlier reading')}</Text>
+            <Text color="muted">and {formatCount(readings.length - PREVIEW_COUNT, 'earlier reading')}</Text>
           )}
         </Stack>
         <Text variant="caption" color="muted">

@@ -13,7 +13,7 @@ import { RadioNotice } from '../RadioNotice';
 const wornTypes = deviceTypes.filter((type) => !measuringTypes.includes(type));
 
 export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): ReactNode {
-  const rowFor = (type: DeviceType): ReactNode => (
+  const renderTypeRow = (type: DeviceType): ReactNode => (
     <ListRow
       key={type}
       icon={deviceAppearance[type].icon}
@@ -27,10 +27,10 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): React
     <Screen>
       <RadioNotice />
       <Section title="For measuring">
-        <ListGroup>{measuringTypes.map(rowFor)}</ListGroup>
+        <ListGroup>{measuringTypes.map(renderTypeRow)}</ListGroup>
       </Section>
       <Section title="For wearing">
-        <ListGroup>{wornTypes.map(rowFor)}</ListGroup>
+        <ListGroup>{wornTypes.map(renderTypeRow)}</ListGroup>
       </Section>
       <Text variant="caption" color="muted" center>
         Follow the safety warnings that came with your device.

@@ -7,7 +7,7 @@ import { useAccount } from '../../shell/contexts';
 import type { ScreenProps, TabRoutes } from '../../shell/navigation';
 import { deviceAppearance } from '../appearance';
 import { SharedDeviceSwitch } from '../SharedDeviceSwitch';
-import { wordsFor } from '../wording';
+import { getFailureText } from '../wording';
 import { NumberQuestion } from './NumberQuestion';
 import { PairingPage } from './PairingPage';
 import { ScanPage } from './ScanPage';
@@ -27,7 +27,7 @@ export const PairDeviceScreen = observer(function PairDeviceScreen({
   if (!pairing) return null;
   const { stage } = pairing;
   const { icon, color } = deviceAppearance[type];
-  const leaveFor = (screen: keyof TabRoutes) => () => navigation.popTo('Tabs', { screen });
+  const createTabHandler = (screen: keyof TabRoutes) => () => navigation.popTo('Tabs', { screen });
 
   switch (stage.name) {
     case 'scanning':
@@ -53,7 +53,7 @@ export const PairDeviceScreen = observer(function PairDeviceScreen({
       return <PairingPage icon={icon} color={color} {...stage.message} footer={choices} />;
     }
     case 'failed': {
-      const { recovery, ...words } = wordsFor(stage.failure);
+      const { recovery, ...content } = getFailureText(stage.failure);
       const actions = (
         <>
           <Button
@@ -68,14 +68,14 @@ export const PairDeviceScreen = observer(function PairDeviceScreen({
             />
           )}
           {recovery === 'addByHand' && (
-            <Button label="Go to the dashboard" variant="secondary" onPress={leaveFor('Dashboard')} />
+            <Button label="Go to the dashboard" variant="secondary" onPress={createTabHandler('Dashboard')} />
           )}
         </>
       );
-      return <PairingPage icon="alert-circle-outline" color="danger" {...words} footer={actions} />;
+      return <PairingPage icon="alert-circle-outline" color="danger" {...content} footer={actions} />;
     }
     case 'paired': {
-      const usual = measuringTypes.includes(type)
+      const defaultMessage = measuringTypes.includes(type)
         ? 'Take a measurement with the app open, and the reading appears by itself.'
         : 'It syncs by itself whenever it is near and the app is open.';
       return (
@@ -83,8 +83,8 @@ export const PairDeviceScreen = observer(function PairDeviceScreen({
           icon="check"
           color="activity"
           title={`${stage.device.name} is paired`}
-          message={stage.nextStep ?? usual}
-          footer={<Button label="Done" onPress={leaveFor('Devices')} />}
+          message={stage.nextStep ?? defaultMessage}
+          footer={<Button label="Done" onPress={createTabHandler('Devices')} />}
         >
           {measuringTypes.includes(type) && <SharedDeviceSwitch deviceId={stage.device.id} />}
         </PairingPage>

@@ -7,11 +7,11 @@ import { Text } from '../../../ui/Text';
 
 type Props = ComponentProps<typeof EmptyState> & { passkey?: string; footer?: ReactNode };
 
-export function PairingPage({ passkey, footer, children, ...words }: Props): ReactNode {
+export function PairingPage({ passkey, footer, children, ...content }: Props): ReactNode {
   return (
     <Screen footer={footer}>
       <Stack aria-live="polite" style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <EmptyState {...words} />
+        <EmptyState {...content} />
         {passkey !== undefined && (
           <Card>
             <Text variant="caption" color="muted" center>

@@ -15,7 +15,7 @@ import { useTheme } from '../../../ui/theme';
 import { useAccount } from '../../shell/contexts';
 import { RadioNotice } from '../RadioNotice';
 
-const HELP_AFTER_MS = 15 * SECOND_MS;
+const HELP_DELAY_MS = 15 * SECOND_MS;
 
 interface ResultsProps {
   nearby: readonly NearbyDevice[];
@@ -23,12 +23,12 @@ interface ResultsProps {
 }
 
 function NothingFound(): ReactNode {
-  const [overdue, setOverdue] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setOverdue(true), HELP_AFTER_MS);
+    const timer = setTimeout(() => setHasTimedOut(true), HELP_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return overdue ? (
+  return hasTimedOut ? (
     <Notice
       title="Not found yet"
       message="Devices can be found for only a minute or so. Repeat the steps above with it next to your phone, and check that no other phone is connected to it."
@@ -42,11 +42,11 @@ function NothingFound(): ReactNode {
 
 function Results({ nearby, onChoose }: ResultsProps): ReactNode {
   const { colors } = useTheme();
-  const rows = (wanted: NearbyDevice['match']): ReactNode[] =>
+  const renderRows = (expectedMatch: NearbyDevice['match']): ReactNode[] =>
     nearby
-      .filter(({ match }) => match === wanted)
+      .filter(({ match }) => match === expectedMatch)
       .map((device) =>
-        wanted === 'unsupported' ? (
+        expectedMatch === 'unsupported' ? (
           <ListRow
             key={device.advert.bleId}
             icon="cancel"
@@ -64,8 +64,8 @@ function Results({ nearby, onChoose }: ResultsProps): ReactNode {
           />
         ),
       );
-  const likely = rows('likely');
-  const others = [...rows('unsupported'), ...rows('unknown')];
+  const likely = renderRows('likely');
+  const others = [...renderRows('unsupported'), ...renderRows('unknown')];
   return (
     <>
       <Section

@@ -10,10 +10,10 @@ const MAX_ERROR_MS = 4 * MINUTE_MS;
 
 const clockChanges = {
   none: () => undefined,
-  resetTo1970: ({ device }) => device.face.set(0),
-  resetTo2017: ({ device }) => device.face.set(Date.UTC(2017, 0, 1)),
-  oneHourBack: ({ device }) => device.face.set(device.face.shown() - HOUR_MS),
-  twelveHoursAhead: ({ device }) => device.face.set(device.face.shown() + 12 * HOUR_MS),
+  resetTo1970: ({ device }) => device.deviceClock.setTime(0),
+  resetTo2017: ({ device }) => device.deviceClock.setTime(Date.UTC(2017, 0, 1)),
+  oneHourBack: ({ device }) => device.deviceClock.setTime(device.deviceClock.getTime() - HOUR_MS),
+  twelveHoursAhead: ({ device }) => device.deviceClock.setTime(device.deviceClock.getTime() + 12 * HOUR_MS),
   phoneFliesWest: ({ clock }) => clock.setTimeZone('America/Los_Angeles'),
   phoneFliesEast: ({ clock }) => clock.setTimeZone('Asia/Kolkata'),
 };

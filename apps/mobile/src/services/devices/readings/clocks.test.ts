@@ -18,7 +18,7 @@ const measurement = pressure({ systolic: 128, diastolic: 82 });
 
 /** Rounds, because a device clock is set in whole seconds and so runs up to a second behind. */
 const formatMinute = (ms) => new Date(Math.round(ms / MINUTE_MS) * MINUTE_MS).toISOString().slice(0, 16);
-const shiftClock = ({ face }, ms) => face.set(face.shown() + ms);
+const shiftClock = ({ deviceClock }, ms) => deviceClock.setTime(deviceClock.getTime() + ms);
 
 /** The local time and UTC offset of each reading, oldest first. */
 const listTimes = async (phone) =>
@@ -32,9 +32,9 @@ test.each(['andCuff', 'omronCuff', 'beurerCuff', 'beurerScale'])(
   async (model) => {
     const { device, clock } = await setUpPairedDevice(behaviours[model]);
     clock.setTime('2026-06-11T08:00:00+01:00');
-    device.face.set(0);
+    device.deviceClock.setTime(0);
     await wakeDevice(device);
-    expect(formatMinute(device.face.shown())).toBe('2026-06-11T08:00');
+    expect(formatMinute(device.deviceClock.getTime())).toBe('2026-06-11T08:00');
   },
 );
 
@@ -107,7 +107,7 @@ describe('after summer time ends in Berlin', () => {
 
   test('the device clock is set to winter time', async () => {
     const { device } = await syncAcrossClockChange();
-    expect(formatMinute(device.face.shown())).toBe('2026-10-26T12:00');
+    expect(formatMinute(device.deviceClock.getTime())).toBe('2026-10-26T12:00');
   });
 });
 
@@ -215,9 +215,9 @@ test('the clock offset survives a kill between setting the clock and the transfe
   storeMeasurement(device, measurement);
   clock.skipTime(DAY_MS);
   clock.setTimeZone('America/Los_Angeles');
-  const setDeviceClock = device.face.set;
-  device.face.set = (wallTime) => {
-    device.face.set = setDeviceClock;
+  const setDeviceClock = device.deviceClock.set;
+  device.deviceClock.set = (wallTime) => {
+    device.deviceClock.set = setDeviceClock;
     setDeviceClock(wallTime);
     phone.killProcess();
   };

@@ -2,7 +2,7 @@ import type { HeldReading } from '@health/domain/devices/review';
 import type { FigurePart } from '@health/domain/format/quantityFormats';
 import { useUser } from '../../shell/contexts';
 
-export function useReadingWords(): (reading: HeldReading) => { figure: FigurePart[]; when: string } {
+export function useFormatReading(): (reading: HeldReading) => { figure: FigurePart[]; when: string } {
   const { formats, today } = useUser();
   return ({ kind, values, time }) => ({
     figure: formats.figure(kind, values),
