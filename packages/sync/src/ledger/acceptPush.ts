@@ -1,7 +1,7 @@
 import type { Entity, Identified } from '@health/domain/entities/definition';
 import { fail, type Result, succeed } from '@health/domain/result';
 import { type mergeRecords, sameData } from '../records/merge';
-import { isReadable, recordKey, type SyncRecord } from '../records/record';
+import { recordKey, type SyncRecord } from '../records/record';
 import { correctedStamp } from '../records/stamp';
 import type { Push, PushReply } from '../remote/remoteStore';
 import { positionOf, progressAt } from './cursor';
@@ -25,9 +25,9 @@ interface Written extends Pick<PushReply, 'refused' | 'early'> {
 
 const DAMAGED = 'Its packed data cannot be read';
 
-function checkedMerge(
+function validateAndMerge(
   entity: Entity,
-  held: SyncRecord | undefined,
+  stored: SyncRecord | undefined,
   record: SyncRecord,
   rules: WriteRules,
 ): Result<SyncRecord, string> {
@@ -35,13 +35,15 @@ function checkedMerge(
     const problem = rules.problemOf(entity, record.data);
     if (problem) return fail(problem);
     if (record.data.id !== record.id) return fail('id must be the id of the record');
-    if (!isReadable(entity, record.data)) return fail(DAMAGED);
   }
   try {
-    const kept = rules.merge(held, record, entity);
-    const united = kept !== record && kept !== held && kept.data;
-    const problem = united && rules.problemOf(entity, united);
-    return problem ? fail(problem) : succeed(kept);
+    const merged = rules.merge(stored, record, entity);
+    if (merged === stored || !merged.data) return succeed(merged);
+    // Phones call these to index the value, so one that makes them throw must not be stored.
+    entity.columnsOf?.(merged.data);
+    entity.daysOf?.(merged.data);
+    const problem = merged !== record && rules.problemOf(entity, merged.data);
+    return problem ? fail(problem) : succeed(merged);
   } catch {
     return fail(DAMAGED);
   }
@@ -69,7 +71,7 @@ export async function writeRecords(
     }
     const key = recordKey(record.entity, record.id);
     const stored = changed.get(key) ?? storedByKey.get(key);
-    const merged = checkedMerge(entity, stored, record, rules);
+    const merged = validateAndMerge(entity, stored, record, rules);
     if (!merged.ok) return void written.refused.push({ index, reason: 'invalid', message: merged.failure });
     if (merged.value === stored) return;
 
