@@ -12,12 +12,10 @@ export const UNNAMED_PHONE = 'Unnamed phone';
 
 export const claimBody = object({
   email: emailField,
-  formerTokens: array(textField(128).required())
-    .max(MAX_FORMER_TOKENS)
-    .meta({
-      description:
-        'Tokens that this phone held before. One for this account gives it its own limit on attempts.',
-    }),
+  formerTokens: array(textField(128).required()).max(MAX_FORMER_TOKENS).meta({
+    description:
+      'Tokens that this phone held before. One for this account gives it its own limit on attempts.',
+  }),
 });
 
 export const entryBody = claimBody.shape({
