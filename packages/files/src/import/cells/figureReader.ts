@@ -42,7 +42,7 @@ export class FigureReader {
     const cell = this.cells[role];
     if (!cell) return undefined;
     const quantity = parseQuantity(
-      cell.unit === 'st' ? cell.text.replace(/^(\d+)[: ]+(?=\d)/, '$1 st ') : cell.text,
+      cell.unit === 'st' ? cell.text.replace(/^(\d+)[: -]+(?=\d)/, '$1 st ') : cell.text,
     );
     if (!quantity) return this.reject(role, 'is not a number');
     if (quantity.meanings[0] === 0 && min > 0) return undefined;

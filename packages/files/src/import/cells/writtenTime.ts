@@ -20,6 +20,7 @@ export interface WrittenTime {
 const CLOCK =
   /(\d{1,2})[:h時时](\d{1,2})(?:[:分](?:(\d{1,2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.? ?m\b\.?)?\s*(z\b|(?:utc|gmt)?[+-]\d\d?(?::?\d\d)?(?![\d./-])|utc|gmt)?/;
 const LEADING_MERIDIEM = /\b([ap]m) (\d\d?:[\d:]+)$/;
+const BASIC_ISO_TIME = /^(\d{4})(\d\d)(\d\d)t(\d\d)(\d\d)(\d\d)/;
 const OFFSET = /^(?:z|utc|gmt|(?:utc|gmt)? ?([+-])(\d\d?)(?::?(\d\d))?)$/i;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 const MAX_LENGTH = 80;
@@ -84,7 +85,7 @@ function parseCount(whole: string, fraction: string | undefined): WrittenTime | 
 /** Fractions of a second are cut, since rounding could change the day. */
 export function parseWrittenTime(cell: string): WrittenTime | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
-  let text = fold(cell).replace(LEADING_MERIDIEM, '$2 $1');
+  let text = fold(cell).replace(LEADING_MERIDIEM, '$2 $1').replace(BASIC_ISO_TIME, '$1-$2-$3 $4:$5:$6');
   const [, whole, fraction] = /^(\d+)(?:[.,](\d+))?$/.exec(text) ?? [];
   if (whole) return parseCount(whole, fraction);
   if (!text.includes(':'))

@@ -29,11 +29,11 @@ function flagsIn(cells: Cells): CuffFlag[] | undefined {
   return flags.length > 0 ? flags : undefined;
 }
 
-/** Puts 120/80 or 120/80/64 into cells of their own. */
+/** Splits 120/80, 120-80, 120/80/64 or 120/80 (64) into the systolic, diastolic and pulse cells. */
 function splitPressure({ cells, problems }: FigureReader): void {
   if (!cells.pressure || cells.systolic) return;
   const { text, unit } = cells.pressure;
-  const [systolic = '', diastolic, pulse] = text.split(/[/／\\]|over/).map((part) => part.trim());
+  const [systolic = '', diastolic, pulse] = text.split(/[/／\\()-]|over/).map((part) => part.trim());
   if (!diastolic) return void problems.push(`Blood pressure ${quoted(text)} is not written like 120/80`);
   cells.systolic = { text: systolic, unit };
   cells.diastolic = { text: diastolic, unit };

@@ -8,7 +8,8 @@ import { type FigureReader, quoted } from '../cells/figureReader';
 import { parseQuantity } from '../cells/quantity';
 import type { Found, FoundTime, Nutrient } from '../found';
 import { sleepStageRoles } from '../vocabulary/roles';
-import { activityNamed, mealNamed } from '../vocabulary/words';
+import { fold } from '../vocabulary/spelling';
+import { activityNamed, exerciseWords, mealNamed } from '../vocabulary/words';
 import { readingsOfRow } from './readingsOfRow';
 import { textIn } from './textIn';
 
@@ -77,8 +78,12 @@ function readSleep(figures: FigureReader, { start, end, day }: RowSetting): Foun
   return [{ is: 'sleep', ...(end ? start : day), end, asleepMin, inBedMin, awakenings }];
 }
 
-function foodOf(figures: FigureReader, { start }: RowSetting): Found[] {
-  const { cells } = figures;
+function readFood(figures: FigureReader, { start }: RowSetting): Found[] {
+  const { cells, problems } = figures;
+  if (cells.meal && exerciseWords.has(fold(cells.meal.text))) {
+    problems.push('Exercise, not food');
+    return [];
+  }
   const kcal = figures.read('eaten', 'kcal', metrics.intakeKcal.bounds);
   if (kcal === undefined || (kcal === 0 && !cells.food)) return [];
   const amounts = nutrients.map((nutrient) => {
@@ -150,7 +155,7 @@ export function recordsOfRow(figures: FigureReader, setting: RowSetting): Found[
     })),
     ...figuresOf(figures, setting),
     ...readSleep(figures, setting),
-    ...foodOf(figures, setting),
+    ...readFood(figures, setting),
     ...(label ? [{ is: 'marker', ...start, label } as const] : []),
   ];
 }

@@ -5,13 +5,14 @@ import { roleOfUnit, type Term } from '../vocabulary/headings';
 import { readHeading, repeatableRoles } from '../vocabulary/readHeading';
 import { type Role, roles, sleepStageRoles, takesUnit } from '../vocabulary/roles';
 import { wordsOf } from '../vocabulary/spelling';
-import { type FileUnit, POUNDS_A_STONE } from '../vocabulary/units';
-import { birthDateWords, isBlank, sittingWords } from '../vocabulary/words';
+import { type FileUnit, POUNDS_A_STONE, unitNamed } from '../vocabulary/units';
+import { averageWords, birthDateWords, derivedWords, isBlank, sittingWords } from '../vocabulary/words';
 import type { TablePart } from './table';
 
 export interface Column {
   index: number;
   heading: string;
+  headingWords: string[];
   role: Role;
   unit: Term['unit'];
   /** Its first cells that are not blank. */
@@ -23,23 +24,31 @@ export interface Column {
 const SAMPLE_ROWS = 200;
 const LOOSE_RANK = 10;
 const UNNAMED_RANK = 20;
+const MIN_BODY_WATER_PCT = 20;
 
 const mostly = (examples: readonly string[], test: (cell: string) => boolean): boolean =>
   examples.filter(test).length > examples.length / 2;
 
-const largestIn = (columns: readonly Column[]): number =>
-  Math.max(
-    0,
-    ...columns.flatMap(({ examples }) => examples.map((cell) => parseQuantity(cell)?.meanings[0] ?? 0)),
-  );
+/** Cells that state their own unit, such as "7h 30min", are excluded. Returns 0 if no cell remains. */
+function getMaxUnitlessValue(columns: readonly Column[]): number {
+  const quantities = columns.flatMap(({ examples }) => examples.flatMap((cell) => parseQuantity(cell) ?? []));
+  return Math.max(0, ...quantities.filter(({ unit }) => !unit).map(({ meanings }) => meanings[0] ?? 0));
+}
 
 export const withRole = (columns: readonly Column[], ...wanted: Role[]): Column[] =>
   columns.filter(({ role }) => wanted.includes(role));
 
 const containsDates = ({ examples }: Column): boolean => examples.some((cell) => parseWrittenTime(cell)?.day);
 
-const hasHeadingWord = ({ heading }: Column, words: ReadonlySet<string>): boolean =>
-  wordsOf(heading).some((word) => words.has(word));
+export const hasHeadingWord = ({ headingWords }: Column, words: ReadonlySet<string>): boolean =>
+  headingWords.some((word) => words.has(word));
+
+/** Returns the bracketed text that the vocabulary does not know, such as "Anna" in "Weight (Anna)". */
+function getPersonLabel(column: Column): string | undefined {
+  if (!readHeading(column.heading).loose || hasHeadingWord(column, averageWords)) return undefined;
+  const labels = column.heading.match(/\([^)]+\)/g)?.map((text) => text.slice(1, -1));
+  return labels?.find((label) => !unitNamed(label));
+}
 
 function byHeadings({ head, rows }: TablePart): Column[] {
   const meanings = head.headings.map(readHeading);
@@ -60,6 +69,7 @@ function byHeadings({ head, rows }: TablePart): Column[] {
     return {
       index,
       heading: head.headings[index] ?? '',
+      headingWords: wordsOf(head.headings[index] ?? ''),
       role,
       unit: stated,
       examples: rows
@@ -89,18 +99,53 @@ function recogniseDateColumn(columns: readonly Column[]): void {
   }
 }
 
-/** Assigns roles to unrecognised columns from their cells. Only 120/80 overrides an unknown heading. */
+/** Year and month columns apply only to a date column of days, such as "20" or "20 Feb". */
+function ignoreUnneededDateParts(columns: readonly Column[]): void {
+  const hasPartialDates = withRole(columns, 'date').every(({ examples }) =>
+    mostly(examples, (cell) => /^\D*\d\d?\D*$/.test(cell)),
+  );
+  if (!hasPartialDates) for (const column of withRole(columns, 'year', 'month')) column.role = 'ignored';
+}
+
+/** A diary's "Water (oz)", or "Water" with values such as 8, is the amount drunk and not body water. */
+function ignoreDrinkingWater(columns: readonly Column[]): void {
+  for (const column of withRole(columns, 'water').filter(({ unit }) => !unit)) {
+    const maxValue = getMaxUnitlessValue([column]);
+    const hasUnknownUnit = readHeading(column.heading).loose;
+    // A value under 1 is a percentage written as a fraction.
+    if (hasUnknownUnit || (maxValue >= 1 && maxValue < MIN_BODY_WATER_PCT)) column.role = 'ignored';
+  }
+}
+
+/** The "heart rate" of a cuff or a scale is that reading's pulse. In a daily summary, it is the day's average. */
+function recognisePulse(columns: readonly Column[]): void {
+  const hasRole = (...candidates: Role[]): boolean => withRole(columns, ...candidates).length > 0;
+  if (hasRole('pulse') || !hasRole('systolic', 'pressure', 'weight')) return;
+  for (const column of withRole(columns, 'heartRate')) {
+    const isDailyAverage = hasRole('restingHr', 'steps') && /\b(avg|average|mean)\b/i.test(column.heading);
+    column.role = isDailyAverage ? 'ignored' : 'pulse';
+  }
+}
+
+/** Assigns roles to unrecognised columns from their cells. Only 120/80 and AM/PM override an unknown heading. */
 function recogniseByCells(columns: readonly Column[]): void {
   const lacksRole = (...candidates: Role[]): boolean => withRole(columns, ...candidates).length === 0;
+  const lacksPressureHeading = lacksRole('systolic', 'pressure');
   for (const column of withRole(columns, 'ignored')) {
     const examples = column.examples.slice(0, 20);
     const matchesPattern = (pattern: RegExp): boolean => mostly(examples, (cell) => pattern.test(cell));
     const hasUnit = (unit: FileUnit): boolean =>
       mostly(examples, (cell) => parseQuantity(cell)?.unit === unit);
     column.rank = UNNAMED_RANK;
-    if (lacksRole('systolic', 'pressure') && matchesPattern(/^\d{2,3} ?\/ ?\d{2,3}$/))
+    if (hasHeadingWord(column, derivedWords)) continue;
+    // After the first column of pressures, "Evening" is another reading, but "Average" is not.
+    const isFurtherReading =
+      lacksPressureHeading && column.headingWords.every((word) => sittingWords.has(word));
+    if ((lacksRole('systolic', 'pressure') || isFurtherReading) && matchesPattern(/^\d{2,3} ?\/ ?\d{2,3}$/))
       column.role = 'pressure';
-    else if (column.heading) continue;
+    else if (!lacksRole('time') && matchesPattern(/^[ap]\.? ?m\.?$/i)) column.role = 'meridiem';
+    // The vocabulary reads "Hour" as a unit, so the cells decide whether it is a time of day.
+    else if (column.heading && column.heading.toLowerCase() !== 'hour') continue;
     else if (matchesPattern(/^\d\d?:\d\d/)) column.role = 'time';
     else if (hasUnit('mmHg') && lacksRole('diastolic'))
       column.role = lacksRole('systolic') ? 'systolic' : 'diastolic';
@@ -122,23 +167,28 @@ function recogniseActivityDuration(columns: readonly Column[]): void {
 function joinStonesAndPounds(columns: readonly Column[]): void {
   const weights = withRole(columns, 'weight');
   const pounds = weights.find(({ unit }) => unit === 'lb');
-  if (pounds && weights.some(({ unit }) => unit === 'st') && largestIn([pounds]) < POUNDS_A_STONE)
+  const isUnderOneStone = (cell: string): boolean => (parseQuantity(cell)?.meanings[0] ?? 0) < POUNDS_A_STONE;
+  if (weights.some(({ unit }) => unit === 'st') && pounds?.examples.every(isUnderOneStone))
     pounds.role = 'pounds';
 }
 
 /** Hours, minutes and seconds of a night's sleep are too far apart to be confused. */
-function settleSleepUnits(columns: readonly Column[]): void {
-  const bare = withRole(columns, 'asleep', 'inBed', ...sleepStageRoles).filter(({ unit }) => !unit);
-  const largest = largestIn(bare);
-  for (const column of bare) {
-    if (largest <= 24) column.unit = 'h';
-    else column.unit = largest <= 24 * 60 ? 'min' : 's';
+function inferSleepUnits(columns: readonly Column[]): void {
+  const unitlessColumns = withRole(columns, 'asleep', 'inBed', ...sleepStageRoles).filter(
+    ({ unit }) => !unit,
+  );
+  const maxValue = getMaxUnitlessValue(unitlessColumns);
+  for (const column of unitlessColumns) {
+    if (maxValue <= 24) column.unit = 'h';
+    else column.unit = maxValue <= 24 * 60 ? 'min' : 's';
   }
 }
 
 /** True for a diary such as "AM systolic, PM systolic" or "Morning weight, Evening weight". */
 function hasSeveralReadingsPerRow(columns: readonly Column[]): boolean {
-  const labelledColumns = columns.filter((column) => hasHeadingWord(column, sittingWords));
+  const labelledColumns = columns.filter(
+    (column) => hasHeadingWord(column, sittingWords) || getPersonLabel(column),
+  );
   return [
     withRole(columns, 'systolic'),
     withRole(columns, 'pressure'),
@@ -154,9 +204,36 @@ function ignoreRedundantColumns(columns: readonly Column[]): void {
   const getRank = ({ rank, examples }: Column): number => rank + (examples.length > 0 ? 0 : LOOSE_RANK / 2);
   for (const column of [...columns].sort((a, b) => getRank(a) - getRank(b) || a.index - b.index)) {
     const best = bestByRole.get(column.role);
+    const isRepeatable =
+      isDiary && repeatableRoles.includes(column.role) && !hasHeadingWord(column, averageWords);
     if (!best) bestByRole.set(column.role, column);
-    else if (!isDiary || !repeatableRoles.includes(column.role) || (column.unit ?? best.unit) !== best.unit)
-      column.role = 'ignored';
+    else if (!isRepeatable || (column.unit ?? best.unit) !== best.unit) column.role = 'ignored';
+  }
+}
+
+/** Splits tables laid side by side, such as one per month, at each repeat of the date heading. */
+export function splitIntoBlocks(columns: readonly Column[]): Column[][] {
+  const [firstDate, ...laterDates] = withRole(columns, 'date');
+  const repeatedDates = laterDates.filter(({ heading }) => heading === firstDate?.heading);
+  const startIndexes = [0, ...repeatedDates.map(({ index }) => index)];
+  return startIndexes.map((startIndex, blockIndex) =>
+    columns.slice(startIndex, startIndexes[blockIndex + 1]),
+  );
+}
+
+/** Returns the user's name among `names`, or undefined if all the columns are theirs. */
+type PersonSelector = (names: string[]) => string | undefined;
+
+/** Applies to a table with a column for each person, such as "BP (Anna)" and "BP (Tom)". */
+function ignoreOtherPeople(columns: readonly Column[], selectPerson: PersonSelector): void {
+  const names = (['systolic', 'pressure', 'weight'] as const)
+    .map((role) => [...new Set(withRole(columns, role).flatMap((column) => getPersonLabel(column) ?? []))])
+    .find((labels) => labels.length > 1);
+  const selectedName = names && selectPerson(names);
+  if (!names || !selectedName) return;
+  for (const column of columns) {
+    const name = getPersonLabel(column);
+    if (name && name !== selectedName && names.includes(name)) column.role = 'ignored';
   }
 }
 
@@ -173,23 +250,22 @@ function applyOverride(column: Column, { role, unit }: ColumnOverride): void {
 export function recogniseColumns(
   part: TablePart,
   getOverride: (column: Column) => ColumnOverride | undefined,
+  selectPerson: PersonSelector,
 ): Column[] {
   const columns = byHeadings(part);
   recogniseDateColumn(columns);
   recogniseByCells(columns);
+  ignoreUnneededDateParts(columns);
+  ignoreDrinkingWater(columns);
   recogniseActivityDuration(columns);
   joinStonesAndPounds(columns);
-  // The "heart rate" of a cuff or a scale is the pulse of that reading.
-  if (
-    withRole(columns, 'pulse').length === 0 &&
-    withRole(columns, 'systolic', 'pressure', 'weight').length > 0
-  )
-    for (const column of withRole(columns, 'heartRate')) column.role = 'pulse';
+  recognisePulse(columns);
+  ignoreOtherPeople(columns, selectPerson);
   for (const column of columns) {
     const override = getOverride(column);
     if (override) applyOverride(column, override);
   }
-  settleSleepUnits(columns);
-  ignoreRedundantColumns(columns);
+  inferSleepUnits(columns);
+  splitIntoBlocks(columns).forEach(ignoreRedundantColumns);
   return columns;
 }

@@ -1,7 +1,7 @@
 import { weightUnits } from '@health/domain/units/preferences';
 import type { Conventions } from '../cells/figureReader';
-import type { ReadContext, TableSummary, Topic } from '../report';
-import { detectDialect, type Dialect, findColumnOverride } from '../vocabulary/dialects';
+import { EVERYONE, type ReadContext, type TableSummary, type Topic } from '../report';
+import { type ColumnOverride, detectDialect, type Dialect, findColumnOverride } from '../vocabulary/dialects';
 import { roleOfUnit } from '../vocabulary/headings';
 import { readHeading, termNamed } from '../vocabulary/readHeading';
 import { type Role, roles, takesUnit } from '../vocabulary/roles';
@@ -58,13 +58,14 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
   const id = JSON.stringify([fileKey, ...headings]);
   const dialect = detectDialect(headings, json);
   const fileNameRole = termNamed(stemOf(file))?.role;
-  const columns = recogniseColumns(part, ({ index, heading, role }) => {
+
+  function getOverride({ index, heading, role }: Column): ColumnOverride | undefined {
     const chosenRole = choices.roles[`${id}/${index}`];
     if (chosenRole) return { role: chosenRole };
     // In Google Takeout, only the file name distinguishes resting heart rate from heart rate.
     if (role === 'heartRate' && fileNameRole === 'restingHr') return { role: fileNameRole };
     return findColumnOverride(dialect, heading);
-  });
+  }
 
   const ask: Layout['ask'] = (topic, example, options) => {
     // The tables of one file share its conventions, but each "value" column has its own meaning.
@@ -74,6 +75,11 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
       report.questions.set(questionId, { id: questionId, topic, file, example, options, answer });
     return answer ?? options[0];
   };
+
+  const columns = recogniseColumns(part, getOverride, (names) => {
+    const answer = ask('person', names.join(', '), [EVERYONE, ...names]);
+    return answer === EVERYONE ? undefined : answer;
+  });
 
   function resolveValueRole({ heading, unit }: Column): Role {
     const statedUnit = unit === 'mass' ? undefined : unit;

@@ -8,7 +8,7 @@ import { recordsOfRow } from '../records/recordsOfRow';
 import { EVERYONE, type ReadContext } from '../report';
 import { roles } from '../vocabulary/roles';
 import { signNamed } from '../vocabulary/words';
-import { withRole } from './columns';
+import { splitIntoBlocks, withRole } from './columns';
 import { type Layout, createLayout, type TableSource } from './layout';
 import { selectCells, namedCell, groupColumnsByReading } from './rowCells';
 import { createTimeReader, type TimeReader } from './rowTimes';
@@ -45,7 +45,7 @@ function createRowReader(
   context: ReadContext,
 ): (row: Row) => Outcome {
   const { columns, dialect, conventions, ask } = layout;
-  const columnGroups = groupColumnsByReading(columns);
+  const columnGroups = splitIntoBlocks(columns).flatMap(groupColumnsByReading);
   const personColumn = personColumnOf(layout);
   const partial = withRole(columns, 'metric').length > 0;
   const byInterval = countsStepsByInterval(sample, layout, createTimeReader(layout, survey, context));
@@ -88,7 +88,10 @@ function createRowReader(
     if (surplus.length > 0 && lastColumn?.role !== 'note')
       return refused('More cells than there are headings');
     if (surplus.length > 0) row.cells.push([row.cells.pop(), ...surplus].filter(Boolean).join(', '));
-    const outcomes = columnGroups.map((group) => readCells(selectCells(row, group), row.number));
+    const outcomes = columnGroups
+      .map((group) => selectCells(row, group))
+      .filter((cells) => Object.keys(cells).length > 0)
+      .map((cells) => readCells(cells, row.number));
     return {
       found: outcomes.flatMap(({ found }) => found),
       problems: outcomes.flatMap(({ problems }) => problems),

@@ -4,13 +4,26 @@ import { type Cell, type Cells, quoted } from '../cells/figureReader';
 import { type HeadingMeaning, readHeading } from '../vocabulary/readHeading';
 import { type Role, roles, takesUnit } from '../vocabulary/roles';
 import { unitNamed } from '../vocabulary/units';
-import { isBlank } from '../vocabulary/words';
-import { type Column, withRole } from './columns';
+import { afterNoonWords, isBlank } from '../vocabulary/words';
+import { type Column, hasHeadingWord, withRole } from './columns';
 import type { Row } from './table';
 
 const MAX_REMEMBERED_NAMES = 1000;
+// Excludes 00:30 to 03:59 written with two digits, which in an evening column is after midnight.
+const TWELVE_HOUR_TIME = /^([1-9]|0[4-9]|1[01])[:.]\d\d$/;
 const PRIMARY_ROLES: Role[] = ['systolic', 'pressure', 'weight', 'temperature'];
-const SHARED_ROLES: Role[] = ['date', 'start', 'time', 'zone', 'source', 'unit', 'deleted'];
+const SHARED_ROLES: Role[] = [
+  'year',
+  'month',
+  'date',
+  'start',
+  'time',
+  'meridiem',
+  'zone',
+  'source',
+  'unit',
+  'deleted',
+];
 
 /** Returns one group per reading in a row: several for a diary with morning and evening columns, otherwise one. */
 export function groupColumnsByReading(columns: readonly Column[]): Column[][] {
@@ -27,12 +40,30 @@ export function groupColumnsByReading(columns: readonly Column[]): Column[][] {
   );
 }
 
+/** Adds what only the heading states: 7:30 under "PM time" is 7:30 pm, and 12.10 under "st lb" is 12 st 10 lb. */
+function getCellText(row: Row, column: Column): string {
+  const { index, heading, role, unit } = column;
+  const text = row.cells[index] ?? '';
+  if (role === 'time' && TWELVE_HOUR_TIME.test(text) && hasHeadingWord(column, afterNoonWords))
+    return `${text} pm`;
+  if (unit === 'st' && /lb|pound/i.test(heading)) return text.replace(/^(\d+)[.,](?=\d)/, '$1 st ');
+  return text;
+}
+
+/** Merges separate year, month and AM/PM cells into `cells.date` and `cells.time`. */
+function mergeDateParts({ year, month, date, time, meridiem }: Cells): void {
+  if (year && date) date.text = [year.text, month?.text, date.text].filter(Boolean).join(' ');
+  if (time && meridiem && /\d$/.test(time.text)) time.text += ` ${meridiem.text}`;
+}
+
 export function selectCells(row: Row, columns: readonly Column[]): Cells {
   const cells: Cells = {};
-  for (const { index, role, unit } of columns) {
-    const text = row.cells[index] ?? '';
+  for (const column of columns) {
+    const { role, unit } = column;
+    const text = getCellText(row, column);
     if (role === 'note' ? !/^(-*|null)$/.test(text) : !isBlank(text)) cells[role] = { text, unit };
   }
+  mergeDateParts(cells);
   if (cells.weight && cells.pounds) cells.weight.text += ` st ${cells.pounds.text}`;
   const cellWithRowUnit = cells.weight ?? cells.distance;
   if (cellWithRowUnit && cells.unit) cellWithRowUnit.unit ??= unitNamed(cells.unit.text);

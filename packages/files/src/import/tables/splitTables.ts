@@ -3,8 +3,9 @@ import { Refusal } from '../../source/refusal';
 import { parseQuantity } from '../cells/quantity';
 import { looksLikeDate } from '../cells/writtenTime';
 import { readHeading, termNamed } from '../vocabulary/readHeading';
+import { fold } from '../vocabulary/spelling';
 import { unitNamed } from '../vocabulary/units';
-import { isBlank } from '../vocabulary/words';
+import { afterNoonWords, isBlank } from '../vocabulary/words';
 import type { Row, TableHead, TablePart } from './table';
 
 const isData = (cell: string): boolean =>
@@ -44,6 +45,14 @@ function joinHeadings(upper: readonly string[], lower: readonly string[]): strin
   });
 }
 
+/** "Time" under "Evening" becomes "Evening Time", since the group heading decides the half of the day. */
+const qualifyTimeHeadings = (headings: readonly string[], cellsAbove: readonly string[]): string[] =>
+  headings.map((heading, index) => {
+    const groupHeading = cellsAbove[index] ?? '';
+    const isAfterNoon = afterNoonWords.has(fold(groupHeading)) && termNamed(heading)?.role === 'time';
+    return isAfterNoon ? `${groupHeading} ${heading}` : heading;
+  });
+
 /** Finds the tables among titles, personal details and other sections. */
 export async function* splitTables(
   file: string,
@@ -64,7 +73,7 @@ export async function* splitTables(
       firstRow = unknown.firstRow;
     }
     let rows: Row[] = [];
-    for (const row of batch) {
+    for (const [rowIndex, row] of batch.entries()) {
       const { cells, number } = row;
       if (!cells.some(Boolean) && !(head && cells.length > 1)) continue;
       const continuesHead =
@@ -76,7 +85,8 @@ export async function* splitTables(
         if (head && rows.length > 0) yield { head, rows };
         const headings = head && continuesHead ? joinHeadings(head.headings, cells) : cells;
         if (head && number === firstRow) preamble.push(head.headings.join(' '));
-        head = { headings, preamble, ...cellFormat };
+        const cellsAbove = batch[rowIndex - 1]?.cells ?? [];
+        head = { headings: qualifyTimeHeadings(headings, cellsAbove), preamble, ...cellFormat };
         firstRow = number + 1;
         rows = [];
       } else if (head && number >= firstRow) rows.push(row);

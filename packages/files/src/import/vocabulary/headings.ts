@@ -34,6 +34,8 @@ export const terms: readonly Term[] = [
     names: `time|time day|clock|uhrzeit|zeit|heure|temps|hora|tiempo|ora|orario|horário|tempo|tijd|tijdstip|tid
       klockslag|tidspunkt|aika|godzina|czas|čas|idő|időpont|saat|время|ώρα|時刻|時間|測定時刻|时间|시간`,
   },
+  { role: 'year', beside: ['date'], names: 'year|jahr|année|año|anno|jaar|år|rok|год|年' },
+  { role: 'month', beside: ['year'], names: 'month|monat|mois|mes|mese|maand|månad|miesiąc|месяц|月' },
   {
     role: 'start',
     names: `start|from|start time|start date|begin|bedtime|bedtime start|sleep start|von|beginn|startzeit|début|de
@@ -57,6 +59,10 @@ export const terms: readonly Term[] = [
     beside: ['diastolic'],
   },
   { role: 'systolic', names: 'sys|systolic' },
+  { role: 'systolic', beside: ['pulse'], names: 'high|alta|máxima|massima|oberer|oben' },
+  { role: 'diastolic', beside: ['pulse'], names: 'low|baja|mínima|unterer|unten' },
+  // Pulse pressure is systolic minus diastolic. Without this term it would match `pulse`.
+  { role: 'ignored', names: 'pulse pressure|puls druck|presión pulso|pressão pulso|pressione polso' },
   {
     role: 'diastolic',
     names: `dia|diast|diastolic|diastole|dbp|lower|bottom|diastolisch|diastolischer|diastolique|pad|tad|diastólica
@@ -73,7 +79,7 @@ export const terms: readonly Term[] = [
   {
     role: 'pulse',
     names: `pulse|pul|pulse rate|puls|pouls|pulso|pulsaciones|pulsazioni|polso|battiti|battito|pulsação|pols|pulssi
-      syke|tętno|tep|pulzus|nabız|пульс|脈拍|脈拍数|脉搏|脈搏|맥박`,
+      syke|tętno|tep|pulzus|nabız|пульс|脈拍|脈拍数|脉搏|脈搏|맥박|맥박수`,
   },
   {
     role: 'heartRate',
@@ -84,7 +90,8 @@ export const terms: readonly Term[] = [
   {
     role: 'restingHr',
     names: `resting heart rate|resting hr|rhr|resting pulse|resting|ruhepuls|ruheherzfrequenz|fréquence cardiaque repos
-      fc repos|frecuencia cardíaca reposo|rusthartslag|vilopuls|安静時心拍数|静息心率`,
+      fc repos|frecuencia cardíaca reposo|rusthartslag|vilopuls|安静時心拍数|静息心率
+      pulse resting|heart rate resting|hr resting|average resting heart rate`,
   },
   { role: 'hrRecovery', names: 'heart rate recovery|heart rate recovery one minute' },
   { role: 'grams', beside: ['food'], names: 'amount|amount eaten|weight|menge|quantité|cantidad' },
@@ -92,7 +99,7 @@ export const terms: readonly Term[] = [
     role: 'weight',
     names: `weight|body weight|body mass|wt|weigh|weight recorded|actual weight|scale weight|average weight|gewicht
       körpergewicht|poids|peso|peso corporal|peso corporeo|vikt|vekt|vægt|paino|waga|masa ciała|hmotnost|váha|súly
-      testsúly|ağırlık|greutate|вес|вага|βάρος|体重|體重|체중|몸무게`,
+      testsúly|ağırlık|greutate|вес|вага|βάρος|体重|體重|체중|몸무게|current weight|weight body mass`,
   },
   {
     role: 'fatG',
@@ -104,7 +111,7 @@ export const terms: readonly Term[] = [
     names: `fat|body fat|bf|fat rate|body fat rate|fat ratio|fett|körperfett|fettanteil|körperfettanteil|graisse
       graisse corporelle|taux graisse|grasa|grasa corporal|grasso|grasso corporeo|gordura|gordura corporal|vet
       lichaamsvet|vetpercentage|kroppsfett|kropsfedt|rasva|tłuszcz|tkanka tłuszczowa|жир|体脂肪|体脂肪率|體脂肪
-      體脂肪率|体脂率|脂肪率|체지방|체지방률`,
+      體脂肪率|体脂率|脂肪率|체지방|체지방률|gras`,
   },
   // French, Italian and Portuguese apps use these for a share as well, so they imply no unit.
   { role: 'fat', names: 'masse grasse|masse graisseuse|massa grassa|massa gorda' },
@@ -223,12 +230,12 @@ export const terms: readonly Term[] = [
     names: `irregular heartbeat|irregular pulse|irregular|ihb|arrhythmia|unregelmäßiger herzschlag|arrhythmie
       herzrhythmusstörung|latido arrítmico|latido irregular|arritmia|onregelmatige hartslag|rythme cardiaque irrégulier
       battements cardiaques irréguliers|battito irregolare|oregelbunden hjärtrytm|不規則脈波検出|不規則脈波
-      battito cardiaco irregolare|偵測到不規則心跳|不規則心跳|不规则脉波`,
+      battito cardiaco irregolare|偵測到不規則心跳|不規則心跳|不规则脉波|battements cœur irréguliers`,
   },
   {
     role: 'bodyMovement',
     names: `body movement|körperbewegung|movimiento corporal|lichaamsbeweging|mouvement corporel|movimento corporeo
-      movimento corpo|kroppsrörelse|体動検出`,
+      movimento corpo|mouvement corps|kroppsrörelse|体動検出`,
   },
   {
     role: 'cuffLoose',

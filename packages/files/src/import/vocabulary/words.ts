@@ -13,12 +13,21 @@ export const fillerWords =
 /** Beside "systolic" or "diastolic", they add nothing either. */
 export const pressureWords =
   setOf(`blood|pressure|bp|value|blutdruck|druck|wert|rr|pression|tension|arterielle
-  presion|arterial|pressione|pressao|bloeddruk|druk|blodtryck|cisnienie|давление`);
+  presion|arterial|pressione|pressao|bloeddruk|druk|blodtryck|blodtrykk|blodtryk|cisnienie|tlak|давление
+  left|right|arm`);
 
 /** They tell apart the readings of a diary that has several to a row. */
 export const sittingWords =
   setOf(`1|2|3|4|1st|2nd|3rd|first|second|third|reading|am|pm|morning|noon|afternoon|evening
   night|morgens|mittags|abends|morgen|abend|matin|midi|soir|manana|tarde|noche|mattina|sera|ochtend|avond|朝|夜|晩`);
+
+/** In the heading of a time column, they make 7:30 mean 19:30. */
+export const afterNoonWords = setOf('pm|afternoon|evening|abend|abends|soir|tarde|sera|avond|晩');
+
+/** They mark a column that summarises other readings. */
+export const averageWords = setOf(
+  'avg|average|mean|mittel|mittelwert|durchschnitt|moyenne|media|promedio|gemiddeld',
+);
 
 /** In brackets after a heading, they make it something other than a measurement. */
 export const derivedWords = setOf(`min|max|goal|target|trend|change|diff|lost|arm|arms|leg|legs|trunk|ziel`);
@@ -27,6 +36,9 @@ export const derivedWords = setOf(`min|max|goal|target|trend|change|diff|lost|ar
 export const birthDateWords =
   setOf(`birth|birthday|birthdate|dob|born|geburtstag|geburtsdatum|naissance|nacimiento
   nascita|nascimento|geboortedatum|生年月日`);
+
+/** In a food diary's meal column, they mark a row of calories burned. */
+export const exerciseWords = setOf('exercise|workout|training|sport|exercice|ejercicio|esercizio');
 
 const blanks = setOf('null|nil|none|nan|n/a|na|n.a.|k.a.|?');
 

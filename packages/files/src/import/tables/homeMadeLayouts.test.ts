@@ -1,0 +1,107 @@
+import { readWhole } from '@health/dev/transfer/readWhole';
+import { strToU8 } from 'fflate';
+import { expect, test } from 'vitest';
+import { fileOfBytes } from '../../source/sourceFile';
+import { EVERYONE } from '../report';
+
+const readCsv = (text, answers?) => readWhole(fileOfBytes('diary.csv', strToU8(text)), answers);
+
+const readValues = async (text, answers?) => (await readCsv(text, answers)).found.map(({ values }) => values);
+
+const readTimes = async (text) =>
+  (await readCsv(text)).found.map(({ at, dateOnly }) =>
+    new Date(at).toISOString().slice(0, dateOnly ? 10 : 16),
+  );
+
+const MORNING_PRESSURE = { systolic: 130, diastolic: 85 };
+const EVENING_PRESSURE = { systolic: 134, diastolic: 87 };
+const TWO_PEOPLE_CSV = 'Date,Weight kg (Me),Weight kg (Partner)\n2024-02-20,60,85';
+
+test.each([
+  ['Date,Time,AM/PM,BP\n2024-02-20,7:30,PM,130/85', '2024-02-20T19:30'],
+  ['Date,Evening time,BP\n2024-02-20,7:30,130/85', '2024-02-20T19:30'],
+  ['Date,Evening time,BP\n2024-02-20,00:30,130/85', '2024-02-20T00:30'],
+  [',Evening,\nDate,Time,BP\n2024-02-20,7:30,130/85', '2024-02-20T19:30'],
+  ['Date,Hour,BP\n2024-02-20,19:30,130/85', '2024-02-20T19:30'],
+  ['Date,BP\n20240220T193000,130/85', '2024-02-20T19:30'],
+  ['Year,Month,Day,BP\n2024,2,3,130/85', '2024-02-03'],
+  ['Year,Date,BP\n2024,20-Feb,130/85', '2024-02-20'],
+  ['Date,Year,Month,Day,BP\n2024-02-20,2024,Feb,Tue,130/85', '2024-02-20'],
+])('%j is dated %s', async (text, expectedTime) => {
+  expect(await readTimes(text)).toEqual([expectedTime]);
+});
+
+test('tables side by side each use their own date', async () => {
+  const text = 'Date,Sys,Dia,,Date,Sys,Dia\n2024-01-20,130,85,,2024-02-20,134,87';
+  expect(await readTimes(text)).toEqual(['2024-01-20', '2024-02-20']);
+});
+
+test('the empty rows of the shorter of two side-by-side tables are not reported', async () => {
+  const { report } = await readCsv(
+    'Date,BP,Date,BP\n2024-01-20,130/85,2024-02-20,134/87\n2024-01-21,130/85,,',
+  );
+  expect(report.skipped.size).toBe(0);
+});
+
+test.each([
+  'Date,Morning,Evening\n2024-02-20,130/85,134/87',
+  'Date,Target,Morning,Evening,Average\n2024-02-20,120/80,130/85,134/87,132/86',
+  'Date,Sys 1,Dia 1,Sys 2,Dia 2,Sys (avg),Dia (avg)\n2024-02-20,130,85,134,87,132,86',
+])('%j gives only the two measured pressures', async (text) => {
+  expect(await readValues(text)).toEqual([MORNING_PRESSURE, EVENING_PRESSURE]);
+});
+
+test.each([
+  'Date,BP\n2024-02-20,130/85 (60)',
+  'Date,BP,Pulse\n2024-02-20,130-85,60',
+  'Data;Massima;Minima;Battiti\n20/02/2024;130;85;60',
+  'Date,Systolic (left arm),Diastolic (left arm),Pulse\n2024-02-20,130,85,60',
+])('%j gives a pressure with its pulse', async (text) => {
+  expect(await readValues(text)).toEqual([{ ...MORNING_PRESSURE, pulse: 60 }]);
+});
+
+test.each([
+  'Date,Sys,Dia,Pulse pressure\n2024-02-20,130,85,45',
+  'Date,Sys,Dia,Heart Rate [Avg] (bpm),Steps\n2024-02-20,130,85,72,',
+])('%j has no cuff pulse', async (text) => {
+  expect(await readValues(text)).toEqual([MORNING_PRESSURE]);
+});
+
+test.each(['Date,Weight (kg),Water (oz)\n2024-02-20,80,64', 'Date,Weight (kg),Water\n2024-02-20,80,8'])(
+  '%j has no body water',
+  async (text) => {
+    expect(await readValues(text)).toEqual([{ weight: 80 }]);
+  },
+);
+
+test.each([
+  ['Weight (st lb)', 80.74],
+  ['Weight (st)', 76.84],
+])('12.10 under %j is %d kg', async (heading, expectedKg) => {
+  const [{ weight }] = await readValues(`Date,${heading}\n2024-02-20,12.10`);
+  expect(weight).toBeCloseTo(expectedKg, 2);
+});
+
+test('a sleep column can mix clock durations and decimal hours', async () => {
+  const { found } = await readCsv('Date,Sleep\n2024-02-20,7:30\n2024-02-21,7.5');
+  expect(found.map(({ asleepMin }) => asleepMin)).toEqual([450, 450]);
+});
+
+test('an exercise row in a food diary is not a food entry', async () => {
+  const { found } = await readCsv(
+    'Date,Name,Type,Calories,Carbs (g)\n2024-02-20,Apple,Lunch,95,25\n2024-02-20,Walking,Exercise,120,',
+  );
+  expect(found.map(({ name }) => name)).toEqual(['Apple']);
+});
+
+test('a column for each person raises the person question', async () => {
+  const { report } = await readCsv(TWO_PEOPLE_CSV);
+  expect(report.openQuestions).toMatchObject([{ topic: 'person', options: [EVERYONE, 'Me', 'Partner'] }]);
+});
+
+test.each([
+  ['Partner', [{ weight: 85 }]],
+  [EVERYONE, [{ weight: 60 }, { weight: 85 }]],
+])('the person answer %j selects its columns', async (person, expectedValues) => {
+  expect(await readValues(TWO_PEOPLE_CSV, { person })).toEqual(expectedValues);
+});
