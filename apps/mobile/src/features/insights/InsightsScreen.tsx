@@ -23,23 +23,24 @@ const groupOf = {
   streak: 'streaks',
 } as const satisfies Record<Finding['kind'], string>;
 
-function Group({
-  title,
-  findings,
-  empty,
-}: {
+interface InsightSectionProps {
   title: string;
-  findings?: Finding[];
-  empty?: string;
-}): ReactNode {
-  if (!findings && !empty) return null;
+  findings: Finding[] | undefined;
+  /** Shown when there are no findings. Without it, an empty section is hidden. */
+  emptyMessage?: string;
+}
+
+const BURN_EMPTY_MESSAGE = `For an estimate, log everything you eat on ${burnNeeds.loggedDays} days out of ${burnNeeds.windowDays}, and weigh yourself at least twice a week. None is given while your weight swings widely or meals seem to be missing.`;
+
+function InsightSection({ title, findings, emptyMessage }: InsightSectionProps): ReactNode {
+  if (!findings && !emptyMessage) return null;
   return (
     <Section title={title}>
       {findings ? (
         <InsightRows findings={findings} />
       ) : (
         <Card>
-          <Text color="muted">{empty}</Text>
+          <Text color="muted">{emptyMessage}</Text>
         </Card>
       )}
     </Section>
@@ -62,27 +63,33 @@ export function InsightsScreen(): ReactNode {
   if (!findings) return <Spinner />;
 
   const groups = groupBy(findings, ({ kind }) => groupOf[kind]);
+  const sections: InsightSectionProps[] = [
+    {
+      title: 'What goes together',
+      findings: groups.get('links'),
+      emptyMessage:
+        'No link stands out from chance so far. Finding one takes at least four weeks of two things recorded on the same days.',
+    },
+    {
+      title: 'Your daily burn',
+      findings: groups.get('burn'),
+      emptyMessage: dietActivityEnabled(person) ? BURN_EMPTY_MESSAGE : undefined,
+    },
+    {
+      title: 'The past week',
+      findings: groups.get('week'),
+      emptyMessage: 'Averages appear after three days of readings.',
+    },
+    { title: 'Your patterns', findings: groups.get('patterns') },
+    { title: 'Streaks', findings: groups.get('streaks') },
+  ];
+  const filledSections = sections.filter((section) => section.findings);
+  const emptySections = sections.filter((section) => !section.findings);
   return (
     <Screen>
-      <Group
-        title="What goes together"
-        findings={groups.get('links')}
-        empty="No link stands out from chance so far. Finding one takes at least four weeks of two things recorded on the same days."
-      />
-      {dietActivityEnabled(person) && (
-        <Group
-          title="Your daily burn"
-          findings={groups.get('burn')}
-          empty={`For an estimate, log everything you eat on ${burnNeeds.loggedDays} days out of ${burnNeeds.windowDays}, and weigh yourself at least twice a week. None is given while your weight swings widely or meals seem to be missing.`}
-        />
-      )}
-      <Group
-        title="The past week"
-        findings={groups.get('week')}
-        empty="Averages appear after three days of readings."
-      />
-      <Group title="Your patterns" findings={groups.get('patterns')} />
-      <Group title="Streaks" findings={groups.get('streaks')} />
+      {[...filledSections, ...emptySections].map((section) => (
+        <InsightSection key={section.title} {...section} />
+      ))}
     </Screen>
   );
 }
