@@ -35,5 +35,11 @@ export function OptionList<Value>({ label, choices, value, onChange }: Props<Val
 }
 
 const styles = StyleSheet.create({
-  option: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  option: {
+    minHeight: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+  },
 });

@@ -39,7 +39,7 @@ const wordings: Record<Topic, Wording> = {
   dateOrder: {
     title: 'Which comes first in the dates?',
     doubt: (file, example) => `${file} has dates such as ${example}.`,
-    labelOf: labels({ DMY: 'The day', MDY: 'The month' }),
+    labelOf: labels({ DMY: 'The day', MDY: 'The month', YMD: 'The year' }),
   },
   person: {
     title: 'Which of these is you?',

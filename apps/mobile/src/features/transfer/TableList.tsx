@@ -6,6 +6,7 @@ import { Card } from '../../ui/Card';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 import { OptionList } from './OptionList';
 import { ShortList } from './ShortList';
 import { fileLabel } from './wording';
@@ -16,11 +17,20 @@ interface Props {
 }
 
 const MAX_EXAMPLE_LENGTH = 40;
+const MAX_LISTED_HEADINGS = 3;
 
 const roleChoices = (Object.keys(roles) as Role[]).map((value) => ({ value, label: roles[value].label }));
 
-const usedLabels = ({ columns }: TableSummary): string =>
-  [...new Set(columns.flatMap(({ role }) => (role === 'ignored' ? [] : roles[role].label)))].join(', ');
+function describeColumns({ columns }: TableSummary): string {
+  const ignoredHeadings = columns.filter(({ role }) => role === 'ignored').map(({ heading }) => heading);
+  const roleLabels = columns.filter(({ role }) => role !== 'ignored').map(({ role }) => roles[role].label);
+  if (roleLabels.length === 0) return 'None in use';
+
+  const lines = [[...new Set(roleLabels)].join(', ')];
+  if (ignoredHeadings.length > MAX_LISTED_HEADINGS) lines.push(`Not used: ${ignoredHeadings.length} columns`);
+  else if (ignoredHeadings.length > 0) lines.push(`Not used: ${ignoredHeadings.join(', ')}`);
+  return lines.join('\n');
+}
 
 function ColumnsSheet({
   table,
@@ -53,7 +63,8 @@ function ColumnsSheet({
       </Sheet>
     );
   return (
-    <Sheet title={`Columns of ${fileLabel(table.file)}`} onClose={onClose}>
+    <Sheet title="Columns" onClose={onClose}>
+      <Text color="muted">{fileLabel(table.file)}</Text>
       <ListGroup>
         {table.columns.map((each) => (
           <ListRow
@@ -83,7 +94,7 @@ export function TableList({ tables, onAssign }: Props): ReactNode {
         renderItem={(table) => (
           <ListRow
             title={fileLabel(table.file)}
-            subtitle={usedLabels(table) || 'None in use'}
+            subtitle={describeColumns(table)}
             onPress={() => setOpenId(table.id)}
           />
         )}

@@ -46,7 +46,7 @@ const certain = (day: WallTime | undefined): WrittenTime | undefined =>
 function parseDate(text: string): WrittenTime | undefined {
   const [first, second, third, ...more] = text.match(/\d+/g) ?? [];
   if (!first || !second || more.length > 0) return undefined;
-  const yearFirst = first.length === 4;
+  const yearFirst = first.length === 4 || /^\d\d[年년]/.test(text);
   if (!third) {
     // The last one, because the Spanish for Tuesday is also "mar".
     const month = text

@@ -141,8 +141,11 @@ function readSession(figures: FigureReader, { start, end }: RowSetting, activity
 
 /** Everything that one row of cells records, whichever kind of file it is from. */
 export function recordsOfRow(figures: FigureReader, setting: RowSetting): Found[] {
-  // A workout's steps and heart rate are not the day's.
-  if (figures.cells.activity) return readSession(figures, setting, figures.cells.activity.text);
+  const { activity, weight, systolic, pressure } = figures.cells;
+  const sessions = activity ? readSession(figures, setting, activity.text) : [];
+  const isDiaryRow = Boolean(weight ?? systolic ?? pressure);
+  // A workout's steps, heart rate and temperature are not the day's.
+  if (activity && !isDiaryRow) return sessions;
   const { start, partial, row } = setting;
   const label = textIn(figures, 'marker', MAX_MARKER_LENGTH);
   return [
@@ -153,6 +156,7 @@ export function recordsOfRow(figures: FigureReader, setting: RowSetting): Found[
       partial,
       row,
     })),
+    ...sessions,
     ...figuresOf(figures, setting),
     ...readSleep(figures, setting),
     ...readFood(figures, setting),

@@ -107,6 +107,13 @@ function ignoreUnneededDateParts(columns: readonly Column[]): void {
   if (!hasPartialDates) for (const column of withRole(columns, 'year', 'month')) column.role = 'ignored';
 }
 
+/** A diary's bedtime is not the time of the readings in its row. */
+function ignoreBedtimeBesideReadings(columns: readonly Column[]): void {
+  if (withRole(columns, 'systolic', 'pressure', 'weight').length === 0) return;
+  for (const column of withRole(columns, 'start'))
+    if (/bed|sleep/i.test(column.heading) && !containsDates(column)) column.role = 'ignored';
+}
+
 /** A diary's "Water (oz)", or "Water" with values such as 8, is the amount drunk and not body water. */
 function ignoreDrinkingWater(columns: readonly Column[]): void {
   for (const column of withRole(columns, 'water').filter(({ unit }) => !unit)) {
@@ -257,6 +264,7 @@ export function recogniseColumns(
   recogniseByCells(columns);
   ignoreUnneededDateParts(columns);
   ignoreDrinkingWater(columns);
+  ignoreBedtimeBesideReadings(columns);
   recogniseActivityDuration(columns);
   joinStonesAndPounds(columns);
   recognisePulse(columns);

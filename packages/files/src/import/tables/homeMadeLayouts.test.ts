@@ -8,13 +8,14 @@ const readCsv = (text, answers?) => readWhole(fileOfBytes('diary.csv', strToU8(t
 
 const readValues = async (text, answers?) => (await readCsv(text, answers)).found.map(({ values }) => values);
 
-const readTimes = async (text) =>
-  (await readCsv(text)).found.map(({ at, dateOnly }) =>
+const readTimes = async (text, answers?) =>
+  (await readCsv(text, answers)).found.map(({ at, dateOnly }) =>
     new Date(at).toISOString().slice(0, dateOnly ? 10 : 16),
   );
 
 const MORNING_PRESSURE = { systolic: 130, diastolic: 85 };
 const EVENING_PRESSURE = { systolic: 134, diastolic: 87 };
+const YEAR_FIRST_CSV = 'Date,Weight (kg)\n24/02/20,80\n24/02/21,81';
 const TWO_PEOPLE_CSV = 'Date,Weight kg (Me),Weight kg (Partner)\n2024-02-20,60,85';
 
 test.each([
@@ -104,4 +105,31 @@ test.each([
   [EVERYONE, [{ weight: 60 }, { weight: 85 }]],
 ])('the person answer %j selects its columns', async (person, expectedValues) => {
   expect(await readValues(TWO_PEOPLE_CSV, { person })).toEqual(expectedValues);
+});
+
+test('a diary row that names an activity keeps its readings', async () => {
+  const text = 'Date,Weight (kg),Activity,Duration (min)\n2024-02-20,80,Walk,30';
+  expect(await readValues(text)).toEqual([{ weight: 80 }]);
+});
+
+test('a bedtime is not used as the time of a weigh-in', async () => {
+  expect(await readTimes('Date,Bedtime,Weight (kg)\n2024-02-20,23:00,80')).toEqual(['2024-02-20']);
+});
+
+test('two-digit dates whose last field varies most raise the date order question', async () => {
+  const { report } = await readCsv(YEAR_FIRST_CSV);
+  expect(report.openQuestions).toMatchObject([{ topic: 'dateOrder', options: ['YMD', 'DMY', 'MDY'] }]);
+});
+
+test.each([
+  ['YMD', ['2024-02-20', '2024-02-21']],
+  ['DMY', ['2020-02-24', '2021-02-24']],
+])('the date order answer %s is applied to two-digit years', async (dateOrder, expectedDays) => {
+  expect(await readTimes(YEAR_FIRST_CSV, { dateOrder })).toEqual(expectedDays);
+});
+
+test('a list two levels deep in a JSON file is read', async () => {
+  const json = JSON.stringify({ data: { readings: [{ date: '2024-02-20', ...MORNING_PRESSURE }] } });
+  const { found } = await readWhole(fileOfBytes('diary.json', strToU8(json)));
+  expect(found).toMatchObject([{ values: MORNING_PRESSURE }]);
 });

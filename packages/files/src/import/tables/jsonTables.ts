@@ -18,7 +18,7 @@ function fieldsOf(record: object, path = '', fields: Fields = new Map()): Fields
   return fields;
 }
 
-/** A list of objects is a table, whether it is the whole file or one of its top-level fields. */
+/** A list of objects is a table, whether it is the whole file or a field up to two levels deep. */
 export async function* jsonTables(content: Content, isList: boolean): AsyncGenerator<TablePart> {
   const parser = new JSONParser({ paths: [isList ? '$.*' : '$.*.*'], keepStack: false });
   const lists = new Map<unknown, { head?: TableHead; count: number; waiting: Fields[] }>();
@@ -32,12 +32,16 @@ export async function* jsonTables(content: Content, isList: boolean): AsyncGener
   };
   parser.onValue = ({ value, key, stack }) => {
     sinceRecord = 0;
-    if (typeof key !== 'number' || !isObject(value)) return;
-    const name = stack.at(-1)?.key;
-    const list = lists.get(name) ?? { count: 0, waiting: [] };
-    lists.set(name, list);
-    list.waiting.push(fieldsOf(value));
+    if (typeof key === 'number') addRecord(stack.at(-1)?.key, value);
+    else if (Array.isArray(value)) for (const item of value) addRecord(key, item);
   };
+
+  function addRecord(listName: unknown, value: unknown): void {
+    if (!isObject(value)) return;
+    const list = lists.get(listName) ?? { count: 0, waiting: [] };
+    lists.set(listName, list);
+    list.waiting.push(fieldsOf(value));
+  }
 
   function parse(step: () => void): void {
     try {

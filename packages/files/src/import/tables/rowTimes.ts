@@ -27,6 +27,7 @@ type TimeRole = 'start' | 'date' | 'time' | 'end';
 type ParsedCell = WrittenTime & { text: string };
 
 const SERIAL_DAY = /^\d{5}(?=\.\d+$|$)/;
+const TWO_DIGIT_DATE = /^(\d\d)[/.-](?:0?\d|1[0-2])[/.-](\d\d?)(?!\d)/;
 const MIN_BLANK_DATE_COUNT = 2;
 const MIN_BLANK_DATE_SHARE = 0.25;
 
@@ -46,22 +47,41 @@ function hasManyBlankDates(columns: readonly Column[]): boolean {
   return timeCount - dateCount >= Math.max(MIN_BLANK_DATE_COUNT, MIN_BLANK_DATE_SHARE * timeCount);
 }
 
+/** True for dates such as 24/02/20 and 24/02/21, whose last field varies more than their first. */
+function mayBeYearFirst(dateTexts: readonly string[]): boolean {
+  const matches = dateTexts.map((text) => TWO_DIGIT_DATE.exec(text)).filter((match) => match !== null);
+  const firstFields = new Set(matches.map((match) => match[1]));
+  const lastFields = new Set(matches.map((match) => match[2]));
+  return firstFields.size < lastFields.size;
+}
+
+/** Returns the order that the dialect or the heading states. Asks the user if the year may come first. */
+function getStatedOrder({ columns, dialect, ask }: Layout): DateOrder | 'YMD' | undefined {
+  const { heading, examples = [] } = withRole(columns, 'date')[0] ?? {};
+  const order = dialect.dateOrder ?? orderInHeading(heading);
+  if (order || !mayBeYearFirst(examples)) return order;
+  return ask('dateOrder', examples[0] ?? '', ['YMD', ...dateOrders]);
+}
+
 /** The reader keeps the previous row's date, so it must be given the rows of one table in order. */
 export function createTimeReader(
-  { columns, dialect, serialDayOffset, ask }: Layout,
+  layout: Layout,
   { provenOrders }: Survey,
   { homeZone, now, report }: ReadContext,
 ): TimeReader {
+  const { columns, dialect, serialDayOffset, ask } = layout;
   const hasOneTimeColumn = withRole(columns, 'start', 'date', 'time').length === 1;
   const mayInheritDates = hasManyBlankDates(columns);
-  const statedOrder = dialect.dateOrder ?? orderInHeading(withRole(columns, 'date')[0]?.heading);
+  const statedOrder = getStatedOrder(layout);
+  const dayMonthOrder = statedOrder === 'YMD' ? undefined : statedOrder;
   const headingOffsets = new Map(columns.map(({ role, heading }) => [role, parseHeadingOffset(heading)]));
   let previousDate: ParsedCell | undefined;
 
   const isTimeOfDay = (role: TimeRole): boolean => role === 'time' && !hasOneTimeColumn;
 
   function parseCell(role: TimeRole, text: string): ParsedCell | undefined {
-    const rebasedText = text.replace(SERIAL_DAY, (day) => String(Number(day) + serialDayOffset));
+    const fullText = statedOrder === 'YMD' && role === 'date' ? text.replace(TWO_DIGIT_DATE, '20$&') : text;
+    const rebasedText = fullText.replace(SERIAL_DAY, (day) => String(Number(day) + serialDayOffset));
     const time = isTimeOfDay(role) ? parseTimeOfDay(rebasedText) : parseWrittenTime(rebasedText);
     return time && { ...time, offsetMin: time.offsetMin ?? headingOffsets.get(role), text };
   }
@@ -69,7 +89,9 @@ export function createTimeReader(
   function getMidnight({ day, dotted, text }: ParsedCell): WallTime | undefined {
     if (!day || day.DMY === day.MDY) return day?.DMY;
     const [provenOrder, conflictingOrder] = provenOrders;
-    const order = conflictingOrder ? undefined : (provenOrder ?? statedOrder ?? (dotted ? 'DMY' : undefined));
+    const order = conflictingOrder
+      ? undefined
+      : (provenOrder ?? dayMonthOrder ?? (dotted ? 'DMY' : undefined));
     return day[order ?? ask('dateOrder', text, dateOrders)];
   }
 

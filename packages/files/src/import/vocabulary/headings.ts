@@ -172,7 +172,7 @@ export const terms: readonly Term[] = [
   {
     role: 'asleep',
     names: `sleep|asleep|slept|time asleep|sleep duration|total sleep|total sleep duration|asleep duration|schlaf
-      schlafdauer|sommeil|sueño|sonno|slaap|sömn|睡眠時間|睡眠`,
+      schlafdauer|geschlafen|sommeil|sueño|sonno|slaap|sömn|睡眠時間|睡眠`,
   },
   { role: 'inBed', names: 'time in bed|in bed|in bed duration|zeit im bett|temps au lit|tiempo en cama' },
   { role: 'lightSleep', names: 'light|light sleep|shallow sleep time|leicht|léger|ligero|leggero|licht' },

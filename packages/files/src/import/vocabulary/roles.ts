@@ -18,7 +18,7 @@ const specs = {
   time: { label: 'Time' },
   systolic: { label: 'Systolic', units: pressure },
   diastolic: { label: 'Diastolic', units: pressure },
-  pressure: { label: 'Blood pressure, as 120/80', units: pressure },
+  pressure: { label: 'Blood pressure (120/80)', units: pressure },
   pulse: { label: 'Pulse', units: ['bpm'] },
   weight: { label: 'Weight', units: ['kg', 'lb', 'st', 'g'] },
   pounds: { label: 'Pounds after the stones', units: ['lb'] },
