@@ -5,7 +5,7 @@ import type { Moment } from '@health/domain/time/moment';
 import CRC32 from 'crc-32';
 import { limits } from '../source/limits';
 import { Refusal } from '../source/refusal';
-import { type Content, firstOf, textOf } from '../source/sourceFile';
+import { type Content, firstOf, decodeText } from '../source/sourceFile';
 
 const FORMAT = 'connected-health-tracker-backup';
 
@@ -43,7 +43,7 @@ export async function* backupLines(
 
 async function* linesOf(content: Content): AsyncGenerator<string> {
   let rest = '';
-  for await (const text of textOf(content)) {
+  for await (const text of decodeText(content)) {
     const lines = text.split(/[\r\n]/);
     lines[0] = rest + (lines[0] ?? '');
     rest = lines.pop() ?? '';

@@ -187,7 +187,8 @@ function patched(patch) {
 
 test.each([
   ['an empty file', '', /is empty/],
-  ['text in another encoding', Buffer.from('Datum;Körperfett', 'latin1'), /not UTF-8/],
+  ['a heading in Windows-1252', Buffer.from('Datum;Körperfett\n20.02.2024;20', 'latin1'), /not UTF-8/],
+  ['UTF-16 text', Buffer.from(`\uFEFF${WEIGHTS}`, 'utf16le'), /not UTF-8/],
   ['a PDF', '%PDF-1.7', /not a CSV/],
   ['an unclosed quotation mark', `${WEIGHTS}2024-02-01,"80\n2024-02-02,81\n`, /Row 3 .* never ends/],
   ['half a JSON file', fixture('fitbit-weight.json').slice(0, 400), /cut short/],

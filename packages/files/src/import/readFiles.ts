@@ -2,7 +2,16 @@ import { sum } from '@health/domain/lists';
 import { isBackup } from '../backup/backupFormat';
 import { GB, limits, MB } from '../source/limits';
 import { FinalRefusal, Refusal } from '../source/refusal';
-import { type Content, contentOf, fileOfBytes, firstOf, type SourceFile, textOf } from '../source/sourceFile';
+import {
+  type Content,
+  contentOf,
+  decodeText,
+  describeEncodingError,
+  fileOfBytes,
+  firstOf,
+  hasDecodingError,
+  type SourceFile,
+} from '../source/sourceFile';
 import { isZip, listZip } from '../source/zip';
 import { isAppleHealth, readAppleHealth } from './apple/readAppleHealth';
 import type { Found } from './found';
@@ -90,8 +99,11 @@ async function* readDocument(
 ): AsyncGenerator<Found[]> {
   const file = content.name;
   if (tablesOf) return yield* readTables({ file, archived, open: () => tablesOf(content) }, context);
-  const opening = ((await firstOf(textOf(content))) ?? '').trimStart();
+  const opening = ((await firstOf(decodeText(content))) ?? '').trimStart();
   if (!opening) throw new Refusal(`${file} is empty.`);
+  // UTF-16 starts with a byte-order mark that is invalid UTF-8, or has a NUL in its first character.
+  if (hasDecodingError(opening.charAt(0)) || opening.slice(0, 2).includes('\0'))
+    throw new Refusal(describeEncodingError(file));
   if (isBackup(opening))
     throw new Refusal(`${file} is a backup. Open it with “Restore a backup” in Settings.`);
   if (opening.startsWith('<') && isAppleHealth(opening)) return yield* readAppleHealth(content, context);

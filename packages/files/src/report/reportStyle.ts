@@ -13,6 +13,7 @@ export const renderStylesheet = (paper: Paper): Markup => markup`<style>
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; }
 }
 @supports (-webkit-touch-callout: none) { @page { margin: 0; } }
+html { color-scheme: only light; }
 * { box-sizing: border-box; margin: 0; }
 body { color: #000; font: 9.5pt/1.3 Helvetica, Roboto, Arial, sans-serif; font-variant-numeric: tabular-nums; }
 header { display: flex; justify-content: space-between; gap: 16pt; padding-bottom: 6pt; border-bottom: 1.5pt solid; }

@@ -1,5 +1,3 @@
-import { Refusal } from './refusal';
-
 /** A file that the user chose. It is read in pieces, never whole. */
 export interface SourceFile {
   name: string;
@@ -38,20 +36,18 @@ export const contentOf = (file: SourceFile): Content => ({
   open: () => piecesOf(file),
 });
 
-export async function* textOf(content: Content): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  function decode(bytes?: Uint8Array): string {
-    try {
-      return decoder.decode(bytes, { stream: bytes !== undefined });
-    } catch {
-      throw new Refusal(
-        `${content.name} is not UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8” or as an Excel workbook (.xlsx).`,
-      );
-    }
-  }
-  for await (const bytes of content.open()) yield decode(bytes);
-  decode();
+/** Decodes `content` as UTF-8. Each invalid byte sequence becomes U+FFFD. */
+export async function* decodeText(content: Content): AsyncGenerator<string> {
+  const decoder = new TextDecoder();
+  for await (const bytes of content.open()) yield decoder.decode(bytes, { stream: true });
+  const remainder = decoder.decode();
+  if (remainder) yield remainder;
 }
+
+export const hasDecodingError = (text: string): boolean => text.includes('\uFFFD');
+
+export const describeEncodingError = (fileName: string): string =>
+  `${fileName} is not UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8” or as an Excel workbook (.xlsx).`;
 
 export async function firstOf<Item>(items: AsyncIterable<Item>): Promise<Item | undefined> {
   for await (const item of items) return item;

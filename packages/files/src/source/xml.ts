@@ -1,7 +1,7 @@
 import { SaxesParser } from 'saxes';
 import { limits } from './limits';
 import { FinalRefusal } from './refusal';
-import { type Content, textOf } from './sourceFile';
+import { type Content, decodeText } from './sourceFile';
 
 export type Attributes = Partial<Record<string, string>>;
 
@@ -38,7 +38,7 @@ export async function* walkXml(content: Content, root: string, handlers: XmlHand
   if (handlers.text) parser.on('text', handlers.text);
 
   let prolog = '';
-  for await (const text of textOf(content)) {
+  for await (const text of decodeText(content)) {
     state.sinceTag += text.length;
     if (state.started) parser.write(text);
     else {

@@ -87,7 +87,7 @@ export function ImportFindings({ preview, onChange }: Props): ReactNode {
   return (
     <>
       <Stack gap="xs">
-        <Text variant="heading" role="heading" aria-level={2}>
+        <Text variant="strong" role="heading" aria-level={2}>
           {name}
         </Text>
         <Text color="muted">

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { limits } from '../../source/limits';
 import { Refusal } from '../../source/refusal';
-import { type Content, firstOf, textOf } from '../../source/sourceFile';
+import { type Content, firstOf, decodeText } from '../../source/sourceFile';
 import { looksLikeDate } from '../cells/writtenTime';
 import { expandSeries } from './expandSeries';
 import { countHeadings, splitTables } from './splitTables';
@@ -54,7 +54,7 @@ async function* csvRows(content: Content, delimiter: string): AsyncGenerator<Row
   }
 
   // Reading one piece ahead lets a small file arrive as one batch, with its last row.
-  for await (const text of textOf(content)) {
+  for await (const text of decodeText(content)) {
     if (rest) yield takeRows(true);
     rest += text;
   }
@@ -62,7 +62,7 @@ async function* csvRows(content: Content, delimiter: string): AsyncGenerator<Row
 }
 
 export async function* readCsvTables(content: Content): AsyncGenerator<TablePart> {
-  const separator = separatorOf((await firstOf(textOf(content))) ?? '');
+  const separator = separatorOf((await firstOf(decodeText(content))) ?? '');
   const decimalMark = separator === ',' ? '.' : undefined;
   for await (const part of splitTables(content.name, csvRows(content, separator), { decimalMark }))
     yield expandSeries(part);

@@ -1,6 +1,6 @@
 import { readWhole } from '@health/dev/transfer/readWhole';
 import { strToU8 } from 'fflate';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { fileOfBytes } from '../../source/sourceFile';
 import { EVERYONE } from '../report';
 
@@ -132,4 +132,19 @@ test('a list two levels deep in a JSON file is read', async () => {
   const json = JSON.stringify({ data: { readings: [{ date: '2024-02-20', ...MORNING_PRESSURE }] } });
   const { found } = await readWhole(fileOfBytes('diary.json', strToU8(json)));
   expect(found).toMatchObject([{ values: MORNING_PRESSURE }]);
+});
+
+describe('a Windows-1252 file', () => {
+  const file = fileOfBytes('diary.csv', Buffer.from('Date,Temp (°F),Note\n2024-02-20,98.6,café\n', 'latin1'));
+
+  test('gives its readings', async () => {
+    expect((await readWhole(file)).found).toMatchObject([{ values: { tempC: 37 } }]);
+  });
+
+  test('reports each row that lost an accented letter', async () => {
+    const { report } = await readWhole(file);
+    expect([...report.skipped.values()]).toMatchObject([
+      { reason: expect.stringContaining('CSV UTF-8'), rows: [2] },
+    ]);
+  });
 });

@@ -1,7 +1,7 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 import { limits } from '../../source/limits';
 import { FinalRefusal, Refusal } from '../../source/refusal';
-import { type Content, textOf } from '../../source/sourceFile';
+import { type Content, decodeText } from '../../source/sourceFile';
 import type { TableHead, TablePart } from './table';
 
 type Fields = Map<string, string>;
@@ -54,7 +54,7 @@ export async function* jsonTables(content: Content, isList: boolean): AsyncGener
     }
   }
 
-  for await (const text of textOf(content)) {
+  for await (const text of decodeText(content)) {
     sinceRecord += text.length;
     parse(() => parser.write(text));
     if (sinceRecord > limits.recordLength)

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@health/domain/time/durations';
 import { localDayOf } from '@health/domain/time/localDay';
 import { Refusal } from '../../source/refusal';
+import { describeEncodingError, hasDecodingError } from '../../source/sourceFile';
 import { type Cells, FigureReader } from '../cells/figureReader';
 import { looksLikeDate } from '../cells/writtenTime';
 import type { Found } from '../found';
@@ -21,6 +22,7 @@ interface Outcome {
 }
 
 const SHORTEST_DAY_MS = 22 * HOUR_MS;
+const UNREADABLE_LETTERS = 'Accented letters could not be read. To keep them, save the file as “CSV UTF-8”';
 
 const refused = (reason: string): Outcome => ({ found: [], problems: [reason] });
 
@@ -109,6 +111,9 @@ export async function* readTables(source: TableSource, context: ReadContext): As
   for await (const part of source.open()) {
     if (table?.head !== part.head) {
       table = { head: part.head, layout: createLayout(part, source, context) };
+      // A heading that failed to decode may name a column that the app keeps.
+      if (withRole(table.layout.columns, 'ignored').some(({ heading }) => hasDecodingError(heading)))
+        throw new Refusal(describeEncodingError(source.file));
       if (!holdsFigures(table.layout)) {
         report.skip(table.layout.summary.file, 'file', 'No column holds something that the app keeps');
         // An archive can hold gigabytes of such files.
@@ -129,6 +134,7 @@ export async function* readTables(source: TableSource, context: ReadContext): As
       const { found, problems } = read(row);
       if (found.length > 0) {
         layout.summary.rowsRead += 1;
+        if (row.cells.some(hasDecodingError)) problems.push(UNREADABLE_LETTERS);
         for (const problem of problems) report.skip(source.file, 'value', problem, row.number);
       } else if (!isCaption(row, layout))
         report.skip(source.file, 'row', problems[0] ?? 'No values', row.number);

@@ -60,7 +60,7 @@ function getStatedOrder({ columns, dialect, ask }: Layout): DateOrder | 'YMD' | 
   const { heading, examples = [] } = withRole(columns, 'date')[0] ?? {};
   const order = dialect.dateOrder ?? orderInHeading(heading);
   if (order || !mayBeYearFirst(examples)) return order;
-  return ask('dateOrder', examples[0] ?? '', ['YMD', ...dateOrders]);
+  return ask('dateOrder', examples[0] ?? '', ['YMD', ...dateOrders] as const);
 }
 
 /** The reader keeps the previous row's date, so it must be given the rows of one table in order. */
