@@ -112,6 +112,23 @@ test('a second goal of the same shape is refused, but the first can be edited', 
   expect(submit('steps', '8,000', {}, { activeGoals: [goal], goal })).toMatchObject({ target: 8000 });
 });
 
+test('editing an archived goal is refused while a goal of the same shape is active', () => {
+  const shape = { metric: 'steps', direction: 'atLeast', period: 'daily' };
+  const goal = { ...shape, id: 'archived', target: 6000, startDay: '2026-01-01' };
+  const activeGoals = [{ ...shape, id: 'active' }];
+  expect(submit('steps', 8000, {}, { goal, activeGoals })).toMatch(/^You already have/);
+});
+
+test('a weight-loss suggestion is a whole number of pounds in imperial units', () => {
+  const setting = { ...base, metric: 'weight', usual: { weight: 90.3 }, formats: formatsIn('imperial') };
+  const { target } = suggestionFor(timingOf(toTypedGoal(setting), setting), setting);
+  expect(setting.formats.metric('weight', target)).toBe('189.0 lb');
+});
+
+test('a calorie deficit is not subtracted from logged intake, which can include one already', () => {
+  expect(suggested('intakeKcal', { weight: 100, intakeKcal: 1800 })).toBe(1800);
+});
+
 test('suggestions step from the user’s own numbers towards the guideline', () => {
   expect([undefined, 3900, 7600, 11_200].map((steps) => suggested('steps', { steps }))).toEqual([
     8000, 5000, 8000, 11_500,

@@ -7,8 +7,8 @@ import { daysBetween, isLocalDay } from '../time/localDay';
 import type { GoalMetricId } from './goalMetrics';
 import { isOnTarget } from './judgePeriod';
 import { FURTHEST_DAYS_AHEAD } from './pace';
-import { daysSharingTarget, recurs } from './periods';
-import { type GoalEntry, haveSameShape } from './revisions';
+import { daysSharingTarget } from './periods';
+import { findDuplicateGoal, type GoalEntry, haveSameShape } from './revisions';
 import { type Terms, getUnsafeDateReason, getUnsafeTargetReason } from './safety';
 import {
   type AmountField,
@@ -84,12 +84,17 @@ function whyNothingIsLeftToReach(terms: Terms, setting: GoalFormSetting): string
     : undefined;
 }
 
-function refusalOf(terms: Terms, setting: GoalFormSetting): Refusal | undefined {
-  const { goal, activeGoals, person, usual, today, formats } = setting;
-  const newShape = recurs(terms) && !(goal && haveSameShape(goal, terms));
-  const twin = newShape && activeGoals.some((other) => haveSameShape(other, terms));
+function getDuplicateReason(terms: Terms, { goal, activeGoals }: GoalFormSetting): string | undefined {
+  // Two offline phones can each create a goal of one shape, and both must stay editable.
+  const isAlreadyActive = activeGoals.some((other) => other.id === goal?.id && haveSameShape(other, terms));
+  if (isAlreadyActive || !findDuplicateGoal(terms, activeGoals)) return undefined;
+  return 'You already have this kind of goal. Edit that one, or choose another period';
+}
+
+function findRefusal(terms: Terms, setting: GoalFormSetting): Refusal | undefined {
+  const { person, usual, today, formats } = setting;
   const checks: [Refusal['field'], string | false | undefined][] = [
-    ['period', twin && 'You already have this kind of goal. Edit that one, or choose another period'],
+    ['period', getDuplicateReason(terms, setting)],
     ['target', terms.target <= (terms.partnerTarget ?? 0) && 'Systolic must exceed diastolic'],
     ['target', getUnsafeTargetReason(terms, person, formats)],
     ['target', whyNothingIsLeftToReach(terms, setting)],
@@ -118,7 +123,7 @@ export function readGoalForm(typed: TypedGoal, setting: GoalFormSetting): Result
     reminderMinute: reminder.value,
   };
   const { startDay, ...entry } = terms;
-  const refusal = refusalOf(terms, setting);
+  const refusal = findRefusal(terms, setting);
   return refusal ? fail(refusal) : succeed(entry);
 }
 

@@ -1,5 +1,6 @@
 import type { LocalDay } from '../time/localDay';
 import { type Goal, MAX_EARLIER_TARGETS, type Target } from './goal';
+import { recurs } from './periods';
 
 /** What the user chooses. */
 export type GoalEntry = Omit<
@@ -11,6 +12,10 @@ export type GoalShape = Pick<Goal, 'metric' | 'direction' | 'period'>;
 
 export const haveSameShape = (first: GoalShape, second: GoalShape): boolean =>
   first.metric === second.metric && first.direction === second.direction && first.period === second.period;
+
+/** Only one daily or weekly goal of each shape may be active. Goals that end can overlap, as milestones do. */
+export const findDuplicateGoal = (shape: GoalShape, activeGoals: readonly Goal[]): Goal | undefined =>
+  recurs(shape) ? activeGoals.find((goal) => haveSameShape(goal, shape)) : undefined;
 
 /** Records what applied up to the day before `until`, unless that was never a whole day. */
 function withPast(goal: Goal, until: LocalDay, applied?: Target): Goal {

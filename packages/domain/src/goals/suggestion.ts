@@ -53,20 +53,25 @@ const activeMin: Suggest = ({ usual }) => {
   };
 };
 
-const weight: Suggest = ({ person, usual }, direction) => {
+/** Rounds in the display unit, so that a target in pounds is a whole number too. */
+const suggestWeight: Suggest = ({ person, usual, formats }, direction) => {
   const normal = normalBandOf('weight', person);
   if (!normal) return undefined;
-  const edge = (target: number, end: string): Suggestion => ({
-    target,
+  const unit = formats.units.of('weight');
+  const suggestBound = (displayValue: number, end: string): Suggestion => ({
+    target: unit.toStored(displayValue),
     reason: `The ${end} of the normal BMI range at your height.`,
     source: guidanceSources.bmi,
   });
   if (direction === 'atLeast' || (direction === 'reach' && usual.weight < normal.from))
-    return edge(Math.ceil(normal.from), 'bottom');
+    return suggestBound(Math.ceil(unit.fromStored(normal.from)), 'bottom');
   if (usual.weight < normal.until)
-    return direction === 'atMost' ? edge(Math.floor(normal.until), 'top') : undefined;
+    return direction === 'atMost'
+      ? suggestBound(Math.floor(unit.fromStored(normal.until)), 'top')
+      : undefined;
+  const roundingStep = unit.symbol === 'kg' ? 0.5 : 1;
   return {
-    target: nearest(0.5, 0.95 * usual.weight),
+    target: unit.toStored(nearest(roundingStep, unit.fromStored(0.95 * usual.weight))),
     reason: 'Above the normal BMI range, a first aim is to lose about 5%.',
     source: guidanceSources.pressure,
   };
@@ -102,7 +107,7 @@ const asleepMin: Suggest = ({ person, usual }) => {
   };
 };
 
-/** The upper end of the guideline's fixed range, for a user with no recorded intake or burn. */
+/** The upper end of the guideline's fixed range, for a user with no recorded burn. */
 function suggestGuidelineIntake(person: Person, formats: Formats): Suggestion {
   const target = person.sex === 'male' ? 1800 : 1500;
   return {
@@ -115,9 +120,10 @@ function suggestGuidelineIntake(person: Person, formats: Formats): Suggestion {
 const suggestIntake: Suggest = ({ person, usual, formats }, direction) => {
   const isForWeightLoss =
     direction === 'atMost' && usual.weight >= (normalBandOf('weight', person)?.until ?? Infinity);
+  // Logged intake can already include a deficit, so a deficit is subtracted only from `usual.totalKcal`.
+  if (isForWeightLoss && usual.totalKcal === undefined) return suggestGuidelineIntake(person, formats);
   const maintenanceKcal = usual.totalKcal ?? usual.intakeKcal;
-  if (maintenanceKcal === undefined)
-    return isForWeightLoss ? suggestGuidelineIntake(person, formats) : undefined;
+  if (maintenanceKcal === undefined) return undefined;
   const basis = usual.totalKcal === undefined ? 'what you usually log' : 'your estimated daily burn';
   const target = nearest(50, maintenanceKcal - (isForWeightLoss ? 500 : 0));
   const source = guidanceSources.obesity;
@@ -135,7 +141,7 @@ const suggestIntake: Suggest = ({ person, usual, formats }, direction) => {
 const suggesters: Record<GoalMetricId, Suggest> = {
   steps,
   activeMin,
-  weight,
+  weight: suggestWeight,
   systolic,
   asleepMin,
   intakeKcal: suggestIntake,

@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { getGoalDetail } from '../../data/goals/goalDetail';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { useFeedback } from '../../ui/feedback/feedback';
 import { Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -54,6 +55,7 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
   const { goals } = useAccount();
   const { person, today, formats } = useUser();
   const offerUndo = useOfferUndo();
+  const { confirm } = useFeedback();
   const [periodCount, setPeriodCount] = useState(PAGE_SIZE);
   const { loaded, value: detail } = useLive(getGoalDetail, person, goalId, today, periodCount);
   if (!detail) return <GoalGone loaded={loaded} />;
@@ -66,9 +68,22 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
   const kind = readingKindOf(metric);
   const edit = (): void => navigation.navigate('GoalForm', { metric, goalId });
 
-  async function archive(): Promise<void> {
+  async function restoreGoal(): Promise<void> {
+    const result = await goals.restore(goalId);
+    if (result.ok) return;
+    const isConfirmed = await confirm({
+      title: 'Replace your current goal?',
+      message: 'You already have this kind of goal. It will be archived, and this one will take its place.',
+      confirmLabel: 'Replace',
+    });
+    if (!isConfirmed) return;
+    await goals.archive(result.failure.duplicateGoalId);
+    await restoreGoal();
+  }
+
+  async function archiveGoal(): Promise<void> {
     await goals.archive(goalId);
-    offerUndo('Goal archived', () => goals.restore(goalId));
+    offerUndo('Goal archived', restoreGoal);
     navigation.goBack();
   }
 
@@ -108,7 +123,7 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
       </ListGroup>
       <Row wrap>
         {active && (
-          <Button label="Archive" icon="archive-outline" variant="secondary" grow onPress={archive} />
+          <Button label="Archive" icon="archive-outline" variant="secondary" grow onPress={archiveGoal} />
         )}
         <Button label="Delete" icon="trash-can-outline" variant="danger" grow onPress={remove} />
       </Row>
@@ -126,7 +141,7 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
         active ? (
           <Button label="Edit goal" icon="pencil-outline" onPress={edit} />
         ) : (
-          <Button label="Restore goal" icon="restore" onPress={() => goals.restore(goalId)} />
+          <Button label="Restore goal" icon="restore" onPress={restoreGoal} />
         )
       }
     />

@@ -116,6 +116,29 @@ test('days in the archive are not judged, and every version passes the schema', 
       expect(entity.schema.isValidSync(value, { strict: true })).toBe(true);
 });
 
+test('an archived goal is not restored while a goal of the same shape is active', async () => {
+  const { goals, store } = await openGoalPhone();
+  const archivedGoal = await goals.save(calorieLimit);
+  await goals.archive(archivedGoal.id);
+  const activeGoal = await goals.save({ ...calorieLimit, target: 1800 });
+
+  const result = await goals.restore(archivedGoal.id);
+
+  expect(result).toEqual({ ok: false, failure: { duplicateGoalId: activeGoal.id } });
+  expect(await store.get(goalEntity, archivedGoal.id)).toMatchObject({ state: 'archived' });
+});
+
+test('an archived goal is restored beside an active goal with another period', async () => {
+  const { goals, store } = await openGoalPhone();
+  const { id } = await goals.save(calorieLimit);
+  await goals.archive(id);
+  await goals.save({ ...calorieLimit, period: 'weekly', target: 12_600 });
+
+  await goals.restore(id);
+
+  expect(await store.get(goalEntity, id)).toMatchObject({ state: 'active' });
+});
+
 test('deleting a goal takes its steps along, and undo brings both back', async () => {
   const { goals, store, deletes, detail } = await openGoalPhone();
   const { id } = await goals.save(dailySteps);

@@ -2,13 +2,16 @@ import { type Goal, goals } from '@health/domain/goals/goal';
 import {
   archiveGoal,
   editGoal,
+  findDuplicateGoal,
   type GoalEntry,
   haveSameShape,
   restoreGoal,
 } from '@health/domain/goals/revisions';
 import { recordsWith } from '@health/domain/guidance/guidance';
 import { guidanceSteps } from '@health/domain/guidance/guidanceStep';
-import { currentDay, type LocalDay } from '@health/domain/time/localDay';
+import { fail, type Result, succeed } from '@health/domain/result';
+import { currentDay } from '@health/domain/time/localDay';
+import { Q } from '@nozbe/watermelondb';
 import { getPersonOn } from '../../data/goals/goalQueries';
 import { goalCheckpoints } from '../../data/goals/tables';
 import { dropOutdatedCheckpoints } from '../../data/goals/tallies';
@@ -25,7 +28,8 @@ export interface GoalsService {
   /** Edits the goal named, or else sets a new one. */
   save(entry: GoalEntry, goalId?: string): Promise<Goal>;
   archive(goalId: string): Promise<void>;
-  restore(goalId: string): Promise<void>;
+  /** Fails while another active goal has the same shape. */
+  restore(goalId: string): Promise<Result<undefined, { duplicateGoalId: string }>>;
   remove(goalId: string): Promise<Undo>;
   /** Runs by itself whenever data changes. This runs it now, and waits. */
   review(): Promise<void>;
@@ -57,20 +61,26 @@ export function startGoals(context: AccountContext, notifications: Notifications
     return goal;
   }
 
-  const revise = (goalId: string, revised: (goal: Goal, today: LocalDay) => Goal): Promise<void> =>
-    store.write(async (transaction) => {
-      const goal = await transaction.get(goals, goalId);
-      if (goal) transaction.save(goals, [revised(goal, currentDay(clock))]);
-    });
-
   return {
     async save(entry, goalId) {
       const goal = await store.write((transaction) => write(transaction, entry, goalId));
       void notifications.askPermissionOnce();
       return goal;
     },
-    archive: (goalId) => revise(goalId, archiveGoal),
-    restore: (goalId) => revise(goalId, restoreGoal),
+    archive: (goalId) =>
+      store.write(async (transaction) => {
+        const goal = await transaction.get(goals, goalId);
+        if (goal) transaction.save(goals, [archiveGoal(goal, currentDay(clock))]);
+      }),
+    restore: (goalId) =>
+      store.write(async (transaction) => {
+        const goal = await transaction.get(goals, goalId);
+        if (goal?.state !== 'archived') return succeed(undefined);
+        const duplicate = findDuplicateGoal(goal, await transaction.list(goals, Q.where('state', 'active')));
+        if (duplicate) return fail({ duplicateGoalId: duplicate.id });
+        transaction.save(goals, [restoreGoal(goal, currentDay(clock))]);
+        return succeed(undefined);
+      }),
     async remove(goalId) {
       const undoGoal = await deletes.remove(goals, [goalId]);
       const stepIds = (await listStepRecords(store, goalId)).map(({ id }) => id);

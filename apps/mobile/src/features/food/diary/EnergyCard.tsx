@@ -24,11 +24,13 @@ function standingText(eatenKcal: number, { kcal, direction }: CalorieTarget, for
 }
 
 export function EnergyCard({ diary }: { diary: DiaryDay }): ReactNode {
-  const { person, formats } = useUser();
+  const { person, today, formats } = useUser();
   const navigation = useAppNavigation();
   const { entries } = diary;
   const advised = dietActivityEnabled(person);
   const target = advised ? diary.target : undefined;
+  // A new or edited target applies from today, so it would not change an earlier day.
+  const canEditGoal = advised && diary.day >= today;
   const eatenKcal = totalOf(entries, 'kcal').amount;
 
   return (
@@ -40,7 +42,7 @@ export function EnergyCard({ diary }: { diary: DiaryDay }): ReactNode {
           </Text>
           <Figure parts={formats.figure('intakeKcal', { intakeKcal: eatenKcal })} />
         </Stack>
-        {advised && (
+        {canEditGoal && (
           <Button
             label={target ? 'Edit goal' : 'Set a goal'}
             variant="secondary"
