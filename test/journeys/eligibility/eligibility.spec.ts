@@ -8,8 +8,9 @@ import {
   prepareEveryScreen,
   SCREEN_VISIT_TIME,
   screenOpeners,
-  tapThrough,
+  type ScreenPath,
   visitEveryScreen,
+  visitScreens,
 } from './screenVisits';
 
 test('acceptance 2: at age 16 the calorie goal and activity advice are hidden, with a note', async ({
@@ -36,25 +37,26 @@ test('acceptance 2: at age 16 the calorie goal and activity advice are hidden, w
   `);
 });
 
+/** A new birth year recomputes the whole history, so the order changes it only once. */
 const restrictedProfiles = [
-  // Guidance is for adults only, so nothing leads to that screen.
-  { name: 'aged 16', birthYear: 2010, pregnant: 'No', diabetes: 'No', skippedRouteNames: ['Guidance'] },
   { name: 'pregnant', birthYear: 1996, pregnant: 'Yes', diabetes: 'No' },
   { name: 'with type 1 diabetes', birthYear: 1996, pregnant: 'No', diabetes: 'Yes' },
+  // Guidance is for adults only, so nothing leads to that screen.
+  { name: 'aged 16', birthYear: 2010, pregnant: 'No', diabetes: 'No', skippedRouteNames: ['Guidance'] },
 ];
 
 /** Metric Detail differs by metric, so each that can have diet or activity content is visited as well. */
-const metricDetailPaths = [
-  [/^Steps, /],
-  [/^Steps, /, /^Active minutes, /],
-  [/^Active calories, /],
-  [/^Total calories, /],
-  [/^Calories eaten, /],
-  [/^Weight, /],
-  [/^Body fat, /],
-  [/^Heart rate, /],
-  [/^Resting heart rate, /],
-];
+const metricDetailPaths: Record<string, ScreenPath> = {
+  Steps: ['Dashboard', /^Steps, /],
+  ActiveMinutes: ['Dashboard', /^Steps, /, /^Active minutes, /],
+  ActiveCalories: ['Dashboard', /^Active calories, /],
+  TotalCalories: ['Dashboard', /^Total calories, /],
+  CaloriesEaten: ['Dashboard', /^Calories eaten, /],
+  Weight: ['Dashboard', /^Weight, /],
+  BodyFat: ['Dashboard', /^Body fat, /],
+  HeartRate: ['Dashboard', /^Heart rate, /],
+  RestingHeartRate: ['Dashboard', /^Resting heart rate, /],
+};
 
 async function editProfile(phone: Phone, { birthYear, pregnant, diabetes }) {
   await screenOpeners.Profile(phone);
@@ -87,11 +89,10 @@ async function findContentOnEveryScreen(
     for (const finding of await findDietActivityContent(phone)) findings.push({ screenName, ...finding });
   }
   await visitEveryScreen(phone, inspectScreen, skippedRouteNames);
-  for (const buttonNames of metricDetailPaths) {
-    await tapThrough('Dashboard', ...buttonNames)(phone);
+  await visitScreens(phone, Object.entries(metricDetailPaths), async (screenName) => {
     await expect(phone.app.getByRole('heading', { name: /^(Days|Readings)$/ })).toBeVisible();
-    await inspectScreen(await phone.page.title());
-  }
+    await inspectScreen(screenName);
+  });
   return findings;
 }
 
