@@ -35,8 +35,10 @@ test('two searched foods, with a changed portion and a typed weight, take 8 acti
 
 test('two recent foods take 2 actions during their meal', async ({ phone }) => {
   await logBreakfastFromSearch(phone);
-  await phone.page.clock.fastForward('24:00:00');
+  await phone.page.clock.fastForward('16:00:00');
   await expectDayTotal(phone, 0);
+  // Breakfast begins while the tab stays open and no record changes.
+  await phone.page.clock.fastForward('08:00:00');
 
   expect(await countActions(phone, () => logBreakfastFromRecentFoods(phone))).toBe(2);
 });

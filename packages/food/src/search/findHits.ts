@@ -2,7 +2,7 @@ import { NICHE_RANK } from '../library/libraryFile';
 import { candidatesFor } from './candidates';
 import { parseQueryWords } from './queryWords';
 import { scoreOf } from './score';
-import type { Shelf } from './shelf';
+import { OWN_FOOD_RANK, type Shelf } from './shelf';
 import { isJoiningWord, stemOf, termsIn } from './words';
 
 /** How often each food was logged lately, by id. */
@@ -37,7 +37,9 @@ function scoreCandidates(foodIndex: Shelf, { phrasings, habits }: Query, mode: M
     const words = parseQueryWords(phrasing, foodIndex, mode === 'fuzzy');
     for (const position of candidatesFor(words, foodIndex, habits, mode === 'partial')) {
       const label = foodIndex.labelAt(position);
-      const useCount = habits.get(foodIndex.ids[position] ?? '') ?? 0;
+      // Creating a food counts as its first use.
+      const defaultUseCount = label.rank === OWN_FOOD_RANK ? 1 : 0;
+      const useCount = habits.get(foodIndex.ids[position] ?? '') ?? defaultUseCount;
       const score = scoreOf(label, words, useCount) - (phrasingIndex > 0 ? REPHRASED_PENALTY : 0);
       if (score <= (hitsByPosition.get(position)?.score ?? -Infinity)) continue;
       const isCommon = label.names.length > 0 || useCount > 0;

@@ -99,6 +99,10 @@ test('own foods come first, forgive typos and may be in any script', () => {
   expect(first('麻婆', withOwn)).toBe('麻婆豆腐');
 });
 
+test('an own food that was never logged comes first for the last word of its name', () => {
+  expect(first('chili', createFoodSearch([own('Turkey chili')]))).toBe('Turkey chili');
+});
+
 test('says when no food has all the words', () => {
   expect(search('quinoa xqzzy', 1)).toMatchObject({ matchedAll: false, items: [{ name: 'Quinoa, cooked' }] });
   for (const query of ['xqzzy', '', ' ?! ', 'constructor __proto__'])

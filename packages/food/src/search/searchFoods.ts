@@ -2,7 +2,7 @@ import type { FoodItem } from '@health/domain/food/food';
 import { openLibrary } from '../library/openLibrary';
 import { findFullMatches, findHits, type Habits } from './findHits';
 import { phrasingsOf } from './phrasings';
-import { shelfOfOwnFoods } from './shelf';
+import { indexOwnFoods } from './shelf';
 import { wordsIn } from './words';
 
 export interface SearchResults {
@@ -23,7 +23,7 @@ const MAX_PARTIAL_PHRASINGS = 2;
 /** Searches the library together with one user's own foods. This is what loads the library. */
 export function createFoodSearch(ownItems: readonly FoodItem[] = [], habits: Habits = new Map()): FoodSearch {
   const library = openLibrary();
-  const foodIndexes = [shelfOfOwnFoods(ownItems), library];
+  const foodIndexes = [indexOwnFoods(ownItems), library];
 
   return (text, limit) => {
     const words = wordsIn(text.slice(0, MAX_QUERY_LENGTH))

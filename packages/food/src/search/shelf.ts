@@ -2,9 +2,11 @@ import type { FoodItem } from '@health/domain/food/food';
 import SearchableMap from 'minisearch/SearchableMap';
 import { termsIn } from './words';
 
+export const OWN_FOOD_RANK = 0;
+
 /** The words by which a food is found. */
 export interface Label {
-  /** 1 for what is logged most. The user's own foods are 0. */
+  /** 1 for what is logged most. The user's own foods have `OWN_FOOD_RANK`. */
   rank: number;
   /** Everyday names. What follows a comma or bracket only qualifies the food. */
   names: readonly string[];
@@ -37,8 +39,8 @@ export function postingsOf(labels: readonly Label[]): Postings {
 export const termTreeOf = (postings: Postings): SearchableMap<number[]> =>
   SearchableMap.from(postings) as SearchableMap<number[]>;
 
-export function shelfOfOwnFoods(items: readonly FoodItem[]): Shelf {
-  const labels = items.map(({ name }) => ({ rank: 0, names: [name] }));
+export function indexOwnFoods(items: readonly FoodItem[]): Shelf {
+  const labels = items.map(({ name }) => ({ rank: OWN_FOOD_RANK, names: [name] }));
   return {
     ids: items.map(({ id }) => id),
     terms: termTreeOf(postingsOf(labels)),

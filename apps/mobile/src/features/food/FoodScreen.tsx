@@ -1,6 +1,7 @@
 import type { FoodEntry } from '@health/domain/food/foodEntry';
 import { FIRST_DIARY_DAY } from '@health/domain/food/foodFields';
 import { type Meal, mealAt, type MealOnDay, meals } from '@health/domain/food/meals';
+import { MINUTE_MS } from '@health/domain/time/durations';
 import { addDays, type LocalDay } from '@health/domain/time/localDay';
 import { currentMoment } from '@health/domain/time/moment';
 import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
@@ -12,6 +13,7 @@ import { Pager } from '../../ui/Pager';
 import { Screen } from '../../ui/screen/Screen';
 import { ScreenTitle } from '../../ui/screen/ScreenTitle';
 import { Spinner } from '../../ui/Spinner';
+import { useNow } from '../doctor/useNow';
 import { useAccount, useUser } from '../shell/contexts';
 import { DietActivityNotice } from '../shell/DietActivityNotice';
 import { type TabRoutes, useAppNavigation } from '../shell/navigation';
@@ -29,6 +31,7 @@ export function FoodScreen(): ReactNode {
   const tab = useNavigation<NavigationProp<TabRoutes, 'Food'>>();
   const day = useRoute<RouteProp<TabRoutes, 'Food'>>().params?.day ?? today;
   const diary = useLive(getDiaryDay, day).value;
+  const currentMeal = mealAt(useNow(MINUTE_MS));
   const [choosingDay, setChoosingDay] = useState(false);
   const [copying, setCopying] = useState<{ entries: FoodEntry[]; meal?: Meal }>();
 
@@ -78,6 +81,7 @@ export function FoodScreen(): ReactNode {
               key={`${diary.day} ${meal}`}
               diary={diary}
               meal={meal}
+              isCurrent={diary.day === today && meal === currentMeal}
               onCopy={(entries) => setCopying({ entries, meal })}
             />
           ))}

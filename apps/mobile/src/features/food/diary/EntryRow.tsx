@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../../ui/ListRow';
 import { useUser } from '../../shell/contexts';
 import { useAppNavigation } from '../../shell/navigation';
-import { amountText, energyText, joinDetails } from '../wording';
+import { formatAmount, energyText, joinDetails } from '../wording';
 
 const sourceNotes: Partial<Record<FoodEntry['source'], string>> = { watch: 'from watch', import: 'imported' };
 
@@ -15,7 +15,7 @@ export function EntryRow({ entry }: { entry: FoodEntry }): ReactNode {
     <ListRow
       title={nameOfEntry(entry)}
       subtitle={joinDetails(
-        amountText(entry, formats) ?? formats.time(momentEaten(entry)),
+        formatAmount(entry, formats) ?? formats.time(momentEaten(entry)),
         entry.estimate && 'estimate',
         sourceNotes[entry.source],
       )}

@@ -1,8 +1,7 @@
 import type { Helping } from '@health/domain/food/food';
 import { type FoodEntry, nameOfEntry } from '@health/domain/food/foodEntry';
 import { exceptFoodsIn, foodKeyOf } from '@health/domain/food/logging';
-import { type Meal, mealAt, mealLabels } from '@health/domain/food/meals';
-import { currentMoment } from '@health/domain/time/moment';
+import { type Meal, mealLabels } from '@health/domain/food/meals';
 import { type ReactNode, useState } from 'react';
 import type { DiaryDay } from '../../../data/food/diaryQueries';
 import { listRecentHelpings } from '../../../data/food/habitQueries';
@@ -27,12 +26,14 @@ const RECENT_COUNT = 5;
 interface Props {
   diary: DiaryDay;
   meal: Meal;
+  /** The current meal starts with its recent foods expanded. */
+  isCurrent: boolean;
   onCopy: (entries: FoodEntry[]) => void;
 }
 
-export function MealSection({ diary, meal, onCopy }: Props): ReactNode {
+export function MealSection({ diary, meal, isCurrent, onCopy }: Props): ReactNode {
   const { today, formats } = useUser();
-  const { food, ports } = useAccount();
+  const { food } = useAccount();
   const navigation = useAppNavigation();
   const offerUndo = useOfferUndo();
   const [opened, setOpened] = useState<boolean>();
@@ -42,8 +43,7 @@ export function MealSection({ diary, meal, onCopy }: Props): ReactNode {
   const entries = diary.entries.filter((entry) => entry.meal === meal);
   const dayBefore = diary.dayBefore.filter((entry) => entry.meal === meal);
   const recent = exceptFoodsIn(useLive(listRecentHelpings, meal).value ?? [], entries).slice(0, RECENT_COUNT);
-  const showsRecent =
-    recent.length > 0 && (opened ?? (day === today && meal === mealAt(currentMoment(ports.clock))));
+  const showsRecent = recent.length > 0 && (opened ?? isCurrent);
 
   const logAgain = async (helping: Helping): Promise<void> =>
     offerUndo(`${nameOfEntry(helping)} added`, await food.log([helping], { day, meal }));

@@ -10,7 +10,7 @@ import { Spinner } from '../../../ui/Spinner';
 import { useUser } from '../../shell/contexts';
 import type { ScreenProps } from '../../shell/navigation';
 import { useLive } from '../../shell/useLive';
-import { amountText, energyText, joinDetails } from '../wording';
+import { formatAmount, energyText, joinDetails } from '../wording';
 
 export function OwnFoodsScreen({ navigation }: ScreenProps<'OwnFoods'>): ReactNode {
   const { formats } = useUser();
@@ -21,7 +21,7 @@ export function OwnFoodsScreen({ navigation }: ScreenProps<'OwnFoods'>): ReactNo
     return (
       <ListRow
         title={item.name}
-        subtitle={joinDetails('recipe' in item && 'Recipe', amountText(helping, formats))}
+        subtitle={joinDetails('recipe' in item && 'Recipe', formatAmount(helping, formats))}
         value={energyText([helping], formats)}
         onPress={() =>
           'recipe' in item

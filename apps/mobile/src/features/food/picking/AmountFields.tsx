@@ -26,7 +26,10 @@ interface Props {
 /** Portions or grams: changing either one sets the other. */
 export function AmountFields({ value, onChange, showsError, autoFocus, attach }: Props): ReactNode {
   const { profile, formats } = useUser();
-  const portions = withDistinctLabels([...value.portions, ...(profile.units === 'imperial' ? [OUNCE] : [])]);
+  const isImperial = profile.units === 'imperial';
+  const portions = withDistinctLabels([...value.portions, ...(isImperial ? [OUNCE] : [])]);
+  // Imperial users enter cups and ounces, which go in the count field; the weight field is in grams.
+  const primaryField = isImperial && value.portion ? 'count' : 'weight';
   const result = readHelping(value, formats);
   const error = showsError && !result.ok ? result.failure : undefined;
   // With large text, a half-width field clips the leading digits of a weight.
@@ -56,6 +59,7 @@ export function AmountFields({ value, onChange, showsError, autoFocus, attach }:
               <FieldFrame label="How many">
                 <Input
                   label="How many"
+                  autoFocus={autoFocus && primaryField === 'count'}
                   value={value.countText}
                   onChangeText={(text) => onChange(withCount(value, text, formats))}
                   {...shared}
@@ -69,7 +73,7 @@ export function AmountFields({ value, onChange, showsError, autoFocus, attach }:
                 ref={attach}
                 label="Weight"
                 suffix="g"
-                autoFocus={autoFocus}
+                autoFocus={autoFocus && primaryField === 'weight'}
                 value={value.weight.text}
                 onChangeText={(text) => onChange(withWeight(value, text, formats))}
                 {...shared}

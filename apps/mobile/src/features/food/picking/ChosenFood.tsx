@@ -7,7 +7,7 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useIsLargeText } from '../../../ui/useIsLargeText';
 import { useUser } from '../../shell/contexts';
-import { amountText, energyText, joinDetails, macronutrientText } from '../wording';
+import { formatAmount, energyText, joinDetails, macronutrientText } from '../wording';
 import { AmountFields } from './AmountFields';
 
 export type Chosen = TypedHelping & { key: string; origin?: string };
@@ -29,7 +29,7 @@ export function ChosenFood({ open, onOpen, onRemove, ...amount }: Props): ReactN
     return result.ok ? (
       <ListRow
         title={original.name}
-        subtitle={amountText(result.value, formats)}
+        subtitle={formatAmount(result.value, formats)}
         value={energyText([result.value], formats)}
         onPress={onOpen}
       />
