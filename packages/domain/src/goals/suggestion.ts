@@ -108,7 +108,7 @@ const asleepMin: Suggest = ({ person, usual }) => {
 };
 
 /** The upper end of the guideline's fixed range, for a user with no recorded burn. */
-function suggestGuidelineIntake(person: Person, formats: Formats): Suggestion {
+export function suggestGuidelineIntake(person: Person, formats: Formats): Suggestion {
   const target = person.sex === 'male' ? 1800 : 1500;
   return {
     target,

@@ -73,6 +73,10 @@ test('a user within a weight limit is not advised to lose weight or eat less', (
   expect(intakeStep).toContain('you need not eat less');
 });
 
+test('without burn data, the weight plan gives the fixed calorie range', () => {
+  expect(wordsOf(weight, { weight: 80 })[1]).toContain('1,200 to 1,500 kcal a day');
+});
+
 test('a sleep target under 7 hours still plans a bedtime for 7 hours', () => {
   expect(wordsOf(goalFor('asleepMin', 'atLeast', 300))[1]).toMatch(/Count back 7\sh/);
 });

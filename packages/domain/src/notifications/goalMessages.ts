@@ -56,8 +56,9 @@ export function nudgesFor(plans: readonly Guidance[], today: LocalDay): PlannedN
   });
 }
 
-export const achievedMessage = (goal: Goal): Message => ({
+/** `achievedDay` is today or yesterday: a limit is met only once its period has ended. */
+export const createAchievedMessage = (goal: Goal, achievedDay: LocalDay, today: LocalDay): Message => ({
   title: 'Goal achieved',
-  body: `You met your ${nameOf(goal)}.`,
+  body: `You met your ${nameOf(goal)}${achievedDay < today ? ' yesterday' : ''}.`,
   opens: { screen: 'GoalDetail', goalId: goal.id },
 });

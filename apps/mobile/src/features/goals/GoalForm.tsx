@@ -9,6 +9,7 @@ import {
   timingOf,
   toTypedGoal,
 } from '@health/domain/goals/typedGoal';
+import { readingKindOf } from '@health/domain/readings/readingKind';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, noOrYes } from '../../ui/forms/ChoiceField';
@@ -108,7 +109,11 @@ export function GoalForm({
         form={form}
         name="remind"
         label="Daily reminder"
-        hint="Skipped once the goal is met"
+        hint={
+          readingKindOf(metric)
+            ? 'Skipped once you have taken the day’s reading'
+            : 'Skipped once the goal is met'
+        }
         choices={noOrYes}
       />
       {remind && <DateOrTimeField form={form} name="reminderTime" mode="time" label="Reminder time" />}

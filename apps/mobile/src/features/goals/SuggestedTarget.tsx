@@ -34,7 +34,7 @@ function describeUsual(setting: GoalFormSetting): string {
   const { judgedOn } = goalMetrics[metric];
   const amount = amountText(metric, usual, formats);
   return judgedOn === 'trend'
-    ? `You are at ${amount} now.`
+    ? `You are at about ${amount}.`
     : `Your recent average is ${amount}${judgedOn === 'total' ? ' a day' : ''}.`;
 }
 

@@ -51,7 +51,7 @@ function describeTotal({ goal, current, state }: GoalStatus, formats: Formats): 
   const { metric, direction, period, target } = goal;
   const value = current.amount?.value ?? 0;
   const when = { daily: ' today', weekly: ' this week', byDate: state === 'active' ? ' so far' : '' }[period];
-  const rest = `${formats.number(Math.abs(target - value))} ${value > target ? 'over' : 'left'}`;
+  const rest = `${formats.number(Math.abs(target - value))}\u00a0${value > target ? 'over' : 'left'}`;
   return `${formats.number(value)} of ${formats.metric(metric, target)}${when}${direction === 'atMost' ? `, ${rest}` : ''}`;
 }
 

@@ -92,7 +92,7 @@ export function GuidanceScreen({ route }: ScreenProps<'Guidance'>): ReactNode {
       )}
       {previous && (
         <Button
-          label="Back to the last step"
+          label="Back to the previous step"
           icon="undo"
           variant="quiet"
           onPress={() => reopen([previous.record])}

@@ -1,4 +1,4 @@
-import { achievedMessage, nudgesFor, remindersFor } from '@health/domain/notifications/goalMessages';
+import { createAchievedMessage, nudgesFor, remindersFor } from '@health/domain/notifications/goalMessages';
 import { addDays, currentDay } from '@health/domain/time/localDay';
 import { Q } from '@nozbe/watermelondb';
 import { getPersonOn, getStatus, listGoals } from '../../data/goals/goalQueries';
@@ -42,7 +42,7 @@ export async function reviewGoals(
       announced.set(transaction, since);
       return true;
     });
-    if (isNews) await notifications.show('goal_achieved', achievedMessage(goal));
+    if (isNews) await notifications.show('goal_achieved', createAchievedMessage(goal, day, today));
   }
 }
 

@@ -73,6 +73,16 @@ test('an achievement is announced once, and an old one not at all', async () => 
   expect(shown('goal_achieved')).toHaveLength(2);
 });
 
+test('a daily limit is announced the next day as met yesterday', async () => {
+  const { goals, record, shown, waitUntil } = await openGoalPhone();
+  await goals.save({ metric: 'intakeKcal', direction: 'atMost', period: 'daily', target: 2000 });
+  await record('intakeKcal', '2026-06-10', [1900]);
+
+  await waitUntil('2026-06-11T06:00Z');
+
+  expect(shown('goal_achieved')).toMatchObject([{ body: 'You met your calories eaten goal yesterday.' }]);
+});
+
 test('a silent device is reported after 48 hours, once for each silence', async () => {
   const phone = await openGoalPhone();
   const { scheduled, shown, waitUntil } = phone;

@@ -1,4 +1,5 @@
 import { intakeFloorKcal, MOST_KG_A_WEEK, normalBandOf } from '../../goals/safety';
+import { suggestGuidelineIntake } from '../../goals/suggestion';
 import { roundTo } from '../../metrics/rounding';
 import type { Facts, Plan } from '../plan';
 import { guidanceSources } from '../sources';
@@ -26,8 +27,8 @@ function describeDailyIntake(facts: Facts): string {
   const action = `Log a few ordinary days on the Food tab to see where you stand. Do not go under ${formatKcal(floorKcal)} a day.`;
   if (getRemainingKg(facts) <= 0) return `You are within your target, so you need not eat less. ${action}`;
 
+  if (usual.totalKcal === undefined) return `${suggestGuidelineIntake(person, formats).reason} ${action}`;
   const deficit = `${formatKcal(DAILY_DEFICIT_KCAL)} a day less than you burn`;
-  if (usual.totalKcal === undefined) return `Aim to eat ${deficit}. ${action}`;
   const budgetKcal = usual.totalKcal - DAILY_DEFICIT_KCAL;
   return budgetKcal < floorKcal
     ? `The usual advice is to eat ${deficit}, but for you that would be too little. ${action}`
