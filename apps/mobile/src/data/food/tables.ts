@@ -1,3 +1,0 @@
-import type { LocalTable } from '@health/domain/entities/definition';
-
-export const foodTables: LocalTable[] = [];
