@@ -19,7 +19,7 @@ async function tapButtons(phone: Phone, buttonNames: (string | RegExp)[]) {
 }
 
 /** Opens `tab` and taps each of `buttonNames` in order. */
-export const tapThrough =
+const tapThrough =
   (...[tab, ...buttonNames]: ScreenPath) =>
   async (phone: Phone) => {
     await phone.openTab(tab);
