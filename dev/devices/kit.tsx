@@ -17,7 +17,7 @@ export interface DeviceKit extends Kit<DevicePorts> {
   radio: SimulatedRadio;
 }
 
-export function deviceKit({ clock, reportError }: CorePorts): DeviceKit {
+export function createDeviceKit({ clock, reportError }: CorePorts): DeviceKit {
   const ports = { radio: simulatedRadio(), backgroundWork: simulatedBackgroundWork() };
   const devicesByName = createBenchDevices(clock);
   const devices = Object.values(devicesByName);

@@ -2,7 +2,7 @@ import { startApp } from '@health/mobile/src/app/startApp';
 import { corePorts } from '@health/mobile/src/platform/core/corePorts';
 import { createRoot } from 'react-dom/client';
 import { activityKit } from '../activities/kit';
-import { deviceKit } from '../devices/kit';
+import { createDeviceKit } from '../devices/kit';
 import { doctorKit } from '../doctor/kit';
 import { InsightPanel } from '../insights/InsightPanel';
 import { notificationKit } from '../notifications/kit';
@@ -20,7 +20,7 @@ export function startDevApp(): void {
   const serverUrl = searchParams.get('server') ?? String(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
   const sync = syncKit(browser, serverUrl || undefined);
   const core = { ...browser, ...sync.ports };
-  const devices = deviceKit(core);
+  const devices = createDeviceKit(core);
   const wearables = wearableKit(core, devices);
   const activities = activityKit(core);
   const notifications = notificationKit(core);

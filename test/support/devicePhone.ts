@@ -1,5 +1,5 @@
 import type { Behaviour } from '@health/dev/devices/measuring/behaviours';
-import type { Use } from '@health/dev/devices/measuring/encodePackets';
+import type { SimulatedMeasurement } from '@health/dev/devices/measuring/encodePackets';
 import { type MeasuringDevice, createMeasuringDevice } from '@health/dev/devices/measuring/measuringDevice';
 import { pairSimulated } from '@health/dev/devices/pairSimulated';
 import type { SimulatedPeripheral } from '@health/dev/devices/radio/peripheral';
@@ -150,13 +150,13 @@ export async function setUpPairedDevice(behaviour: Behaviour, options = {}) {
 }
 
 /** Takes a measurement and lets any listening phone sync it. */
-export async function takeMeasurement(device: MeasuringDevice, measurement: Use) {
+export async function takeMeasurement(device: MeasuringDevice, measurement: SimulatedMeasurement) {
   device.measure(measurement);
   await advanceTime(SYNC_DURATION_MS);
 }
 
 /** Takes a measurement that no phone receives, so that it stays in the device's memory. */
-export function storeMeasurement(device: MeasuringDevice, measurement: Use) {
+export function storeMeasurement(device: MeasuringDevice, measurement: SimulatedMeasurement) {
   device.measure(measurement);
   device.sleep();
 }

@@ -1,5 +1,9 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
 import { HOUR_MS, MINUTE_MS } from '@health/domain/time/durations';
 import { rawPackets } from '@health/mobile/src/data/devices/tables';
@@ -15,7 +19,7 @@ const TIME_RESOLUTION_MS = 2 * MINUTE_MS;
 /** `index` makes the leading value of each measurement unique within a schedule. */
 const createPressureCase = (layout?: 'beurerBm85') => (index, slot) => {
   const values = { systolic: 110 + index, diastolic: 70, pulse: 60 };
-  return { values, measurement: pressure({ ...values, slot }, layout) };
+  return { values, measurement: createPressureMeasurement({ ...values, slot }, layout) };
 };
 
 export const scheduleModels = {
@@ -26,13 +30,13 @@ export const scheduleModels = {
     hasSlots: true,
     createCase(index, slot) {
       const values = { weight: 70 + index, bodyFatPct: 20 };
-      return { values, measurement: weighing({ ...values, slot }) };
+      return { values, measurement: createWeightMeasurement({ ...values, slot }) };
     },
   },
   thermometer: {
     hasSlots: false,
     // Identical packets, because only the arrival distinguishes two readings with no timestamp.
-    createCase: () => ({ values: { tempC: 37 }, measurement: temperature(37) }),
+    createCase: () => ({ values: { tempC: 37 }, measurement: createTemperatureMeasurement(37) }),
   },
 };
 

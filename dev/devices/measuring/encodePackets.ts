@@ -9,7 +9,7 @@ export interface Packet {
 }
 
 /** One use of a device. It becomes packets once the device has stamped it. */
-export interface Use {
+export interface SimulatedMeasurement {
   slot?: number;
   encode(stamp: WallTime | undefined): Packet[];
 }
@@ -40,7 +40,10 @@ export interface Pressure {
   irregularPulse?: boolean;
 }
 
-export function pressure(values: Pressure, layout: 'standard' | 'beurerBm85' = 'standard'): Use {
+export function createPressureMeasurement(
+  values: Pressure,
+  layout: 'standard' | 'beurerBm85' = 'standard',
+): SimulatedMeasurement {
   const { systolic, diastolic, pulse = 64, slot } = values;
   const pressures = [systolic, diastolic, (systolic + 2 * diastolic) / 3].flatMap(encodeSfloat);
   const status = encodeU16(packBits(values.bodyMovement, values.cuffLoose, values.irregularPulse));
@@ -66,7 +69,12 @@ export interface Weighing {
   bodyFatPct?: number;
 }
 
-export function weighing({ weight, inPounds, slot, bodyFatPct }: Weighing): Use {
+export function createWeightMeasurement({
+  weight,
+  inPounds,
+  slot,
+  bodyFatPct,
+}: Weighing): SimulatedMeasurement {
   const encodeMass = (value: number): number[] => encodeU16(value * (inPounds ? 100 : 200));
   const fatFreeShare = bodyFatPct ? 1 - bodyFatPct / 100 : 0;
   const composition = createPacket(
@@ -97,7 +105,7 @@ export function weighing({ weight, inPounds, slot, bodyFatPct }: Weighing): Use 
 const EAR_DRUM = 9;
 const HUNDREDTHS = 0xfe;
 
-export const temperature = (tempC: number): Use => ({
+export const createTemperatureMeasurement = (tempC: number): SimulatedMeasurement => ({
   encode: (stamp) => [
     createPacket(
       'temperature',

@@ -7,7 +7,7 @@ import { type IObservableValue, observable } from 'mobx';
 import { batteryLevel, deviceInformation } from '../radio/deviceInformation';
 import { refuseOperation, type SimulatedCharacteristic, type SimulatedPeripheral } from '../radio/peripheral';
 import type { Behaviour } from './behaviours';
-import type { Use } from './encodePackets';
+import type { SimulatedMeasurement } from './encodePackets';
 import { type Hardware, serveMemory } from './serveMemory';
 import type { ScaleState } from './userDataService';
 
@@ -18,7 +18,7 @@ export interface MeasuringDevice extends SimulatedPeripheral, Hardware {
   inRange: IObservableValue<boolean>;
   /** It advertises without end until it is paired. */
   inPairingMode: boolean;
-  measure(use: Use): void;
+  measure(use: SimulatedMeasurement): void;
   wake(): void;
   /** The clock starts again from 1970, and a scale forgets its users. */
   removeBatteries(): void;

@@ -35,6 +35,8 @@ export function Sheet({
             <IconButton label="Close" icon="close" onPress={onClose} />
           </Row>
           <ScrollView
+            // Resets the scroll position when the sheet's content is replaced.
+            key={title}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}
           >

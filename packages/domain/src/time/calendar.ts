@@ -11,7 +11,7 @@ export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 /** A Date in the phone's zone, for date libraries and pickers. Noon exists on every day; midnight does not. */
 export const toCalendarDate = (day: LocalDay): Date => new Date(`${day}T12:00:00`);
 
-export const fromCalendarDate = (date: Date): LocalDay => formatISO(date, { representation: 'date' });
+const fromCalendarDate = (date: Date): LocalDay => formatISO(date, { representation: 'date' });
 
 const startOf: Record<CalendarUnit, (date: Date) => Date> = {
   day: (date) => date,

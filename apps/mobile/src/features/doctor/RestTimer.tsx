@@ -5,7 +5,7 @@ import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useAccount } from '../shell/contexts';
-import { useNow } from './useNow';
+import { useNow } from '../shell/useNow';
 
 interface Props {
   title: string;

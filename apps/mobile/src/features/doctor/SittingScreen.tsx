@@ -2,6 +2,7 @@ import { isSameSlot } from '@health/domain/doctor/partOfDay';
 import { type FilledSlot, isFull, restBeforeMs } from '@health/domain/doctor/weekProgress';
 import { acceptsReadingAt } from '@health/domain/doctor/weekSchedule';
 import { describeHours } from '@health/domain/doctor/wording';
+import { getAdvice } from '@health/domain/metrics/advice';
 import { metrics } from '@health/domain/metrics/catalogue';
 import { toSitting } from '@health/domain/readings/sitting';
 import { SECOND_MS } from '@health/domain/time/durations';
@@ -21,13 +22,19 @@ import { SittingRow } from '../metrics/HistoryRows';
 import { useUser } from '../shell/contexts';
 import { type ScreenProps, useAppNavigation, useTitle } from '../shell/navigation';
 import { useLive } from '../shell/useLive';
+import { useNow } from '../shell/useNow';
 import { PostureTips } from './PostureTips';
 import { RestTimer } from './RestTimer';
-import { useNow } from './useNow';
 
 const restTitles = { first: 'Sit quietly for five minutes', second: 'Wait a minute, then measure again' };
 
-function NextReading({ ordinal, slot }: { ordinal: 'first' | 'second'; slot: FilledSlot }): ReactNode {
+interface NextReadingProps {
+  ordinal: 'first' | 'second';
+  slot: FilledSlot;
+  hasUrgentAdvice: boolean;
+}
+
+function NextReading({ ordinal, slot, hasUrgentAdvice }: NextReadingProps): ReactNode {
   const navigation = useAppNavigation();
   const { formats } = useUser();
   const [rested, setRested] = useState(false);
@@ -45,11 +52,13 @@ function NextReading({ ordinal, slot }: { ordinal: 'first' | 'second'; slot: Fil
       />
     );
   }
+  // The advice for a very high reading asks for the same five-minute rest as before a first reading.
+  const restKind = hasUrgentAdvice ? 'first' : ordinal;
   if (!rested)
     return (
       <RestTimer
-        title={restTitles[ordinal]}
-        durationMs={restBeforeMs[ordinal]}
+        title={restTitles[restKind]}
+        durationMs={restBeforeMs[restKind]}
         onEnd={() => setRested(true)}
       />
     );
@@ -78,6 +87,7 @@ function NextReading({ ordinal, slot }: { ordinal: 'first' | 'second'; slot: Fil
 /** Follows what is stored, so a reading moves it on whether it came from the cuff or by hand. */
 export function SittingScreen({ route, navigation }: ScreenProps<'HomeSitting'>): ReactNode {
   const { weekId, slot } = route.params;
+  const { person } = useUser();
   const { loaded, value: progress } = useLive(getWeekProgress, weekId);
   useTitle(`This ${slot.part}`);
   if (!loaded) return <Spinner />;
@@ -85,16 +95,22 @@ export function SittingScreen({ route, navigation }: ScreenProps<'HomeSitting'>)
   const filled = progress?.slots.find((other) => isSameSlot(other, slot)) ?? { ...slot, readings: [] };
   const [first, ...rest] = filled.readings;
   const sitting = first && toSitting([first, ...rest]);
+  const hasUrgentAdvice =
+    getAdvice(
+      filled.readings.map(({ values }) => values),
+      person,
+    )?.urgent ?? false;
   const done = isFull(filled);
   const ordinal = first ? 'second' : 'first';
   return (
     <Screen footer={done && <Button label="Done" onPress={() => navigation.goBack()} />}>
       {sitting && <AdviceNotice sitting={sitting} />}
       <DeviceBanners />
-      {done ? (
+      {done && !hasUrgentAdvice && (
         <Notice kind="success" title="Both readings are in" message={`That is all for this ${slot.part}.`} />
-      ) : (
-        <NextReading key={ordinal} ordinal={ordinal} slot={filled} />
+      )}
+      {!done && (
+        <NextReading key={ordinal} ordinal={ordinal} slot={filled} hasUrgentAdvice={hasUrgentAdvice} />
       )}
       {sitting && (
         <ListGroup>

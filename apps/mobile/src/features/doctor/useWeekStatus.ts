@@ -6,7 +6,7 @@ import { describeHours } from '@health/domain/doctor/wording';
 import { SECOND_MS } from '@health/domain/time/durations';
 import { daysBetween } from '@health/domain/time/localDay';
 import { useUser } from '../shell/contexts';
-import { useNow } from './useNow';
+import { useNow } from '../shell/useNow';
 
 export interface WeekStatus {
   title: string;

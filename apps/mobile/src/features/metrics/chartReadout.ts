@@ -71,11 +71,13 @@ export function getPeriodReadout(
   ]);
   const count = summaries[0]?.[1]?.count;
   if (!count) return undefined;
+  const values = describe(metric, summaries, formats);
+  if (period.period === 'day' && metrics[metric].dietActivity) return { caption: 'Total', ...values };
   const dayNoun = rollups.length < period.rollups.length ? 'full day' : 'day';
   const noun = daily ? dayNoun : 'reading';
   const counted = count === 1 ? `One ${noun}` : `Average of ${formats.number(count)} ${noun}s`;
   return {
     caption: daily || readingKindOf(metric) ? counted : 'Average',
-    ...describe(metric, summaries, formats),
+    ...values,
   };
 }

@@ -1,6 +1,10 @@
 import { attributes } from '@health/bluetooth/gatt/uuids';
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { describe, expect, test, vi } from 'vitest';
 import { BleErrorCode, createBleError, createTestBleRadio } from '../../../../../test/support/bleManager';
 import {
@@ -27,13 +31,13 @@ async function setUpRadio(platform, { system, overrides } = {}) {
 
 describe.each(['android', 'ios'])('the device services over the adapter on %s', (platform) => {
   const options = { createRadio: () => createTestBleRadio(platform) };
-  const cuffMeasurement = pressure({ systolic: 128, diastolic: 82 });
+  const cuffMeasurement = createPressureMeasurement({ systolic: 128, diastolic: 82 });
 
   test.each([
     ['andCuff', cuffMeasurement, 128],
     ['omronCuff', cuffMeasurement, 128],
     ['beurerCuff', cuffMeasurement, 128],
-    ['beurerScale', weighing({ weight: 70, bodyFatPct: 20, slot: 1 }), 70],
+    ['beurerScale', createWeightMeasurement({ weight: 70, bodyFatPct: 20, slot: 1 }), 70],
   ])('pair with %s and receive its reading', async (model, measurement, expectedValue) => {
     const { phone, device } = await setUpPairedDevice(behaviours[model], options);
     await takeMeasurement(device, measurement);
@@ -42,7 +46,7 @@ describe.each(['android', 'ios'])('the device services over the adapter on %s', 
 
   test('pair with a thermometer whose disconnection is reported before its only packet', async () => {
     const { phone, device } = await setUpDevice(behaviours.thermometer, options);
-    device.measure(temperature(37));
+    device.measure(createTemperatureMeasurement(37));
     await phone.pairDevice(device);
     expect(await phone.listValues()).toEqual([37]);
   });

@@ -1,6 +1,6 @@
 import { pause } from '@health/bluetooth/gatt/waiting';
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure } from '@health/dev/devices/measuring/encodePackets';
+import { createPressureMeasurement } from '@health/dev/devices/measuring/encodePackets';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
 import { expect, test } from 'vitest';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../../../../test/support/devicePhone';
 import { advanceTime, runUntilSettled } from '../../../../../test/support/deviceTime';
 
-const measurement = pressure({ systolic: 128, diastolic: 82 });
+const measurement = createPressureMeasurement({ systolic: 128, diastolic: 82 });
 const stoppedState = { task: undefined, listening: false };
 
 async function setUpBackgroundSync(options) {

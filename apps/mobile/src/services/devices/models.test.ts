@@ -1,16 +1,23 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { expect, test } from 'vitest';
 import { setUpDevice, setUpPairedDevice, takeMeasurement } from '../../../../../test/support/devicePhone';
 
 const { andCuff, andScale, beurerCuff, beurerScale, omronCuff, thermometer } = behaviours;
 
 const cuffValues = { systolic: 128, diastolic: 82, pulse: 61 };
-const cuffCase = { measurement: pressure(cuffValues), expectedValues: cuffValues };
-const thermometerCase = { measurement: temperature(36.8), expectedValues: { tempC: 36.8 } };
-const basicScaleCase = { measurement: weighing({ weight: 70.4 }), expectedValues: { weight: 70.4 } };
+const cuffCase = { measurement: createPressureMeasurement(cuffValues), expectedValues: cuffValues };
+const thermometerCase = { measurement: createTemperatureMeasurement(36.8), expectedValues: { tempC: 36.8 } };
+const basicScaleCase = {
+  measurement: createWeightMeasurement({ weight: 70.4 }),
+  expectedValues: { weight: 70.4 },
+};
 const consentScaleCase = {
-  measurement: weighing({ weight: 70, bodyFatPct: 20, slot: 1 }),
+  measurement: createWeightMeasurement({ weight: 70, bodyFatPct: 20, slot: 1 }),
   expectedValues: { weight: 70, bodyFatPct: 20, musclePct: 40, waterPct: 56, boneKg: 2.8 },
 };
 
@@ -49,7 +56,7 @@ test.each([
 
 test('Beurer BM85 delivers a measurement in its own byte order from slot 0', async () => {
   const { phone, device } = await setUpPairedDevice(beurerCuff);
-  await takeMeasurement(device, pressure({ ...cuffValues, slot: 0 }, 'beurerBm85'));
+  await takeMeasurement(device, createPressureMeasurement({ ...cuffValues, slot: 0 }, 'beurerBm85'));
   expect((await phone.getInbox()).slotQuestions).toMatchObject([
     { slot: 0, readings: [{ values: cuffValues }] },
   ]);

@@ -1,5 +1,9 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
 import { describe, expect, test } from 'vitest';
 import {
@@ -11,7 +15,7 @@ import {
 } from '../../../../../../test/support/devicePhone';
 import { advanceTime, runUntilSettled } from '../../../../../../test/support/deviceTime';
 
-const measurement = pressure({ systolic: 128, diastolic: 82 });
+const measurement = createPressureMeasurement({ systolic: 128, diastolic: 82 });
 
 describe.each(['scanning', 'connecting'])('a radio that waits by %s', (waitsBy) => {
   const setUpCuff = () =>
@@ -24,8 +28,8 @@ describe.each(['scanning', 'connecting'])('a radio that waits by %s', (waitsBy) 
     await phone.pairDevice(scale);
     await phone.pairDevice(thermometer);
 
-    scale.measure(weighing({ weight: 70 }));
-    thermometer.measure(temperature(37));
+    scale.measure(createWeightMeasurement({ weight: 70 }));
+    thermometer.measure(createTemperatureMeasurement(37));
     await takeMeasurement(cuff, measurement);
     expect(new Set(await phone.listValues())).toEqual(new Set([128, 70, 37]));
   });

@@ -1,6 +1,9 @@
 import { BluetoothError } from '@health/bluetooth/gatt/failure';
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { renphoScale, vendorOnlyCuff } from '@health/dev/devices/measuring/vendorOnlyDevices';
 import { describe, expect, test } from 'vitest';
 import {
@@ -99,7 +102,7 @@ describe('connecting', () => {
 
   test('the measurement that wakes a thermometer for pairing is stored', async () => {
     const { phone, device } = await setUpDevice(thermometer);
-    device.measure(temperature(37.4));
+    device.measure(createTemperatureMeasurement(37.4));
     await phone.pairDevice(device);
     expect(await phone.listValues()).toEqual([37.4]);
   });
@@ -142,7 +145,7 @@ describe('a consent scale', () => {
     const { phone, device } = await setUpDevice(beurerScale);
     device.scale.users.push({ code: 1111 }, { code: 2222 });
     await phone.pairDevice(device, { answer: joinAsUser(2, 2222) });
-    await takeMeasurement(device, weighing({ weight: 71, slot: 2 }));
+    await takeMeasurement(device, createWeightMeasurement({ weight: 71, slot: 2 }));
     expect(await phone.listValues()).toEqual([71]);
   });
 
@@ -185,7 +188,7 @@ describe('a consent scale', () => {
     device.removeBatteries();
     await wakeDevice(device);
     await phone.pairDevice(device);
-    await takeMeasurement(device, weighing({ weight: 71, slot: 1 }));
+    await takeMeasurement(device, createWeightMeasurement({ weight: 71, slot: 1 }));
     expect(await phone.listValues()).toEqual([71]);
   });
 });

@@ -1,5 +1,5 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure } from '@health/dev/devices/measuring/encodePackets';
+import { createPressureMeasurement } from '@health/dev/devices/measuring/encodePackets';
 import { HOUR_MS, MINUTE_MS } from '@health/domain/time/durations';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
@@ -44,7 +44,7 @@ async function runIntervals(clock, intervals) {
     clock.skipTime(gapMin * MINUTE_MS);
     const systolic = 110 + takenAtBySystolic.size;
     takenAtBySystolic.set(systolic, clock.now());
-    storeMeasurement(device, pressure({ systolic, diastolic: 70 }));
+    storeMeasurement(device, createPressureMeasurement({ systolic, diastolic: 70 }));
   }
   for (const { gapsBeforeChange, change, gapsAfterChange, syncDelayMin } of intervals) {
     gapsBeforeChange.forEach(measureAfter);

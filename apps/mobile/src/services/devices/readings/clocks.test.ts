@@ -1,5 +1,9 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { slotAt } from '@health/domain/doctor/partOfDay';
 import { momentTaken } from '@health/domain/readings/measurement';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@health/domain/time/durations';
@@ -14,7 +18,7 @@ import {
 import { runUntilSettled } from '../../../../../../test/support/deviceTime';
 
 const { andCuff, andScale, beurerCuff, omronCuff, thermometer } = behaviours;
-const measurement = pressure({ systolic: 128, diastolic: 82 });
+const measurement = createPressureMeasurement({ systolic: 128, diastolic: 82 });
 
 /** Rounds, because a device clock is set in whole seconds and so runs up to a second behind. */
 const formatMinute = (ms) => new Date(Math.round(ms / MINUTE_MS) * MINUTE_MS).toISOString().slice(0, 16);
@@ -41,7 +45,7 @@ test.each(['andCuff', 'omronCuff', 'beurerCuff', 'beurerScale'])(
 test('a reading from a device with no clock takes its arrival time', async () => {
   const { phone, device, clock } = await setUpPairedDevice(thermometer);
   clock.setTime('2026-06-11T08:00:00+01:00');
-  await takeMeasurement(device, temperature(37));
+  await takeMeasurement(device, createTemperatureMeasurement(37));
   expect(await listTimes(phone)).toEqual([['2026-06-11T08:00', 60]]);
 });
 
@@ -118,10 +122,10 @@ describe('a live weight and two stored weights are dated 1970', () => {
     clock.setTime('2026-06-11T07:00:00+01:00');
     device.removeBatteries();
     for (const weight of [74.6, 74.4]) {
-      storeMeasurement(device, weighing({ weight }));
+      storeMeasurement(device, createWeightMeasurement({ weight }));
       clock.skipTime(DAY_MS);
     }
-    await takeMeasurement(device, weighing({ weight: 74.2 }));
+    await takeMeasurement(device, createWeightMeasurement({ weight: 74.2 }));
     return { phone, held: (await phone.getInbox()).readings };
   }
 

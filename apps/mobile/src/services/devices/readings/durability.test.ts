@@ -1,5 +1,9 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { expect, test } from 'vitest';
 import {
   setObservable,
@@ -17,7 +21,7 @@ const systolicValues = [121, 122, 123, 124, 125];
 
 function storeFiveReadings({ device, clock }) {
   for (const systolic of systolicValues) {
-    storeMeasurement(device, pressure({ systolic, diastolic: 80 }));
+    storeMeasurement(device, createPressureMeasurement({ systolic, diastolic: 80 }));
     clock.skipTime(600_000);
   }
 }
@@ -34,7 +38,7 @@ function onFirstPacketStored(phone, listener) {
 test('a packet stored just before a kill is decoded at the next start', async () => {
   const { phone, device } = await setUpPairedDevice(behaviours.thermometer);
   onFirstPacketStored(phone, phone.killProcess);
-  await takeMeasurement(device, temperature(37.2));
+  await takeMeasurement(device, createTemperatureMeasurement(37.2));
   expect(device.memory.size).toBe(0);
 
   await phone.startProcess();
@@ -53,7 +57,7 @@ test('a transfer interrupted by a disconnection resumes without duplicates', asy
 test('a weight separated from its composition by a disconnection is completed on resend', async () => {
   const { phone, device } = await setUpPairedDevice(behaviours.beurerScale);
   onFirstPacketStored(phone, phone.radio.dropLinks);
-  await takeMeasurement(device, weighing({ weight: 70, bodyFatPct: 20, slot: 1 }));
+  await takeMeasurement(device, createWeightMeasurement({ weight: 70, bodyFatPct: 20, slot: 1 }));
   expect(await phone.listReadings()).toMatchObject([{ values: { weight: 70, bodyFatPct: 20 } }]);
 });
 
@@ -61,7 +65,7 @@ test('deleting a weight also deletes a composition that only another phone recei
   const { phone, household, device } = await setUpPairedDevice(behaviours.beurerScale);
   await phone.syncWithServer();
   onFirstPacketStored(phone, () => setObservable(phone.radio.switchedOn, false));
-  await takeMeasurement(device, weighing({ weight: 70, bodyFatPct: 20, slot: 1 }));
+  await takeMeasurement(device, createWeightMeasurement({ weight: 70, bodyFatPct: 20, slot: 1 }));
   await phone.deleteReading((await phone.listReadings())[0]);
 
   const secondPhone = await household.addPhone();
@@ -91,7 +95,7 @@ test('a full disk leaves readings on the device until they can be stored', async
 test('a packet that a full disk rejected is stored later although the device has erased it', async () => {
   const { phone, household, device } = await setUpPairedDevice(behaviours.thermometer);
   phone.storage.isDiskFull = true;
-  device.measure(temperature(37.2));
+  device.measure(createTemperatureMeasurement(37.2));
   await advanceTime(90_000);
   expect(String(household.reportedErrors.splice(0))).toContain('disk is full');
 
@@ -102,7 +106,7 @@ test('a packet that a full disk rejected is stored later although the device has
 
 test('raw packets are deleted once they are decoded', async () => {
   const { phone, device } = await setUpPairedDevice(behaviours.beurerScale);
-  await takeMeasurement(device, weighing({ weight: 70, bodyFatPct: 20, slot: 1 }));
+  await takeMeasurement(device, createWeightMeasurement({ weight: 70, bodyFatPct: 20, slot: 1 }));
   expect(await phone.store.count(rawPackets)).toBe(0);
 });
 
@@ -124,22 +128,22 @@ test('a deleted reading stays deleted after a resend and after pairing again', a
 
 test('different values with the same timestamp are two readings', async () => {
   const { phone, device } = await setUpPairedDevice(resendingCuff);
-  storeMeasurement(device, pressure({ systolic: 121, diastolic: 80 }));
-  await takeMeasurement(device, pressure({ systolic: 122, diastolic: 80 }));
+  storeMeasurement(device, createPressureMeasurement({ systolic: 121, diastolic: 80 }));
+  await takeMeasurement(device, createPressureMeasurement({ systolic: 122, diastolic: 80 }));
   expect(await phone.listReadings()).toHaveLength(2);
 });
 
 test('equal values from a device with no clock are two readings', async () => {
   const { phone, device } = await setUpPairedDevice(behaviours.thermometer);
-  await takeMeasurement(device, temperature(37.2));
-  await takeMeasurement(device, temperature(37.2));
+  await takeMeasurement(device, createTemperatureMeasurement(37.2));
+  await takeMeasurement(device, createTemperatureMeasurement(37.2));
   expect(await phone.listValues()).toEqual([37.2, 37.2]);
 });
 
 test('a resending device with no clock does not duplicate its memory', async () => {
   const { phone, device } = await setUpPairedDevice({ ...resendingCuff, clock: 'none' });
-  await takeMeasurement(device, pressure({ systolic: 121, diastolic: 80 }));
-  await takeMeasurement(device, pressure({ systolic: 121, diastolic: 80 }));
+  await takeMeasurement(device, createPressureMeasurement({ systolic: 121, diastolic: 80 }));
+  await takeMeasurement(device, createPressureMeasurement({ systolic: 121, diastolic: 80 }));
   await wakeDevice(device);
   expect(await phone.listValues()).toEqual([121, 121]);
 });

@@ -1,5 +1,8 @@
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { measurements } from '@health/domain/readings/measurement';
 import { HOUR_MS } from '@health/domain/time/durations';
 import { describe, expect, test } from 'vitest';
@@ -26,7 +29,7 @@ const slotlessScale = {
 describe('25 kg arrives for a user who weighs 80 kg', () => {
   async function receiveChildWeight() {
     const setup = await setUpPairedDevice(slotlessScale, { weightKg: 80 });
-    await takeMeasurement(setup.device, weighing({ weight: 25 }));
+    await takeMeasurement(setup.device, createWeightMeasurement({ weight: 25 }));
     return { ...setup, held: (await setup.phone.getInbox()).readings[0] };
   }
 
@@ -37,7 +40,7 @@ describe('25 kg arrives for a user who weighs 80 kg', () => {
 
   test('a following 80.2 kg is the only weight in the history', async () => {
     const { phone, device } = await receiveChildWeight();
-    await takeMeasurement(device, weighing({ weight: 80.2 }));
+    await takeMeasurement(device, createWeightMeasurement({ weight: 80.2 }));
     expect(await phone.listValues()).toEqual([80.2]);
   });
 
@@ -66,10 +69,10 @@ describe('25 kg arrives for a user who weighs 80 kg', () => {
 describe('70.3 kg arrives from a shared scale for a user who weighs 70 kg', () => {
   async function receiveSimilarWeight() {
     const { phone, device, deviceId, clock } = await setUpPairedDevice(slotlessScale);
-    await takeMeasurement(device, weighing({ weight: 70 }));
+    await takeMeasurement(device, createWeightMeasurement({ weight: 70 }));
     await runUntilSettled(phone.devices.setShared(deviceId, true));
     clock.setTime('2026-06-11T09:00:00Z');
-    await takeMeasurement(device, weighing({ weight: 70.3, bodyFatPct: 28 }));
+    await takeMeasurement(device, createWeightMeasurement({ weight: 70.3, bodyFatPct: 28 }));
     return { phone, held: (await phone.getInbox()).readings[0] };
   }
 
@@ -118,8 +121,8 @@ describe('70.3 kg arrives from a shared scale for a user who weighs 70 kg', () =
 
 // https://github.com/oliexdev/openScale/issues/43
 describe('a first sync brings 30 readings from each of slots 1 and 2', () => {
-  const ownMeasurement = pressure({ systolic: 112, diastolic: 70, slot: 2 });
-  const otherMeasurement = pressure({ systolic: 150, diastolic: 95, slot: 1 });
+  const ownMeasurement = createPressureMeasurement({ systolic: 112, diastolic: 70, slot: 2 });
+  const otherMeasurement = createPressureMeasurement({ systolic: 150, diastolic: 95, slot: 1 });
 
   async function receiveBothSlots() {
     const setup = await setUpDevice(behaviours.beurerCuff);
@@ -170,7 +173,7 @@ describe('a first sync brings 30 readings from each of slots 1 and 2', () => {
 
   test('a later guest reading with no slot is held for review', async () => {
     const { phone, device } = await claimSlotTwo();
-    await takeMeasurement(device, pressure({ systolic: 130, diastolic: 80, slot: 0xff }));
+    await takeMeasurement(device, createPressureMeasurement({ systolic: 130, diastolic: 80, slot: 0xff }));
     expect((await phone.getInbox()).readings).toMatchObject([{ doubts: ['owner'] }]);
   });
 

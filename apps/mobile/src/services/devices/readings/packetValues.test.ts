@@ -1,6 +1,10 @@
 import { sendCapture } from '@health/dev/devices/bench/sendCapture';
 import { behaviours } from '@health/dev/devices/measuring/behaviours';
-import { pressure, temperature, weighing } from '@health/dev/devices/measuring/encodePackets';
+import {
+  createPressureMeasurement,
+  createTemperatureMeasurement,
+  createWeightMeasurement,
+} from '@health/dev/devices/measuring/encodePackets';
 import { tableConverter } from '@health/domain/units/converter';
 import { expect, test } from 'vitest';
 import { setUpPairedDevice, takeMeasurement, wakeDevice } from '../../../../../../test/support/devicePhone';
@@ -11,7 +15,7 @@ const { andCuff, andScale, beurerCuff, thermometer } = behaviours;
 // https://github.com/oliexdev/openScale/issues/284
 test('175.4 with the imperial flag is stored as 79.56 kg, which converts back to 175.4 lb', async () => {
   const { phone, device } = await setUpPairedDevice(andScale, { weightKg: 80 });
-  await takeMeasurement(device, weighing({ weight: 175.4, inPounds: true }));
+  await takeMeasurement(device, createWeightMeasurement({ weight: 175.4, inPounds: true }));
   const [weightKg] = await phone.listValues();
   expect(weightKg).toBeCloseTo(79.56, 2);
   expect(tableConverter.convert(weightKg, 'kg', 'lb')).toBeCloseTo(175.4, 6);
@@ -21,7 +25,7 @@ test('175.4 with the imperial flag is stored as 79.56 kg, which converts back to
 test('irregular pulse and movement flags are stored with the reading', async () => {
   const { phone, device } = await setUpPairedDevice(andCuff);
   const flags = { irregularPulse: true, bodyMovement: true };
-  await takeMeasurement(device, pressure({ systolic: 128, diastolic: 82, ...flags }));
+  await takeMeasurement(device, createPressureMeasurement({ systolic: 128, diastolic: 82, ...flags }));
   expect(await phone.listReadings()).toMatchObject([{ flags: ['irregularPulse', 'bodyMovement'] }]);
 });
 
@@ -41,7 +45,7 @@ test.each([
 
 test('a dismissed failed measurement is not reported again on resend', async () => {
   const { phone, device, deviceId } = await setUpPairedDevice(beurerCuff);
-  await takeMeasurement(device, pressure({ systolic: NaN, diastolic: NaN }));
+  await takeMeasurement(device, createPressureMeasurement({ systolic: NaN, diastolic: NaN }));
   await runUntilSettled(phone.devices.dismissFaults(deviceId));
   await wakeDevice(device);
   expect(await phone.listDevices()).toMatchObject([{ summary: { failed: 0 } }]);
@@ -49,7 +53,7 @@ test('a dismissed failed measurement is not reported again on resend', async () 
 
 test('an out-of-range temperature enters the history only after review', async () => {
   const { phone, device } = await setUpPairedDevice(thermometer);
-  await takeMeasurement(device, temperature(33.5));
+  await takeMeasurement(device, createTemperatureMeasurement(33.5));
   const [held] = (await phone.getInbox()).readings;
   expect(held.doubts).toEqual(['range']);
   expect(await phone.listValues()).toEqual([]);
