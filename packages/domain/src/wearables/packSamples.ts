@@ -1,4 +1,5 @@
 import { groupBy } from '../lists';
+import type { Bounds } from '../metrics/catalogue';
 import { dayOfWallTime, localDayOf, midnightOf } from '../time/localDay';
 import {
   type Sample,
@@ -21,15 +22,26 @@ const roundSample = ({ at, utcOffsetMin, value }: Sample): Sample => ({
   value: Math.round(value),
 });
 
+const isInBounds = ({ at, value }: Sample, { min, max }: Bounds): boolean =>
+  value >= min && value <= max && at >= 0 && at < LATEST_AT;
+
+const isRounded = ({ at, value }: Sample): boolean =>
+  Number.isInteger(at / RESOLUTION_MS) && Number.isInteger(value);
+
+function isNormalized(samples: readonly Sample[], bounds: Bounds): boolean {
+  let previousAt = -Infinity;
+  for (const sample of samples) {
+    if (sample.at <= previousAt || !isRounded(sample) || !isInBounds(sample, bounds)) return false;
+    previousAt = sample.at;
+  }
+  return true;
+}
+
 /** Drops out-of-bounds samples, rounds values and timestamps, sorts, and removes duplicates. */
 function normalizeSamples(stream: Stream, samples: readonly Sample[]): readonly Sample[] {
-  const { min, max } = streamBounds[stream];
-  const isInBounds = ({ at, value }: Sample): boolean =>
-    value >= min && value <= max && at >= 0 && at < LATEST_AT;
-  const isRounded = ({ at, value }: Sample): boolean =>
-    Number.isInteger(at / RESOLUTION_MS) && Number.isInteger(value);
-  const isValid = samples.every((sample) => isRounded(sample) && isInBounds(sample));
-  return uniteSamples(isValid ? samples : samples.map(roundSample).filter(isInBounds));
+  const bounds = streamBounds[stream];
+  if (isNormalized(samples, bounds)) return samples;
+  return uniteSamples(samples.map(roundSample).filter((sample) => isInBounds(sample, bounds)));
 }
 
 function packStream(

@@ -55,31 +55,36 @@ export async function openStore(options: StoreOptions): Promise<Result<Store, Op
     adapter: watermelonAdapter(sql, schema, options.name),
     modelClasses: options.tables.map(modelClassOf),
   });
-  const reader = createReader(database);
+  const reader = createReader(database, sql);
   const listeners = new Set<(changed: ReadonlySet<string>) => void>();
   const node = options.randomId().slice(-6);
   let queuedAt = 0;
+  let synchronousMode = 'full';
 
   async function commitStatements(statements: SqlStatement[], isRecomputable: boolean): Promise<void> {
-    await sql.all([`pragma synchronous = ${isRecomputable ? 'normal' : 'full'}`, []]);
+    const requiredMode = isRecomputable ? 'normal' : 'full';
+    if (requiredMode !== synchronousMode) await sql.all([`pragma synchronous = ${requiredMode}`, []]);
+    synchronousMode = requiredMode;
     await database.adapter.unsafeExecute({ sqls: statements });
   }
 
   return succeed<Store>({
     ...reader,
-    write: (work, { isRecomputable = false } = {}) =>
-      database.write(async () => {
+    async write(work, { isRecomputable = false } = {}) {
+      const committed = await database.write(async () => {
         const phoneTime = options.now();
         queuedAt = Math.max(phoneTime, queuedAt + 1);
         const { transaction, prepare } = beginTransaction(reader, { phoneTime, node, queuedAt });
         const value = await work(transaction);
         const { statements, changedTables } = await prepare();
-        if (statements.length > 0) {
-          await commitStatements(statements, isRecomputable);
-          listeners.forEach((listener) => listener(changedTables));
-        }
-        return value;
-      }),
+        if (statements.length > 0) await commitStatements(statements, isRecomputable);
+        return { value, changedTables };
+      });
+      // Outside the writer, because WatermelonDB delays by a timer any write that starts while another is running.
+      if (committed.changedTables.size > 0)
+        listeners.forEach((listener) => listener(committed.changedTables));
+      return committed.value;
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,8 +1,9 @@
 import type { Identified, Table } from '@health/domain/entities/definition';
 import { recordKey, type SyncRecord } from '@health/sync/records/record';
 import type { Stamp } from '@health/sync/records/stamp';
-import { type Database, Q } from '@nozbe/watermelondb';
+import type { Database } from '@nozbe/watermelondb';
 import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
+import type { SerialSql } from './serialSql';
 import type { SqlStatement } from './sql';
 import type { Reader } from './store';
 import { tombstones } from './systemTables';
@@ -15,33 +16,29 @@ const selectByIds = (table: Table, ids: readonly string[], condition = 'true'): 
 ];
 
 /** Reads raw rows: WatermelonDB caches every model that it builds, so the heap would grow with history. */
-export function createReader(database: Database): Reader {
+export function createReader(database: Database, connection: SerialSql): Reader {
   /** Returns `jsonExpression` of each row. One JSON array crosses the native boundary faster than many rows. */
-  async function fetchJson<Item>(
-    table: Table,
-    jsonExpression: string,
-    [sql, args]: SqlStatement,
-  ): Promise<Item[]> {
-    const clause = Q.unsafeSqlQuery(`select group_concat(${jsonExpression}) as items from (${sql})`, args);
-    const [row] = (await database.get(table.name).query(clause).unsafeFetchRaw()) as {
-      items: string | null;
-    }[];
+  async function fetchJson<Item>(jsonExpression: string, [sql, args]: SqlStatement): Promise<Item[]> {
+    const [row] = await connection.all([
+      `select group_concat(${jsonExpression}) as items from (${sql})`,
+      args,
+    ]);
     return JSON.parse(`[${row?.items ?? ''}]`) as Item[];
   }
 
   const getMany: Reader['getMany'] = async (table, ids) =>
-    ids.length === 0 ? [] : fetchJson(table, 'body', selectByIds(table, ids, `_status is not 'deleted'`));
+    ids.length === 0 ? [] : fetchJson('body', selectByIds(table, ids, `_status is not 'deleted'`));
 
   return {
     // SQLite feeds group_concat in the order of a sorted subquery.
     list: (table, ...clauses) =>
-      fetchJson(table, 'body', encodeQuery(database.get(table.name).query(clauses).serialize())),
+      fetchJson('body', encodeQuery(database.get(table.name).query(clauses).serialize())),
     getMany,
     get: async (table, id) => (await getMany(table, [id]))[0],
     count: (table, ...clauses) => database.get(table.name).query(clauses).fetchCount(),
     async getRecords(entity, ids) {
       const stampAndBody = `'[' || json_quote(stamp) || ',' || body || ']'`;
-      const versions = await fetchJson<[Stamp, Identified]>(entity, stampAndBody, selectByIds(entity, ids));
+      const versions = await fetchJson<[Stamp, Identified]>(stampAndBody, selectByIds(entity, ids));
       const foundIds = new Set(versions.map(([, { id }]) => id));
       const missingKeys = ids.filter((id) => !foundIds.has(id)).map((id) => recordKey(entity.name, id));
       const deletions = await getMany(tombstones, missingKeys);
