@@ -1,8 +1,8 @@
-import { type ActivitySession, daysTouched, momentEnded } from '../activities/activitySession';
+import { type ActivitySession, daysTouched } from '../activities/activitySession';
 import { dayActivity } from '../energy/dayActivity';
 import { bucketHeartRate } from '../heart/bucketHeartRate';
 import { computeMinuteRates, type MinuteRates } from '../heart/minuteRates';
-import { recoveryAfter } from '../heart/recovery';
+import { listRecoveries } from '../heart/recovery';
 import { computeRestingHeartRate } from '../heart/restingRate';
 import { maxHrOf } from '../heart/zones';
 import { groupBy } from '../lists';
@@ -11,7 +11,7 @@ import { dayRollup, type Rollup, rollupOf } from '../metrics/rollup';
 import type { UserProfile } from '../profile/profile';
 import { dayTaken, type Measurement, type MeasurementType } from '../readings/measurement';
 import { MINUTE_MS } from '../time/durations';
-import { type LocalDay, localDayOf } from '../time/localDay';
+import type { LocalDay } from '../time/localDay';
 import { bodyOn, shareElapsed, wholeDayRestingKcal } from './dayEnergy';
 import type { SampleChunk } from './sampleChunk';
 import { unpackHeartRate, unpackSamples } from './unpackSamples';
@@ -108,10 +108,7 @@ export function rollUpWearables(
       imported: (wanted) =>
         measured.get(day)?.flatMap(({ type, value }) => (type === wanted ? value : [])) ?? [],
     };
-    const recoveries = sessions
-      .filter((session) => localDayOf(momentEnded(session)) === day)
-      .sort((a, b) => a.endAt - b.endAt)
-      .flatMap(({ endAt }) => recoveryAfter(dayHeartRate, endAt) ?? []);
+    const recoveries = listRecoveries(dayHeartRate, sessions).map(({ value }) => value);
     const rollups = [
       ...dayRollup('steps', day, getDaySteps(inputs, daySteps.length > 0)),
       ...rollupOf('hr', 'day', day, bucketHeartRate(dayHeartRate, HR_PART_MS)),
