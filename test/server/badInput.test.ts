@@ -64,7 +64,7 @@ test('nesting at the limit is accepted', async () => {
 test.each([
   '/changes?cursor=abc',
   '/changes?limit=0',
-  '/changes?limit=1001',
+  `/changes?limit=${MAX_BATCH_RECORDS + 1}`,
   '/changes?limit=Infinity',
   '/changes?limit=1&limit=2',
   '/measurements?limit=-1e999',

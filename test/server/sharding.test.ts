@@ -3,6 +3,7 @@ import { createWeight, createWeightRecord } from '@health/dev/sync/sampleRecords
 import { DAY_MS } from '@health/domain/time/durations';
 import { buildServer } from '@health/server/buildServer';
 import { openDatabase } from '@health/server/db/database';
+import { createAccountQueue } from '@health/server/http/accountQueue';
 import { defaultLimits } from '@health/server/limits';
 import { expect, onTestFinished, test } from 'vitest';
 import { adultAnswers } from '../support/testPhone';
@@ -96,6 +97,7 @@ async function recordTransactions() {
   const mailer = createMailbox();
   const app = await buildServer({
     database,
+    accountQueue: createAccountQueue(defaultLimits.queuedRequestsPerAccount),
     mailer,
     limits: defaultLimits,
     now: server.clock.now,

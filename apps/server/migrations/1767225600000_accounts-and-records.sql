@@ -74,5 +74,9 @@ create table records (
   primary key (user_id, entity, id)
 );
 
+-- With statistics, the planner estimates 0 rows for an account newer than the last ANALYZE. It may then choose any
+-- index that starts with user_id, and scan the whole account for each key of a push.
+alter table records alter column user_id set statistics 0;
+
 create index records_by_seq on records (user_id, seq);
 create index records_by_recency on records (user_id, recency, seq);

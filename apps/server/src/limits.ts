@@ -13,6 +13,8 @@ export interface Limits {
   /** Also once unpacked. */
   bodyBytes: number;
   nesting: number;
+  /** Writes, summaries and insights that are running or waiting on one instance. */
+  queuedRequestsPerAccount: number;
   requestsPerMinute: { perAddress: number; perSession: number };
   signUp: AttemptLimit;
   signIn: AttemptLimit;
@@ -22,6 +24,7 @@ export interface Limits {
 export const defaultLimits: Limits = {
   bodyBytes: 4 * 1024 * 1024,
   nesting: 16,
+  queuedRequestsPerAccount: 64,
   requestsPerMinute: { perAddress: 12_000, perSession: 1200 },
   signUp: { windowMs: HOUR_MS, perCaller: 10, perAddress: 60, perAccount: 100 },
   signIn: { windowMs: 15 * MINUTE_MS, perCaller: 10, perAddress: 100, perAccount: 100 },

@@ -4,9 +4,10 @@ import { buildServer, type ServerOptions } from './buildServer';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { sweep } from './db/sweep';
+import { createAccountQueue } from './http/accountQueue';
 import { defaultLimits } from './limits';
 
-export interface StartOptions extends Partial<Omit<ServerOptions, 'database'>> {
+export interface StartOptions extends Partial<Omit<ServerOptions, 'database' | 'accountQueue'>> {
   databaseUrl: string;
   host: string;
   port: number;
@@ -33,7 +34,8 @@ export async function startServer({
   const { limits = defaultLimits, now = Date.now, log = { level: 'error' } } = options;
   await migrate(databaseUrl);
   const database = openDatabase(databaseUrl);
-  const app = await buildServer({ ...options, database, limits, now, log });
+  const accountQueue = createAccountQueue(limits.queuedRequestsPerAccount);
+  const app = await buildServer({ ...options, database, accountQueue, limits, now, log });
   extend?.(app);
   const url = await app.listen({ host, port }).catch(({ message }: Error) => {
     throw new Error(`Cannot listen on ${host}, port ${port}: ${message}`);

@@ -1,6 +1,7 @@
 import { activitySessions } from '@health/domain/activities/activitySession';
 import { foodEntries } from '@health/domain/food/foodEntry';
 import { rollUpFood } from '@health/domain/food/rollUpFood';
+import { sum } from '@health/domain/lists';
 import type { Rollup } from '@health/domain/metrics/rollup';
 import type { UserProfile } from '@health/domain/profile/profile';
 import { measurements } from '@health/domain/readings/measurement';
@@ -9,7 +10,7 @@ import { rollUpSleep } from '@health/domain/sleep/rollUpSleep';
 import { sleepNights } from '@health/domain/sleep/sleepNight';
 import { addDays, type DayRange, daysIn } from '@health/domain/time/localDay';
 import { rollUpWearables } from '@health/domain/wearables/rollUpWearables';
-import { type SampleChunk, sampleChunks, samplesIn } from '@health/domain/wearables/sampleChunk';
+import { countSamples, type SampleChunk, sampleChunks } from '@health/domain/wearables/sampleChunk';
 import { dayStreams } from '@health/domain/wearables/wornDays';
 import { ApiError } from '../http/errors';
 import type { DayReader } from './dayReader';
@@ -19,6 +20,9 @@ const DAYS_PER_BATCH = 14;
 // A chunk or session is indexed by its first local day, and can reach into the days that follow.
 const MARGIN_DAYS = 2;
 const MAX_SAMPLES_PER_BATCH = 1_000_000;
+// Each source is merged into the samples of those before it, and a counter chunk expands to 1,440 minutes.
+const MAX_SOURCES_PER_BATCH = 32;
+const MAX_CHUNKS_PER_BATCH = 500;
 
 interface RollupContext {
   reader: DayReader;
@@ -26,16 +30,21 @@ interface RollupContext {
   now: number;
 }
 
-/** Chunks are run-length encoded, so their size in bytes does not bound the memory that decoding needs. */
-function assertSampleLimit(chunks: readonly SampleChunk[]): void {
-  let sampleCount = 0;
-  for (const chunk of chunks) {
-    sampleCount += samplesIn(chunk).length;
-    if (sampleCount > MAX_SAMPLES_PER_BATCH) {
-      const message = `${DAYS_PER_BATCH} days in the date range hold more than ${MAX_SAMPLES_PER_BATCH} samples`;
-      throw new ApiError('tooLarge', { message });
-    }
-  }
+function assertBatchLimit(count: number, limit: number, unit: string): void {
+  if (count <= limit) return;
+  const message = `${DAYS_PER_BATCH} days in the date range hold more than ${limit} ${unit}`;
+  throw new ApiError('tooLarge', { message });
+}
+
+/** Chunks are run-length encoded, so their size in bytes does not bound the cost of decoding them. */
+function assertChunkLimits(chunks: readonly SampleChunk[]): void {
+  assertBatchLimit(chunks.length, MAX_CHUNKS_PER_BATCH, 'sample chunks');
+  assertBatchLimit(
+    new Set(chunks.map(({ sourceId }) => sourceId)).size,
+    MAX_SOURCES_PER_BATCH,
+    'sample sources',
+  );
+  assertBatchLimit(sum(chunks.map(countSamples)), MAX_SAMPLES_PER_BATCH, 'samples');
 }
 
 async function computeBatch({ reader, profile, now }: RollupContext, range: DayRange): Promise<Rollup[]> {
@@ -52,7 +61,7 @@ async function computeBatch({ reader, profile, now }: RollupContext, range: DayR
     sessions: await reader.list(activitySessions, paddedRange),
     measurements: [...earlierWeights, ...rangeMeasurements],
   };
-  assertSampleLimit(wearableRecords.chunks);
+  assertChunkLimits(wearableRecords.chunks);
   return [
     ...rollUpReadings(rangeMeasurements),
     ...rollUpWearables(daysIn(range), wearableRecords, now).flatMap(({ rollups }) => rollups),

@@ -37,7 +37,10 @@ const insightSchema = object({
   text: string().required(),
 });
 
-export function registerDerivedRoutes(app: FastifyInstance, { database, now }: Dependencies): void {
+export function registerDerivedRoutes(
+  app: FastifyInstance,
+  { database, accountQueue, now }: Dependencies,
+): void {
   route(app, 'GET', '/users/:uid/dailySummaries', {
     summary: `Daily totals for up to ${MAX_SUMMARY_DAYS} days. Days and fields without data are omitted`,
     params: userParams,
@@ -47,7 +50,9 @@ export function registerDerivedRoutes(app: FastifyInstance, { database, now }: D
       const range = validateRange(query, MAX_SUMMARY_DAYS);
       const profile = await getValue(database.query, uid, profiles, PROFILE_ID);
       const reader = createDayReader(database.query, uid);
-      const rollups = await computeDayRollups({ reader, profile, now: now() }, range);
+      const rollups = await accountQueue.runTask(uid, () =>
+        computeDayRollups({ reader, profile, now: now() }, range),
+      );
       const summaryRollups = rollups.filter(({ metric }) => summaryMetrics.includes(metric));
       const rollupsByDay = groupBy(summaryRollups, ({ start }) => start);
       const items = daysIn(range).flatMap((day) => {
@@ -71,7 +76,9 @@ export function registerDerivedRoutes(app: FastifyInstance, { database, now }: D
 
       const reader = createDayReader(database.query, uid);
       const inputRange = { from: widestInsightRange(range.from).from, until: range.until };
-      const rollups = await computeDayRollups({ reader, profile, now: now() }, inputRange);
+      const rollups = await accountQueue.runTask(uid, () =>
+        computeDayRollups({ reader, profile, now: now() }, inputRange),
+      );
       const formats = createFormats('en-GB', profile, tableConverter);
       for (const today of daysIn(range)) {
         const readings = visibleReadings(await reader.list(measurements, pressureRangeOf(today)));

@@ -1,17 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
-import { entities, entitiesByName } from '@health/domain/entities/registry';
+import { entitiesByName } from '@health/domain/entities/registry';
 import type { WriteRules } from '@health/sync/ledger/acceptPush';
 import { mergeRecords } from '@health/sync/records/merge';
 import { randomName } from '../accounts/secrets';
-import { toJsonSchema } from '../http/jsonSchema';
-import { compileCheck } from '../http/validation';
-
-const checks = new Map(entities.map((entity) => [entity, compileCheck(toJsonSchema(entity.schema))]));
+import { assertMergeLimits } from './mergeLimits';
+import { findSchemaError } from './schemaErrors';
 
 export const writeRules = (now: () => number): WriteRules => ({
   entities: entitiesByName,
   merge: mergeRecords,
-  problemOf: (entity, value) => checks.get(entity)?.(value),
+  problemOf: findSchemaError,
+  assertMergeLimits,
   randomMark: randomName,
   now,
   yieldToEventLoop: () => setImmediate(),

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { localDayOf } from '../time/localDay';
 import { packSamples } from './packSamples';
 import { sampleChunks, samplesIn } from './sampleChunk';
-import { decodeSamples } from './sampleCodec';
+import { countEncodedSamples, decodeSamples } from './sampleCodec';
 import { unpackSamples } from './unpackSamples';
 import { byLocalDay } from './wornDays';
 
@@ -33,6 +33,15 @@ test('unpacking returns the packed samples in time order', () => {
   fc.assert(
     fc.property(createSamplesArbitrary(3 * DAY_S), (hr) => {
       expect(unpackSamples(packSamples(origin, { hr }), 'hr')).toEqual(sortByTime(hr));
+    }),
+  );
+});
+
+test('countEncodedSamples equals the number of decoded samples for any bytes', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({ maxLength: 40 }), (bytes) => {
+      const text = Buffer.from(bytes).toString('base64');
+      expect(countEncodedSamples(text)).toBe(decodeSamples(text, MIDNIGHT_AT).length);
     }),
   );
 });

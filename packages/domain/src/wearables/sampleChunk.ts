@@ -1,9 +1,10 @@
 import { array, type InferType, object } from 'yup';
+import type { Span } from '../activities/span';
 import type { Entity } from '../entities/definition';
 import { boundedField, choiceField, dayField, idField, instantField, textField } from '../entities/fields';
 import { addDays, midnightOf } from '../time/localDay';
 import { joinSpans, type Sample, sampleSources, streams } from './sample';
-import { decodeSamples, encodeSamples, SAMPLE_CODEC_VERSION } from './sampleCodec';
+import { countEncodedSamples, decodeSamples, encodeSamples, SAMPLE_CODEC_VERSION } from './sampleCodec';
 
 // Room for a changing sample at every second of the day.
 const MAX_ENCODED_LENGTH = 400_000;
@@ -34,6 +35,10 @@ export type SampleChunk = InferType<typeof schema>;
 export const samplesIn = ({ version, samples, utcDay }: SampleChunk): Sample[] =>
   version === SAMPLE_CODEC_VERSION ? decodeSamples(samples, midnightOf(utcDay)) : [];
 
+/** Equals `samplesIn(chunk).length`, in time proportional to the encoded length. */
+export const countSamples = ({ version, samples }: SampleChunk): number =>
+  version === SAMPLE_CODEC_VERSION ? countEncodedSamples(samples) : 0;
+
 /** In order, one a second. The greater value wins a second, whichever came first. */
 export function uniteSamples(samples: readonly Sample[]): Sample[] {
   if (samples.every(({ at }, i) => i === 0 || at > (samples[i - 1]?.at ?? 0))) return samples.slice();
@@ -42,13 +47,21 @@ export function uniteSamples(samples: readonly Sample[]): Sample[] {
     .filter(({ at }, i, sorted) => i === 0 || at !== sorted[i - 1]?.at);
 }
 
+/** `samples` and `spans` must be sorted, and `spans` disjoint. */
+function excludeSpans(samples: readonly Sample[], spans: readonly Span[]): Sample[] {
+  let spanIndex = 0;
+  return samples.filter(({ at }) => {
+    let span = spans[spanIndex];
+    while (span && span.endAt <= at) span = spans[++spanIndex];
+    return !span || at < span.startAt;
+  });
+}
+
 function mergeChunks(first: SampleChunk, second: SampleChunk): SampleChunk {
   if (first.version !== second.version) return first.version > second.version ? first : second;
   if (first.version !== SAMPLE_CODEC_VERSION) return first.samples >= second.samples ? first : second;
   const deleted = joinSpans([...first.deleted, ...second.deleted]);
-  const kept = uniteSamples(samplesIn(first).concat(samplesIn(second))).filter(({ at }) =>
-    deleted.every(({ startAt, endAt }) => at < startAt || at >= endAt),
-  );
+  const kept = excludeSpans(uniteSamples(samplesIn(first).concat(samplesIn(second))), deleted);
   return {
     ...first,
     ...second,

@@ -47,7 +47,23 @@ export function encodeSamples(samples: readonly Sample[], midnightAt: number): s
   return fromByteArray(bytes.subarray(0, length));
 }
 
-/** Any bytes give samples in order and within the day, so a damaged chunk cannot stop a merge. */
+function readTokens(text: string): Int32Array {
+  const bytes = toByteArray(text);
+  const tokens = new Int32Array(bytes.length);
+  let tokenCount = 0;
+  let token = 0;
+  let shift = 0;
+  for (const byte of bytes) {
+    token |= (byte & 0x7f) << shift;
+    shift += 7;
+    if (byte > 0x7f) continue;
+    tokens[tokenCount++] = token;
+    token = shift = 0;
+  }
+  return tokens.subarray(0, tokenCount);
+}
+
+/** Any bytes decode to sorted samples within the day, so a corrupt chunk cannot make a merge fail. */
 export function decodeSamples(text: string, midnightAt: number): Sample[] {
   const samples: Sample[] = [];
   const endAt = midnightAt + DAY_MS;
@@ -55,15 +71,9 @@ export function decodeSamples(text: string, midnightAt: number): Sample[] {
   let spacingMs = SECOND_MS;
   let utcOffsetMin = 0;
   let value = 0;
-  let token = 0;
-  let shift = 0;
-  for (const byte of toByteArray(text)) {
-    token |= (byte & 0x7f) << shift;
-    shift += 7;
-    if (byte > 0x7f) continue;
+  for (const token of readTokens(text)) {
     const meaning = token & 3;
     const amount = token >>> 2;
-    token = shift = 0;
     if (meaning === SET_SPACING) spacingMs = (amount + 1) * SECOND_MS;
     else if (meaning === SET_OFFSET) utcOffsetMin = unzigzag(amount);
     else {
@@ -76,4 +86,23 @@ export function decodeSamples(text: string, midnightAt: number): Sample[] {
     }
   }
   return samples;
+}
+
+/** The number of samples that `decodeSamples` would return, without expanding repeats. */
+export function countEncodedSamples(text: string): number {
+  let sampleCount = 0;
+  let remainingS = DAY_MS / SECOND_MS;
+  let spacingS = 1;
+  for (const token of readTokens(text)) {
+    const meaning = token & 3;
+    const amount = token >>> 2;
+    if (meaning === SET_SPACING) spacingS = amount + 1;
+    else if (meaning !== SET_OFFSET) {
+      const runLength = meaning === REPEAT_VALUE ? amount : 1;
+      if (runLength * spacingS > remainingS) return sampleCount + Math.floor(remainingS / spacingS);
+      sampleCount += runLength;
+      remainingS -= runLength * spacingS;
+    }
+  }
+  return sampleCount;
 }

@@ -14,9 +14,10 @@ export interface RecordTable {
 export function packRecords(records: readonly SyncRecord[]): RecordTable[] {
   const tables: RecordTable[] = [];
   for (const { entity, id, stamp, data } of records) {
-    const entries = Object.entries(data ?? { id }).filter(([, value]) => value !== undefined);
-    const fields = entries.map(([name]) => name);
-    const row = [stamp, ...entries.map(([, value]): unknown => value)];
+    const values = (data ?? { id }) as Identified & Record<string, unknown>;
+    const fields = Object.keys(values).filter((name) => values[name] !== undefined);
+    const row: unknown[] = [stamp];
+    for (const name of fields) row.push(values[name]);
     const deleted = data === null;
     const lastTable = tables.at(-1);
     const hasSameLayout =
@@ -33,9 +34,9 @@ export function packRecords(records: readonly SyncRecord[]): RecordTable[] {
 /** The inverse of `packRecords`. It does not validate ids or stamps. */
 export const unpackRecords = (tables: readonly RecordTable[]): SyncRecord[] =>
   tables.flatMap(({ entity, fields, deleted, rows }) =>
-    rows.map(([stamp, ...values]) => {
+    rows.map((row) => {
       const data = {} as Identified & Record<string, unknown>;
-      fields.forEach((name, index) => (data[name] = values[index]));
-      return { entity, id: data.id, stamp: stamp as string, data: deleted ? null : data };
+      fields.forEach((name, index) => (data[name] = row[index + 1]));
+      return { entity, id: data.id, stamp: row[0] as string, data: deleted ? null : data };
     }),
   );

@@ -12,6 +12,8 @@ export interface WriteRules {
   merge: typeof mergeRecords;
   /** Says how a value breaks its entity's schema, if it does. */
   problemOf(entity: Entity, value: Identified): string | undefined;
+  /** Runs before any merge. Throws if merging `records` into `storedRecords` would be too much work. */
+  assertMergeLimits?(records: readonly SyncRecord[], storedRecords: readonly SyncRecord[]): void;
   now(): number;
   randomMark(): string;
   yieldToEventLoop(): Promise<void>;
@@ -55,9 +57,9 @@ export async function writeRecords(
   records: readonly SyncRecord[],
   rules: WriteRules,
 ): Promise<Written> {
-  const storedByKey = new Map(
-    (await ledger.find(records)).map((stored) => [recordKey(stored.entity, stored.id), stored]),
-  );
+  const storedEntries = await ledger.find(records);
+  rules.assertMergeLimits?.(records, storedEntries);
+  const storedByKey = new Map(storedEntries.map((stored) => [recordKey(stored.entity, stored.id), stored]));
   const changed = new Map<string, Entry>();
   const written: Written = { refused: [], early: [], head: ledger.head, storedAsSent: true };
   const now = rules.now();
@@ -90,7 +92,7 @@ export async function writeRecords(
 
   if (changed.size === 0) return written;
   const head = { seq, mark: rules.randomMark() };
-  const replacedEntries = [...changed.keys()].flatMap((key) => storedByKey.get(key) ?? []);
+  const replacedEntries = storedEntries.filter(({ entity, id }) => changed.has(recordKey(entity, id)));
   await ledger.append([...changed.values()], head, replacedEntries);
   return { ...written, head };
 }

@@ -2,7 +2,7 @@ import type { Result } from '@health/domain/result';
 import type { SyncRecord } from '../records/record';
 import type { Stamp } from '../records/stamp';
 
-export const MAX_BATCH_RECORDS = 1000;
+export const MAX_BATCH_RECORDS = 2500;
 
 /** A phone's place in an account's changes. Only the server looks inside it. */
 export type Cursor = string;

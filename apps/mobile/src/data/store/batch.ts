@@ -4,7 +4,14 @@ import type { Stamp } from '@health/sync/records/stamp';
 import { ID_IS_LISTED } from './reader';
 import { indexedColumnsOf } from './schema';
 import type { SqlStatement } from './sql';
-import { staleDay, staleDays, syncQueue, tombstones, unreadRecords } from './systemTables';
+import {
+  staleDay,
+  staleDays,
+  syncQueue,
+  type SyncQueueItem,
+  tombstones,
+  unreadRecords,
+} from './systemTables';
 
 /** The SQL of one commit. Rows travel as one JSON argument, so a thousand cost one call to the native side. */
 export class Batch {
@@ -53,6 +60,17 @@ export class Batch {
       from item`;
     this.statements.push([sql, [queuedAt]]);
     this.changedTables.add(syncQueue.name);
+  }
+
+  dequeue(items: readonly SyncQueueItem[]): void {
+    const sql = `delete from "${syncQueue.name}" where rowid in (
+      select queued.rowid from json_each(?) as sent cross join "${syncQueue.name}" as queued
+      where queued.id = sent.value ->> 0 and queued.queuedAt = sent.value ->> 1)`;
+    this.add(
+      syncQueue,
+      sql,
+      items.map(({ id, queuedAt }) => [id, queuedAt]),
+    );
   }
 
   markStale(source: Table, days: readonly LocalDay[]): void {

@@ -3,6 +3,7 @@ import type { LocalDay } from '@health/domain/time/localDay';
 import type { SyncRecord } from '@health/sync/records/record';
 import type { Author } from '@health/sync/records/stamp';
 import type { Clause } from '@nozbe/watermelondb/QueryDescription';
+import type { SyncQueueItem } from './systemTables';
 
 /** Clauses may name `id` and a table's indexed columns. */
 export interface Reader {
@@ -30,6 +31,8 @@ export interface Transaction extends Reader {
   restamp(entity: Entity, record: SyncRecord): void;
   /** Queues all that the phone holds, for a server that has lost some of it. */
   queueAll(entities: readonly Entity[]): void;
+  /** Removes `items` from the sync queue, except those whose record has been written again since. */
+  dequeue(items: readonly SyncQueueItem[]): void;
   /** A hidden record is left out of every query and derived value on this phone. */
   setHidden(entity: Entity, ids: readonly string[], hidden: boolean): void;
   put<Value extends Identified>(table: LocalTable<Value>, values: readonly Value[]): void;

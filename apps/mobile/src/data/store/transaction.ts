@@ -98,6 +98,9 @@ export function beginTransaction(
     queueAll(entities) {
       lastSteps.push((batch) => batch.queueAll(entities, writer.queuedAt));
     },
+    dequeue(items) {
+      lastSteps.push((batch) => batch.dequeue(items));
+    },
     setHidden(entity, ids, hidden) {
       lastSteps.push(async (batch) => {
         batch.setHidden(entity, ids, hidden);

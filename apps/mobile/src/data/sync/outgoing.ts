@@ -54,8 +54,8 @@ async function takeBatch(reader: Reader): Promise<Sent[]> {
   return batch;
 }
 
-/** A record that was edited while the batch was away must stay queued. */
-async function untouched(reader: Reader, batch: readonly Sent[]): Promise<Sent[]> {
+/** Omits the records that were edited during the push, which must stay queued. */
+async function filterUnedited(reader: Reader, batch: readonly Sent[]): Promise<Sent[]> {
   const queued = await reader.getMany(
     syncQueue,
     batch.map(({ item }) => item.id),
@@ -64,23 +64,32 @@ async function untouched(reader: Reader, batch: readonly Sent[]): Promise<Sent[]
   return batch.filter(({ item }) => queuedAt.get(item.id) === item.queuedAt);
 }
 
-async function settle(
+async function applyReply(
   transaction: Transaction,
   batch: readonly Sent[],
   { refused, early }: Pick<PushReply, 'refused' | 'early'>,
 ): Promise<void> {
-  const answered = new Set(await untouched(transaction, batch));
+  const rejected = [...refused, ...early].flatMap(({ index }) => batch[index] ?? []);
+  const uneditedRejected = new Set(await filterUnedited(transaction, rejected));
+  const restamped = new Set<Sent>();
   for (const { index, stamp } of early) {
     const sent = batch[index];
     const entity = sent && entitiesByName.get(sent.record.entity);
-    if (entity && answered.delete(sent)) transaction.restamp(entity, { ...sent.record, stamp });
+    if (!entity || !uneditedRejected.has(sent)) continue;
+    transaction.restamp(entity, { ...sent.record, stamp });
+    restamped.add(sent);
   }
-  const ids = [...answered].map(({ item }) => item.id);
-  transaction.drop(syncQueue, ids);
-  transaction.drop(refusals, ids);
+  const answeredItems = batch.filter((sent) => !restamped.has(sent)).map(({ item }) => item);
+  transaction.dequeue(answeredItems);
+  const hasRefusals = (await transaction.list(refusals, Q.take(1))).length > 0;
+  if (hasRefusals)
+    transaction.drop(
+      refusals,
+      answeredItems.map(({ id }) => id),
+    );
   for (const { index, reason, message } of refused) {
     const sent = batch[index];
-    if (sent && answered.has(sent)) transaction.put(refusals, [{ ...sent.item, reason, message }]);
+    if (sent && uneditedRejected.has(sent)) transaction.put(refusals, [{ ...sent.item, reason, message }]);
   }
 }
 
@@ -92,15 +101,15 @@ export async function nextOutgoing(store: Store, now: () => number): Promise<Out
     acknowledge(reply) {
       const phoneTime = now();
       return store.write(async (transaction) => {
-        await settle(transaction, batch, reply);
+        await applyReply(transaction, batch, reply);
         await saveProgress(transaction, reply, { phoneTime, received: 0 });
       });
     },
     setAside: (refusal) =>
-      store.write((transaction) => settle(transaction, batch, { refused: [refusal], early: [] })),
+      store.write((transaction) => applyReply(transaction, batch, { refused: [refusal], early: [] })),
     postpone: () =>
       store.write(async (transaction) => {
-        const items = (await untouched(transaction, batch)).map(({ item }) => item);
+        const items = (await filterUnedited(transaction, batch)).map(({ item }) => item);
         transaction.put(
           syncQueue,
           items.map((item) => ({ ...item, attempts: item.attempts + 1 })),
