@@ -48,8 +48,13 @@ export function Navigation({ firstTab }: { firstTab: keyof TabRoutes }): ReactNo
           initialParams={{ screen: firstTab }}
           options={{ headerShown: false, title: 'Home' }}
         />
-        {Object.entries(screens).map(([name, { title, component }]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
+        {Object.entries(screens).map(([name, { title, getComponent }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent as () => ComponentType}
+            options={{ title }}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

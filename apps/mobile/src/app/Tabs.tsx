@@ -14,11 +14,11 @@ import { useTheme } from '../ui/theme';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 60;
 
-const tabs: { name: keyof TabRoutes; icon: IconName; component: ComponentType }[] = [
-  { name: 'Dashboard', icon: 'heart-pulse', component: DashboardScreen },
-  { name: 'Activities', icon: 'run', component: ActivitiesScreen },
-  { name: 'Food', icon: 'silverware-fork-knife', component: FoodScreen },
-  { name: 'Devices', icon: 'bluetooth-connect', component: DevicesScreen },
+const tabs: { name: keyof TabRoutes; icon: IconName; getComponent: () => ComponentType }[] = [
+  { name: 'Dashboard', icon: 'heart-pulse', getComponent: () => DashboardScreen },
+  { name: 'Activities', icon: 'run', getComponent: () => ActivitiesScreen },
+  { name: 'Food', icon: 'silverware-fork-knife', getComponent: () => FoodScreen },
+  { name: 'Devices', icon: 'bluetooth-connect', getComponent: () => DevicesScreen },
 ];
 
 export function Tabs(): ReactNode {
@@ -37,11 +37,11 @@ export function Tabs(): ReactNode {
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         }}
       >
-        {tabs.map(({ name, icon, component }) => (
+        {tabs.map(({ name, icon, getComponent }) => (
           <Tab.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{
               tabBarIcon: ({ focused }) => (
                 <Icon name={icon} size={26} color={focused ? 'accent' : 'muted'} />

@@ -6,8 +6,8 @@ import type { AccountRoutes } from './routes';
 import { SyncStatusScreen } from './SyncStatusScreen';
 
 export const accountScreens: ScreensFor<AccountRoutes> = {
-  SyncStatus: { title: 'Sync', component: SyncStatusScreen },
-  Phones: { title: 'Signed-in phones', component: PhonesScreen },
-  ChangePassword: { title: 'Change password', component: ChangePasswordScreen },
-  DeleteAccount: { title: 'Delete account', component: DeleteAccountScreen },
+  SyncStatus: { title: 'Sync', getComponent: () => SyncStatusScreen },
+  Phones: { title: 'Signed-in phones', getComponent: () => PhonesScreen },
+  ChangePassword: { title: 'Change password', getComponent: () => ChangePasswordScreen },
+  DeleteAccount: { title: 'Delete account', getComponent: () => DeleteAccountScreen },
 };

@@ -4,6 +4,6 @@ import type { ActivityRoutes } from './routes';
 import { WorkoutScreen } from './WorkoutScreen';
 
 export const activityScreens: ScreensFor<ActivityRoutes> = {
-  ActivityDetail: { title: 'Activity', component: ActivityDetailScreen },
-  Workout: { title: 'Activity', component: WorkoutScreen },
+  ActivityDetail: { title: 'Activity', getComponent: () => ActivityDetailScreen },
+  Workout: { title: 'Activity', getComponent: () => WorkoutScreen },
 };

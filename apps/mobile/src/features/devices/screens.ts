@@ -8,10 +8,10 @@ import { RenameDeviceScreen } from './RenameDeviceScreen';
 import type { DeviceRoutes } from './routes';
 
 export const deviceScreens: ScreensFor<DeviceRoutes> = {
-  AddDevice: { title: 'Add device', component: AddDeviceScreen },
-  PairDevice: { title: 'Pair device', component: PairDeviceScreen },
-  DeviceDetail: { title: 'Device', component: DeviceDetailScreen },
-  RenameDevice: { title: 'Rename device', component: RenameDeviceScreen },
-  ReviewInbox: { title: 'Review readings', component: ReviewInboxScreen },
-  ReadingTime: { title: 'Date and time', component: ReadingTimeScreen },
+  AddDevice: { title: 'Add device', getComponent: () => AddDeviceScreen },
+  PairDevice: { title: 'Pair device', getComponent: () => PairDeviceScreen },
+  DeviceDetail: { title: 'Device', getComponent: () => DeviceDetailScreen },
+  RenameDevice: { title: 'Rename device', getComponent: () => RenameDeviceScreen },
+  ReviewInbox: { title: 'Review readings', getComponent: () => ReviewInboxScreen },
+  ReadingTime: { title: 'Date and time', getComponent: () => ReadingTimeScreen },
 };

@@ -7,9 +7,9 @@ import type { DoctorRoutes } from './routes';
 import { SittingScreen } from './SittingScreen';
 
 export const doctorScreens: ScreensFor<DoctorRoutes> = {
-  HomeWeek: { title: 'Blood pressure week', component: HomeWeekScreen },
-  HomeWeekForm: { title: 'Plan your week', component: HomeWeekFormScreen },
-  HomeSitting: { title: 'Readings', component: SittingScreen },
-  MarkerForm: { title: 'Marker', component: MarkerFormScreen },
-  Report: { title: 'Report for your doctor', component: ReportScreen },
+  HomeWeek: { title: 'Blood pressure week', getComponent: () => HomeWeekScreen },
+  HomeWeekForm: { title: 'Plan your week', getComponent: () => HomeWeekFormScreen },
+  HomeSitting: { title: 'Readings', getComponent: () => SittingScreen },
+  MarkerForm: { title: 'Marker', getComponent: () => MarkerFormScreen },
+  Report: { title: 'Report for your doctor', getComponent: () => ReportScreen },
 };

@@ -8,10 +8,10 @@ import { RecipeFormScreen } from './own/RecipeFormScreen';
 import type { FoodRoutes } from './routes';
 
 export const foodScreens: ScreensFor<FoodRoutes> = {
-  FoodSearch: { title: 'Food search', component: FoodSearchScreen },
-  FoodEntryForm: { title: 'Edit entry', component: FoodEntryScreen },
-  QuickCalories: { title: 'Quick calories', component: QuickCaloriesScreen },
-  OwnFoods: { title: 'My foods and recipes', component: OwnFoodsScreen },
-  OwnFoodForm: { title: 'My food', component: OwnFoodFormScreen },
-  RecipeForm: { title: 'My recipe', component: RecipeFormScreen },
+  FoodSearch: { title: 'Food search', getComponent: () => FoodSearchScreen },
+  FoodEntryForm: { title: 'Edit entry', getComponent: () => FoodEntryScreen },
+  QuickCalories: { title: 'Quick calories', getComponent: () => QuickCaloriesScreen },
+  OwnFoods: { title: 'My foods and recipes', getComponent: () => OwnFoodsScreen },
+  OwnFoodForm: { title: 'My food', getComponent: () => OwnFoodFormScreen },
+  RecipeForm: { title: 'My recipe', getComponent: () => RecipeFormScreen },
 };

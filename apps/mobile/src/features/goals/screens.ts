@@ -6,8 +6,8 @@ import { GoalsScreen } from './GoalsScreen';
 import type { GoalRoutes } from './routes';
 
 export const goalScreens: ScreensFor<GoalRoutes> = {
-  Goals: { title: 'Goals', component: GoalsScreen },
-  GoalDetail: { title: 'Goal', component: GoalDetailScreen },
-  GoalForm: { title: 'Goal', component: GoalFormScreen },
-  Guidance: { title: 'Guidance', component: GuidanceScreen },
+  Goals: { title: 'Goals', getComponent: () => GoalsScreen },
+  GoalDetail: { title: 'Goal', getComponent: () => GoalDetailScreen },
+  GoalForm: { title: 'Goal', getComponent: () => GoalFormScreen },
+  Guidance: { title: 'Guidance', getComponent: () => GuidanceScreen },
 };

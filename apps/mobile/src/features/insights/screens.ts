@@ -4,6 +4,6 @@ import { InsightsScreen } from './InsightsScreen';
 import type { InsightRoutes } from './routes';
 
 export const insightScreens: ScreensFor<InsightRoutes> = {
-  Insights: { title: 'All insights', component: InsightsScreen },
-  Insight: { title: 'The evidence', component: EvidenceScreen },
+  Insights: { title: 'All insights', getComponent: () => InsightsScreen },
+  Insight: { title: 'The evidence', getComponent: () => EvidenceScreen },
 };

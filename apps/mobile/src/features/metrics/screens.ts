@@ -4,6 +4,6 @@ import { ReadingFormScreen } from './ReadingFormScreen';
 import type { MetricRoutes } from './routes';
 
 export const metricScreens: ScreensFor<MetricRoutes> = {
-  MetricDetail: { title: 'Readings', component: MetricDetailScreen },
-  ReadingForm: { title: 'Reading', component: ReadingFormScreen },
+  MetricDetail: { title: 'Readings', getComponent: () => MetricDetailScreen },
+  ReadingForm: { title: 'Reading', getComponent: () => ReadingFormScreen },
 };

@@ -3,5 +3,5 @@ import { NotificationsScreen } from './NotificationsScreen';
 import type { NotificationRoutes } from './routes';
 
 export const notificationScreens: ScreensFor<NotificationRoutes> = {
-  Notifications: { title: 'Notifications', component: NotificationsScreen },
+  Notifications: { title: 'Notifications', getComponent: () => NotificationsScreen },
 };

@@ -6,8 +6,8 @@ import { SettingsScreen } from './SettingsScreen';
 import { UnitsScreen } from './UnitsScreen';
 
 export const settingsScreens: ScreensFor<SettingsRoutes> = {
-  Settings: { title: 'Settings', component: SettingsScreen },
-  Profile: { title: 'Profile', component: ProfileScreen },
-  Units: { title: 'Units', component: UnitsScreen },
-  Disclaimer: { title: 'Disclaimer', component: DisclaimerScreen },
+  Settings: { title: 'Settings', getComponent: () => SettingsScreen },
+  Profile: { title: 'Profile', getComponent: () => ProfileScreen },
+  Units: { title: 'Units', getComponent: () => UnitsScreen },
+  Disclaimer: { title: 'Disclaimer', getComponent: () => DisclaimerScreen },
 };

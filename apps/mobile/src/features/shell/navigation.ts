@@ -39,8 +39,9 @@ export type Routes = FeatureRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
+/** Metro inlines requires, so `getComponent` defers loading a screen's module until the screen opens. */
 export type ScreensFor<Own> = {
-  [Name in keyof Own & keyof Routes]: { title: string; component: ComponentType<ScreenProps<Name>> };
+  [Name in keyof Own & keyof Routes]: { title: string; getComponent: () => ComponentType<ScreenProps<Name>> };
 };
 
 export const useAppNavigation = (): NativeStackNavigationProp<Routes> => useNavigation();

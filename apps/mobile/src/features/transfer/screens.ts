@@ -4,6 +4,6 @@ import { RestoreScreen } from './RestoreScreen';
 import type { TransferRoutes } from './routes';
 
 export const transferScreens: ScreensFor<TransferRoutes> = {
-  Import: { title: 'Import', component: ImportScreen },
-  Restore: { title: 'Restore a backup', component: RestoreScreen },
+  Import: { title: 'Import', getComponent: () => ImportScreen },
+  Restore: { title: 'Restore a backup', getComponent: () => RestoreScreen },
 };

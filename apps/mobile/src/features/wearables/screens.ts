@@ -4,6 +4,6 @@ import type { ScreensFor } from '../shell/navigation';
 import type { WearableRoutes } from './routes';
 
 export const wearableScreens: ScreensFor<WearableRoutes> = {
-  LiveHeartRate: { title: 'Live heart rate', component: LiveHeartRateScreen },
-  MaxHeartRate: { title: 'Maximum heart rate', component: MaxHeartRateScreen },
+  LiveHeartRate: { title: 'Live heart rate', getComponent: () => LiveHeartRateScreen },
+  MaxHeartRate: { title: 'Maximum heart rate', getComponent: () => MaxHeartRateScreen },
 };
