@@ -2,6 +2,7 @@ import { type Result, succeed } from '@health/domain/result';
 import { currentDay, type LocalDay } from '@health/domain/time/localDay';
 import { action, observable, reaction } from 'mobx';
 import { type Derivations, runDerivations } from '../../data/derived/derivations';
+import { type FirstScreenData, getFirstScreenData } from '../../data/metrics/firstScreenData';
 import { readingRollups } from '../../data/readings/readingRollups';
 import { periodRollups } from '../../data/rollups/periodRollups';
 import type { OpenFailure } from '../../data/store/migrate';
@@ -18,6 +19,8 @@ export interface AccountContext<Ports = unknown> {
   store: Store;
   derivations: Derivations;
   deletes: UndoableDeletes;
+  /** A snapshot from when the account opened, which lets the first render show the dashboard's values. */
+  firstScreenData?: FirstScreenData;
   /** Follows midnight and changes of time zone. */
   today: PhoneState<LocalDay>;
   /** Clean-ups run last added first, while the database is still open. */
@@ -44,6 +47,10 @@ export async function openAccountContext<Ports extends CorePorts>(
   if (!opened.ok) return opened;
 
   const store = opened.value;
+  // Read before any service starts, so that their queries do not delay it.
+  const firstScreenData = ports.inForeground.get()
+    ? await getFirstScreenData(store, currentDay(clock)).catch((error: unknown) => void reportError(error))
+    : undefined;
   const derivations = runDerivations(store, reportError);
   derivations.add(readingRollups);
   derivations.add(periodRollups);
@@ -67,6 +74,7 @@ export async function openAccountContext<Ports extends CorePorts>(
     store,
     derivations,
     deletes,
+    firstScreenData,
     today,
     onClose: (cleanUp) => cleanUps.push(cleanUp),
     async close() {

@@ -1,5 +1,4 @@
 import { type Result, succeed } from '@health/domain/result';
-import { type FirstScreenData, getFirstScreenData } from '../../data/metrics/firstScreenData';
 import type { OpenFailure } from '../../data/store/migrate';
 import type { ActivityPorts } from '../activities/ports';
 import { type ActivitiesService, startActivities } from '../activities/startActivities';
@@ -27,8 +26,6 @@ export interface AppPorts
   extends CorePorts, SyncPorts, NotificationPorts, DevicePorts, ActivityPorts, DoctorPorts, TransferPorts {}
 
 export interface Account extends AccountContext<AppPorts> {
-  /** A snapshot from when the account opened, which lets the first render show the dashboard's values. */
-  firstScreenData?: FirstScreenData;
   profile: ProfileService;
   readings: ReadingsService;
   sync: SyncService;
@@ -43,23 +40,12 @@ export interface Account extends AccountContext<AppPorts> {
   transfer: TransferService;
 }
 
-async function prefetchFirstScreenData({
-  store,
-  today,
-  ports,
-}: AccountContext): Promise<FirstScreenData | undefined> {
-  if (!ports.inForeground.get()) return undefined;
-  return getFirstScreenData(store, today.get()).catch((error: unknown) => void ports.reportError(error));
-}
-
 /** Opens one account's database and starts its services. */
 export async function openAccount(uid: string, ports: AppPorts): Promise<Result<Account, OpenFailure>> {
   const opened = await openAccountContext(uid, ports);
   if (!opened.ok) return opened;
 
   const context = opened.value;
-  // Not awaited here: every service must register its derivations before the first stale day is processed.
-  const firstScreenQuery = prefetchFirstScreenData(context);
   const sync = startSync(context);
   const notifications = startNotifications(context);
   const devices = startDevices(context, sync);
@@ -87,5 +73,5 @@ export async function openAccount(uid: string, ports: AppPorts): Promise<Result<
   };
   // Days that were still stale when the app last stopped.
   context.derivations.settle().catch(ports.reportError);
-  return succeed({ ...account, firstScreenData: await firstScreenQuery });
+  return succeed(account);
 }
