@@ -97,7 +97,7 @@ export function markersSection({ markers, formats }: Report): Content {
   ]);
   return (
     rows.length > 0 &&
-    markup`<h2>Markers <small>in the patient’s words; averages of up to ${MARKER_REACH_DAYS} days, stopping at the next marker</small></h2>
+    markup`<h2>Markers <small>in the patient&rsquo;s words; averages of up to ${MARKER_REACH_DAYS} days, stopping at the next marker</small></h2>
 ${table('figures', ['What changed', 'Date', 'Before', 'From that day'], rows)}`
   );
 }
