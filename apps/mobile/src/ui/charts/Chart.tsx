@@ -1,5 +1,5 @@
 import { useFont } from '@shopify/react-native-skia';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -90,10 +90,11 @@ function ChartCanvas({ model, onScrub }: Props): ReactNode {
 
 /** Unmounts its canvas while its screen cannot be seen, to bound the number of GPU surfaces. */
 export function Chart(props: Props): ReactNode {
-  const isNearStackTop = useIsNearStackTop();
+  // Deferred, so that the screen's numbers paint before the chart libraries load.
+  const isCanvasMounted = useDeferredValue(useIsNearStackTop(), false);
   return (
     <View accessible role="img" aria-label={props.summary} style={{ height: props.height ?? 220 }}>
-      {isNearStackTop && <ChartCanvas {...props} />}
+      {isCanvasMounted && <ChartCanvas {...props} />}
     </View>
   );
 }
