@@ -5,7 +5,7 @@ import { devicePorts } from './src/platform/devices/devicePorts';
 import { doctorPorts } from './src/platform/doctor/doctorPorts';
 import { notificationPorts } from './src/platform/notifications/notificationPorts';
 import { syncPorts } from './src/platform/sync/syncPorts';
-import { transferPorts } from './src/platform/transfer/transferPorts';
+import { createTransferPorts } from './src/platform/transfer/transferPorts';
 
 // Ports are made before any view, because background tasks must be defined while the bundle loads.
 const core = corePorts();
@@ -17,5 +17,5 @@ startApp({
   ...activityPorts(core),
   ...notificationPorts(core),
   ...doctorPorts(core),
-  ...transferPorts(core),
+  ...createTransferPorts(core),
 });

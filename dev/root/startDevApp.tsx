@@ -8,7 +8,7 @@ import { InsightPanel } from '../insights/InsightPanel';
 import { notificationKit } from '../notifications/kit';
 import { SamplePanel } from '../sample/SamplePanel';
 import { syncKit } from '../sync/kit';
-import { transferKit } from '../transfer/kit';
+import { createTransferKit } from '../transfer/kit';
 import { wearableKit } from '../wearables/kit';
 import { Bench } from './Bench';
 import { TextSizePanel } from './TextSizePanel';
@@ -25,7 +25,7 @@ export function startDevApp(): void {
   const activities = activityKit(core);
   const notifications = notificationKit(core);
   const doctor = doctorKit(core);
-  const transfer = transferKit(core);
+  const transfer = createTransferKit(core);
 
   const session = startApp({
     ...core,

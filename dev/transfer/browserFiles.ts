@@ -9,7 +9,7 @@ const toSourceFile = (file: File): SourceFile => ({
 
 /** The browser's file picker and downloads, in place of the phone's picker and share sheet. */
 export function createBrowserFileExchange(): FileExchange {
-  const downloads: string[] = [];
+  const downloadUrls: string[] = [];
   return {
     pick: ({ multiple }) =>
       new Promise((resolve) => {
@@ -18,24 +18,24 @@ export function createBrowserFileExchange(): FileExchange {
           multiple,
           hidden: true,
         });
-        function finish(): void {
+        function resolveSelection(): void {
           resolve(Array.from(input.files ?? [], toSourceFile));
           input.remove();
         }
-        input.addEventListener('change', finish);
-        input.addEventListener('cancel', finish);
+        input.addEventListener('change', resolveSelection);
+        input.addEventListener('cancel', resolveSelection);
         document.body.appendChild(input).click();
       }),
 
     async share({ name, mimeType, text }) {
-      const pieces: Blob[] = [];
-      for await (const piece of text) pieces.push(new Blob([piece]));
-      const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
-      downloads.push(href);
+      const chunks: Blob[] = [];
+      for await (const chunk of text) chunks.push(new Blob([chunk]));
+      const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+      downloadUrls.push(href);
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
 
     removePickedFiles: () => undefined,
-    removeSharedFiles: () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
+    removeSharedFiles: () => downloadUrls.splice(0).forEach((href) => URL.revokeObjectURL(href)),
   };
 }

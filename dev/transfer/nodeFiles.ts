@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import type { SourceFile } from '@health/files/source/sourceFile';
 import type { TransferPorts } from '@health/mobile/src/services/transfer/ports';
 
-export const fileAt = (path: string, name = basename(path)): SourceFile => ({
+export const openSourceFile = (path: string, name = basename(path)): SourceFile => ({
   name,
   size: statSync(path).size,
   async read(offset, length) {

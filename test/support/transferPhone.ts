@@ -1,14 +1,14 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createNodeTransferPorts, fileAt } from '@health/dev/transfer/nodeFiles';
+import { createNodeTransferPorts, openSourceFile } from '@health/dev/transfer/nodeFiles';
 import { unwrapResult } from '@health/dev/transfer/unwrapResult';
 import { entities } from '@health/domain/entities/registry';
 import type { ReadingKind } from '@health/domain/readings/readingKind';
 import { ALL_DAYS } from '@health/domain/time/localDay';
 import { displayUnitsFor } from '@health/domain/units/displayUnits';
 import { NO_CHOICES } from '@health/files/import/report';
-import { fileOfBytes, type SourceFile } from '@health/files/source/sourceFile';
+import { createMemoryFile, type SourceFile } from '@health/files/source/sourceFile';
 import { listReadings } from '@health/mobile/src/data/readings/readingQueries';
 import type { CorePorts } from '@health/mobile/src/services/account/corePorts';
 import { startProfile } from '@health/mobile/src/services/profile/startProfile';
@@ -21,10 +21,10 @@ import { onTestFinished } from 'vitest';
 import { adultAnswers, openTestContext, testPorts } from './testPhone';
 
 export const createTextFile = (text: string, name = 'table.csv') =>
-  fileOfBytes(name, new TextEncoder().encode(text));
+  createMemoryFile(name, new TextEncoder().encode(text));
 
 export const openFixture = (path: string, name?: string) =>
-  fileAt(join(__dirname, '../fixtures', path), name);
+  openSourceFile(join(__dirname, '../fixtures', path), name);
 
 /** An onboarded account with the transfer service. Passing the same `corePorts` again restarts the app. */
 export async function openTransferPhone(corePorts: CorePorts = testPorts()) {

@@ -1,38 +1,42 @@
 import { type Moment, wallTimeOf } from '@health/domain/time/moment';
-import type { Found } from '@health/files/import/found';
-import { unitNamed } from '@health/files/import/vocabulary/units';
-import { Refusal } from '@health/files/source/refusal';
-import { fileAt } from '../../transfer/nodeFiles';
-import { type AnswersByTopic, readWhole } from '../../transfer/readWhole';
+import type { ParsedRecord } from '@health/files/import/parsedRecord';
+import { parseUnit } from '@health/files/import/vocabulary/units';
+import { UserFacingError } from '@health/files/source/errors';
+import { openSourceFile } from '../../transfer/nodeFiles';
+import { type AnswersByTopic, readAllRecords } from '../../transfer/readAllRecords';
 
 interface ImportCase {
   file: string;
   answers?: AnswersByTopic & { originalFileName?: string; personHeightCm?: number; personName?: string };
 }
 
-const localTimeOf = (moment: Moment): string => new Date(wallTimeOf(moment)).toISOString().slice(0, 19);
+const formatLocalTime = (moment: Moment): string => new Date(wallTimeOf(moment)).toISOString().slice(0, 19);
 
-/** Sessions and markers are not single figures, so this listing has no form for them. */
-function figuresOf(found: Found): [values: Record<string, number | undefined>, details?: object] {
-  switch (found.is) {
+/** Returns no values for sessions and markers, which the replay output cannot represent. */
+function extractValues(record: ParsedRecord): [values: Record<string, number | undefined>, details?: object] {
+  switch (record.is) {
     case 'reading':
-      return [found.values, { flags: found.flags, note: found.note }];
+      return [record.values, { flags: record.flags, note: record.note }];
     case 'figure':
-      return [{ [found.type]: found.value }];
+      return [{ [record.type]: record.value }];
     case 'heartRate':
-      return [{ hr: Math.round(found.value) }];
+      return [{ hr: Math.round(record.value) }];
     case 'steps':
       return [
-        { steps: found.value },
-        { endLocalTime: localTimeOf({ ...found, at: found.endAt }), source: found.by },
+        { steps: record.value },
+        { endLocalTime: formatLocalTime({ ...record, at: record.endAt }), source: record.by },
       ];
     case 'sleep':
       return [
-        { sleepInBedMin: found.inBedMin, sleepAsleepMin: found.asleepMin, sleepAwakenings: found.awakenings },
-        { endLocalTime: found.end && localTimeOf(found.end) },
+        {
+          sleepInBedMin: record.inBedMin,
+          sleepAsleepMin: record.asleepMin,
+          sleepAwakenings: record.awakenings,
+        },
+        { endLocalTime: record.end && formatLocalTime(record.end) },
       ];
     case 'food': {
-      const { is, at, by, row, kcal, ...details } = found;
+      const { is, at, by, row, kcal, ...details } = record;
       return [{ foodKcal: kcal }, details];
     }
     default:
@@ -40,25 +44,25 @@ function figuresOf(found: Found): [values: Record<string, number | undefined>, d
   }
 }
 
-function recordsOf(found: Found): object[] {
-  const [values, details] = figuresOf(found);
-  const { utcOffsetMin, dateOnly } = found;
+function toOutputRecords(record: ParsedRecord): object[] {
+  const [values, details] = extractValues(record);
+  const { utcOffsetMin, dateOnly } = record;
   return Object.entries(values)
     .filter(([, value]) => value !== undefined)
     .map(([type, value]) => {
-      const basis = found.is === 'reading' && type === 'musclePct' ? (found.basis ?? 'unknown') : undefined;
-      return { type, value, localTime: localTimeOf(found), utcOffsetMin, dateOnly, basis, ...details };
+      const basis = record.is === 'reading' && type === 'musclePct' ? (record.basis ?? 'unknown') : undefined;
+      return { type, value, localTime: formatLocalTime(record), utcOffsetMin, dateOnly, basis, ...details };
     });
 }
 
-/** A file's figures, read with UTC as the home zone. */
+/** Returns the values parsed from `file`, with UTC as the home zone. */
 export async function answer({ file, answers = {} }: ImportCase): Promise<object> {
   try {
-    const { found, report } = await readWhole(fileAt(file, answers.originalFileName), {
+    const { records, report } = await readAllRecords(openSourceFile(file, answers.originalFileName), {
       height: answers.personHeightCm?.toString(),
       person: answers.personName,
       ...answers,
-      weightUnit: unitNamed(answers.weightUnit ?? ''),
+      weightUnit: parseUnit(answers.weightUnit ?? ''),
     });
     const questions = report.openQuestions.map(({ topic, example, options }) => ({
       topic,
@@ -66,10 +70,10 @@ export async function answer({ file, answers = {} }: ImportCase): Promise<object
       options,
     }));
     if (questions.length > 0) return { questions };
-    if (found.length > 0) return found.flatMap(recordsOf);
+    if (records.length > 0) return records.flatMap(toOutputRecords);
     return { error: 'Nothing was found', skipped: [...report.skipped.values()].map(({ reason }) => reason) };
   } catch (error) {
-    if (error instanceof Refusal) return { error: error.message };
+    if (error instanceof UserFacingError) return { error: error.message };
     throw error;
   }
 }

@@ -6,25 +6,26 @@ export const MAX_IMPORT_NAME_LENGTH = 200;
 
 const schema = object({
   id: idField.required(),
-  /** The names of its files. */
+  /** A display name built from the imported file names. */
   name: textField(MAX_IMPORT_NAME_LENGTH).defined(),
   importedAt: instantField.required(),
   utcOffsetMin: utcOffsetField.required(),
-  /** What the preview counted: readings, nights, samples and so on. */
+  /** The number of entries shown in the preview, such as readings, nights and samples. */
   entryCount: boundedField(0, 1e12).required(),
-  /** The stored records that hold them. */
+  /** The number of stored records that contain those entries. */
   recordCount: boundedField(0, 1e12).required(),
 });
 
-/** It is synced, so that any of the user's phones can undo it. */
+/** Synced, so that any of the user's phones can undo the import. */
 export type PastImport = InferType<typeof schema>;
 
 export const pastImports: Entity<PastImport> = { name: 'imports', schema };
 
-/** An import's records sort together, so undo finds them by their ids alone. */
-export const importedId = (importId: string, serial: number): string => `${importId}:${serial.toString(36)}`;
+/** Prefixes the id with `importId`, so that undo can select an import's records by id range. */
+export const createImportedId = (importId: string, sequenceNumber: number): string =>
+  `${importId}:${sequenceNumber.toString(36)}`;
 
-export const importedIdRange = (importId: string): { from: string; until: string } => ({
+export const getImportedIdRange = (importId: string): { from: string; until: string } => ({
   from: `${importId}:`,
   until: `${importId};`,
 });

@@ -4,53 +4,53 @@ import { entitiesByName } from '@health/domain/entities/registry';
 import type { Moment } from '@health/domain/time/moment';
 import CRC32 from 'crc-32';
 import { limits } from '../source/limits';
-import { Refusal } from '../source/refusal';
-import { type Content, firstOf, decodeText } from '../source/sourceFile';
+import { UserFacingError } from '../source/errors';
+import { type Content, readFirstItem, decodeText } from '../source/sourceFile';
 
 const FORMAT = 'connected-health-tracker-backup';
 
-/** Raise it when an older app would misread a backup. Every earlier version must stay readable. */
+/** Increment when an older app would misread a backup. Every earlier version must stay readable. */
 const BACKUP_VERSION = 1;
 
-/** Some records of one entity. It is one line of a backup. */
+/** A batch of records of one entity, serialised as one line of a backup. */
 export interface RecordPage {
   entity: string;
   /** Written by a device, a detector or an import. */
   automatic?: Identified[];
-  /** Written by the user, so they outlast a resend or a new detection. */
+  /** Written by the user. These take precedence over a resend or a new detection. */
   edited?: Identified[];
-  /** Ids that must stay deleted, for the same reason. */
+  /** Tombstoned ids, which a resend or a new detection must not recreate. */
   deleted?: string[];
 }
 
-export const isBackup = (opening: string): boolean => opening.slice(0, 200).includes(`"${FORMAT}"`);
+export const isBackup = (leadingText: string): boolean => leadingText.slice(0, 200).includes(`"${FORMAT}"`);
 
-/** JSON Lines: a header, the pages, then a checksum of all that came before. */
-export async function* backupLines(
+/** Yields JSON Lines: a header, `pages`, then the CRC-32 of all preceding lines. */
+export async function* generateBackupLines(
   created: Moment,
   pages: AsyncIterable<RecordPage>,
 ): AsyncGenerator<string> {
   let checksum = 0;
-  function lineOf(value: object): string {
+  function serializeLine(value: object): string {
     const line = JSON.stringify(value);
     checksum = CRC32.str(line, checksum);
     return `${line}\n`;
   }
-  yield lineOf({ format: FORMAT, version: BACKUP_VERSION, created });
-  for await (const page of pages) yield lineOf(page);
-  yield lineOf({ checksum });
+  yield serializeLine({ format: FORMAT, version: BACKUP_VERSION, created });
+  for await (const page of pages) yield serializeLine(page);
+  yield serializeLine({ checksum });
 }
 
-async function* linesOf(content: Content): AsyncGenerator<string> {
-  let rest = '';
+async function* readLines(content: Content): AsyncGenerator<string> {
+  let remainder = '';
   for await (const text of decodeText(content)) {
     const lines = text.split(/[\r\n]/);
-    lines[0] = rest + (lines[0] ?? '');
-    rest = lines.pop() ?? '';
+    lines[0] = remainder + (lines[0] ?? '');
+    remainder = lines.pop() ?? '';
     yield* lines;
-    if (rest.length > limits.recordLength) return;
+    if (remainder.length > limits.recordLength) return;
   }
-  yield rest;
+  yield remainder;
 }
 
 interface ValidatedPage {
@@ -79,35 +79,35 @@ function validatePage({ entity, automatic = [], edited = [], deleted = [] }: Rec
 export async function* readBackup(
   content: Content,
 ): AsyncGenerator<ValidatedPage & { created: Moment; fraction: number }> {
-  const refusal = (fault: string): Refusal => new Refusal(`${content.name} ${fault}`);
-  const damaged = refusal('is incomplete or has been changed. Use another copy of the backup.');
-  const tooNew = refusal('was made by a newer version of the app. Update the app, then try again.');
-  if (!isBackup(new TextDecoder().decode(await firstOf(content.open()))))
-    throw refusal('is not a backup from this app. For other files, use “Import from another app”.');
+  const createError = (problem: string): UserFacingError => new UserFacingError(`${content.name} ${problem}`);
+  const corruptionError = createError('is incomplete or has been changed. Use another copy of the backup.');
+  const versionError = createError('was made by a newer version of the app. Update the app, then try again.');
+  if (!isBackup(new TextDecoder().decode(await readFirstItem(content.open()))))
+    throw createError('is not a backup from this app. For other files, use “Import from another app”.');
 
   let created: Moment | undefined;
-  const seen = { checksum: 0, length: 0, ended: false };
-  for await (const untrimmed of linesOf(content)) {
+  const readState = { checksum: 0, length: 0, ended: false };
+  for await (const untrimmed of readLines(content)) {
     const line = untrimmed.trim();
     if (!line) continue;
     let value: RecordPage & { version?: number; created?: Moment; checksum?: number };
     try {
       value = { ...(JSON.parse(line) as RecordPage) };
     } catch {
-      throw damaged;
+      throw corruptionError;
     }
-    seen.ended = created !== undefined && value.checksum === seen.checksum;
-    seen.checksum = CRC32.str(line, seen.checksum);
-    seen.length += line.length;
+    readState.ended = created !== undefined && value.checksum === readState.checksum;
+    readState.checksum = CRC32.str(line, readState.checksum);
+    readState.length += line.length;
     if (!created) {
-      if (Number(value.version) > BACKUP_VERSION) throw tooNew;
-      if (!Number.isFinite(value.created?.at)) throw damaged;
+      if (Number(value.version) > BACKUP_VERSION) throw versionError;
+      if (!Number.isFinite(value.created?.at)) throw corruptionError;
       created = value.created;
     } else if (value.checksum === undefined) {
       const { automatic = [], edited = [], deleted = [] } = value;
-      if (![automatic, edited, deleted].every(Array.isArray)) throw damaged;
-      yield { ...validatePage(value), created, fraction: seen.length / content.size };
+      if (![automatic, edited, deleted].every(Array.isArray)) throw corruptionError;
+      yield { ...validatePage(value), created, fraction: readState.length / content.size };
     }
   }
-  if (!seen.ended) throw damaged;
+  if (!readState.ended) throw corruptionError;
 }

@@ -1,10 +1,10 @@
 import { type MetricId, metrics } from '@health/domain/metrics/catalogue';
 import { allReadingMetrics } from '@health/domain/readings/readingKind';
 import { type DisplayUnits, plainUnit } from '@health/domain/units/displayUnits';
-import type { Nutrient } from '../import/found';
-import { nutrients, unitOfNutrient } from '../import/records/recordsOfRow';
+import type { Nutrient } from '../import/parsedRecord';
+import { nutrients, getNutrientUnit } from '../import/records/parseRow';
 import { roles } from '../import/vocabulary/roles';
-import { type CsvColumn, type CsvWriter, csvWriter } from './csvWriter';
+import { type CsvColumn, type CsvWriter, createCsvWriter } from './csvWriter';
 
 type TimeKey = 'date' | 'time' | 'offset';
 type FoodKey = 'food' | 'meal' | 'grams' | Nutrient;
@@ -29,30 +29,30 @@ const timeColumns = {
   offset: { heading: 'UTC offset' },
 };
 
-const columnsOf = <Key extends string>(
+const createColumns = <Key extends string>(
   keys: readonly Key[],
-  columnOf: (key: Key) => CsvColumn,
+  createColumn: (key: Key) => CsvColumn,
 ): Record<Key, CsvColumn> =>
-  Object.fromEntries(keys.map((key) => [key, columnOf(key)])) as Record<Key, CsvColumn>;
+  Object.fromEntries(keys.map((key) => [key, createColumn(key)])) as Record<Key, CsvColumn>;
 
-/** One table for every kind of record, in the user's units. The importer reads it as it does any other. */
-export function recordsCsv(units: DisplayUnits): CsvWriter<RecordKey> {
-  const metricColumn = (metric: MetricId): CsvColumn => ({
+/** Writes every record kind to one table in `units`. The generic CSV importer can parse the output. */
+export function createRecordsCsvWriter(units: DisplayUnits): CsvWriter<RecordKey> {
+  const createMetricColumn = (metric: MetricId): CsvColumn => ({
     heading: metrics[metric].label,
     unit: metric === 'steps' ? undefined : units.of(metric),
   });
   const sleepMetrics = ['asleepMin', 'inBedMin', 'efficiencyPct', 'awakenings'] as const;
-  return csvWriter<RecordKey>({
+  return createCsvWriter<RecordKey>({
     record: { heading: 'Record' },
     ...timeColumns,
-    ...columnsOf([...allReadingMetrics, ...dayMetrics, 'hr', ...sleepMetrics], metricColumn),
+    ...createColumns([...allReadingMetrics, ...dayMetrics, 'hr', ...sleepMetrics], createMetricColumn),
     food: { heading: 'Food' },
     meal: { heading: 'Meal' },
     grams: { heading: 'Amount eaten', unit: plainUnit('g') },
-    intakeKcal: metricColumn('intakeKcal'),
-    ...columnsOf(nutrients, (nutrient) => ({
+    intakeKcal: createMetricColumn('intakeKcal'),
+    ...createColumns(nutrients, (nutrient) => ({
       heading: roles[nutrient].label,
-      unit: plainUnit(unitOfNutrient(nutrient)),
+      unit: plainUnit(getNutrientUnit(nutrient)),
     })),
     activity: { heading: 'Activity' },
     durationS: { heading: 'Duration', unit: plainUnit('s') },
@@ -68,8 +68,8 @@ export function recordsCsv(units: DisplayUnits): CsvWriter<RecordKey> {
   });
 }
 
-export const samplesCsv = (): CsvWriter<SampleKey> =>
-  csvWriter({
+export const createSamplesCsvWriter = (): CsvWriter<SampleKey> =>
+  createCsvWriter({
     ...timeColumns,
     hr: { heading: 'Heart rate', unit: plainUnit('bpm') },
     steps: { heading: 'Steps' },

@@ -18,7 +18,7 @@ import type { SleepNight } from '@health/domain/sleep/sleepNight';
 import { MINUTE_MS } from '@health/domain/time/durations';
 import { type Moment, wallTimeOf } from '@health/domain/time/moment';
 import type { Sample } from '@health/domain/wearables/sample';
-import { wordsOf } from '../import/vocabulary/spelling';
+import { splitWords } from '../import/vocabulary/spelling';
 import type { RecordKey, SampleKey } from './csvColumns';
 import type { CsvRow } from './csvWriter';
 
@@ -44,13 +44,13 @@ function formatTimeCells(moment: Moment, dateOnly = false): { date: string; time
 
 const formatEndCell = (moment: Moment): string => Object.values(formatTimeCells(moment)).join(' ');
 
-export const inTimeOrder = <Row extends CsvRow<'date' | 'time'>>(rows: Row[]): Row[] =>
+export const sortRowsByTime = <Row extends CsvRow<'date' | 'time'>>(rows: Row[]): Row[] =>
   rows
     .map((row) => ({ row, key: `${row.date} ${row.time ?? ''}` }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ row }) => row);
 
-export const readingRow = (reading: Reading): RecordRow => ({
+export const createReadingRow = (reading: Reading): RecordRow => ({
   record: titleOf(reading.kind),
   ...formatTimeCells(momentTaken(reading), reading.dateOnly),
   ...reading.values,
@@ -59,21 +59,21 @@ export const readingRow = (reading: Reading): RecordRow => ({
   note: reading.note,
 });
 
-export const figureRow = (measurement: Measurement): RecordRow => ({
+export const createMeasurementRow = (measurement: Measurement): RecordRow => ({
   record: titleOf(measurement.type),
   ...formatTimeCells(momentTaken(measurement), measurement.dateOnly),
   [measurement.type]: measurement.value,
   source: sourceLabels[measurement.source],
 });
 
-export const dayRows = (rollups: readonly Rollup[]): RecordRow[] =>
-  [...groupBy(rollups, ({ start }) => start)].map(([date, figures]) => ({
+export const createDayRows = (rollups: readonly Rollup[]): RecordRow[] =>
+  [...groupBy(rollups, ({ start }) => start)].map(([date, dayRollups]) => ({
     record: 'Day',
     date,
-    ...Object.fromEntries(figures.map(({ metric, last }) => [metric, last])),
+    ...Object.fromEntries(dayRollups.map(({ metric, last }) => [metric, last])),
   }));
 
-export function sleepRow(night: SleepNight): RecordRow {
+export function createSleepRow(night: SleepNight): RecordRow {
   const { startAt, endAt, utcOffsetMin = 0, startUtcOffsetMin = utcOffsetMin } = night;
   const row = { ...night, record: 'Sleep', source: sourceLabels[night.importId ? 'import' : 'watch'] };
   if (startAt === undefined || endAt === undefined) return row;
@@ -84,7 +84,7 @@ export function sleepRow(night: SleepNight): RecordRow {
   };
 }
 
-export const foodRow = (entry: FoodEntry): RecordRow => ({
+export const createFoodRow = (entry: FoodEntry): RecordRow => ({
   ...entry,
   record: 'Food',
   ...formatTimeCells(momentEaten(entry)),
@@ -94,7 +94,7 @@ export const foodRow = (entry: FoodEntry): RecordRow => ({
   source: sourceLabels[entry.source],
 });
 
-export const sessionRow = (session: ActivitySession): RecordRow => ({
+export const createSessionRow = (session: ActivitySession): RecordRow => ({
   ...session,
   record: 'Activity',
   ...formatTimeCells(momentStarted(session)),
@@ -109,13 +109,13 @@ export const sessionRow = (session: ActivitySession): RecordRow => ({
     : undefined,
 });
 
-export const markerRow = ({ day, label }: Marker): RecordRow => ({
+export const createMarkerRow = ({ day, label }: Marker): RecordRow => ({
   record: 'Marker',
   date: day,
   marker: label,
 });
 
-const inWords = (name: string): string => wordsOf(name).join(' ');
+const formatIdentifier = (name: string): string => splitWords(name).join(' ');
 
 // Ids mean nothing in a spreadsheet, and a consent code unlocks a device's stored readings.
 const OMITTED_FIELD = /^id$|Id$|^consentCode$/;
@@ -126,7 +126,7 @@ function formatDetails(value: unknown, name = ''): string {
   if (typeof value !== 'object' || value === null) return String(value);
   return Object.entries(value)
     .filter(([key]) => !OMITTED_FIELD.test(key))
-    .map(([key, field]) => `${inWords(key)}: ${formatDetails(field, key)}`)
+    .map(([key, field]) => `${formatIdentifier(key)}: ${formatDetails(field, key)}`)
     .join('; ');
 }
 
@@ -135,7 +135,7 @@ export function createDetailsRow({ name }: Entity, value: Identified): RecordRow
   // Other entities name the unit in each field, as in `weightKg`.
   const fields = name === goals.name ? { ...value, unit: metrics[(value as Goal).metric].unit } : value;
   return {
-    record: inWords(name).replace(
+    record: formatIdentifier(name).replace(
       /^(.)(.*)s$/,
       (_, first: string, rest: string) => first.toUpperCase() + rest,
     ),
@@ -143,8 +143,11 @@ export function createDetailsRow({ name }: Entity, value: Identified): RecordRow
   };
 }
 
-export const sampleRows = (steps: readonly Sample[], heartRates: readonly Sample[]): CsvRow<SampleKey>[] =>
-  inTimeOrder([
+export const createSampleRows = (
+  steps: readonly Sample[],
+  heartRates: readonly Sample[],
+): CsvRow<SampleKey>[] =>
+  sortRowsByTime([
     ...heartRates.map((sample) => ({ ...formatTimeCells(sample), hr: sample.value })),
     ...steps
       .filter(({ value }) => value > 0)

@@ -19,7 +19,7 @@ export interface Question {
   id: string;
   topic: Topic;
   file: string;
-  /** A cell or heading that shows the doubt. */
+  /** A cell or heading that demonstrates the ambiguity. */
   example: string;
   options: readonly string[];
   answer: string | undefined;
@@ -44,13 +44,13 @@ export interface Skipped {
   id: string;
   file: string;
   reason: string;
-  /** What was left out: a whole file, a whole row, or one value of a row that was kept. */
+  /** The scope that was skipped: a file, a row, or one value of an imported row. */
   extent: 'file' | 'row' | 'value';
   count: number;
   rows: number[];
 }
 
-/** What the user has said so far, by the ids of questions and columns. */
+/** The user's answers keyed by question id, and role overrides keyed by column id. */
 export interface Choices {
   answers: Partial<Record<string, string>>;
   roles: Partial<Record<string, Role>>;
@@ -59,14 +59,14 @@ export interface Choices {
 export const NO_CHOICES: Choices = { answers: {}, roles: {} };
 
 const MAX_REASONS = 2000;
-const MAX_ROWS_A_REASON = 100;
+const MAX_ROWS_PER_REASON = 100;
 
-/** Everything about a reading of files but the records. While a question is open, those must be thrown away. */
+/** Collects the questions, tables and skipped rows of an import. Discard the records while a question is open. */
 export class Report {
   readonly questions = new Map<string, Question>();
   readonly tables = new Map<string, TableSummary>();
   readonly skipped = new Map<string, Skipped>();
-  /** Some time was placed by the home zone, because its file names none. */
+  /** True if any time without a zone was resolved in `homeZone`. */
   usedHomeZone = false;
 
   skip(file: string, extent: Skipped['extent'], reason: string, row?: number): void {
@@ -76,7 +76,7 @@ export class Report {
     const skipped = this.skipped.get(group.id) ?? { ...group, extent, count: 0, rows: [] };
     this.skipped.set(group.id, skipped);
     skipped.count += 1;
-    if (row !== undefined && skipped.rows.length < MAX_ROWS_A_REASON) skipped.rows.push(row);
+    if (row !== undefined && skipped.rows.length < MAX_ROWS_PER_REASON) skipped.rows.push(row);
   }
 
   get openQuestions(): Question[] {
@@ -86,9 +86,9 @@ export class Report {
 
 export interface ReadContext {
   choices: Choices;
-  /** Where the user was, for times that do not say. */
+  /** The zone for times that have none. */
   homeZone: Zone;
-  /** A record from over a day later is a mistake. */
+  /** Records dated more than a day after this instant are rejected. */
   now: number;
   report: Report;
 }

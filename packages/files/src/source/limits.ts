@@ -1,19 +1,19 @@
 export const MB = 2 ** 20;
 export const GB = 2 ** 30;
 
-/** Each lies well above ten years of Apple Health or Fitbit data. */
+/** Each limit is well above the size of ten years of Apple Health or Fitbit data. */
 export const limits = {
   fileBytes: 16 * GB,
   unpackedBytes: 32 * GB,
-  /** Health exports shrink about 25 times. */
-  packingRatio: 250,
+  /** Health exports have a compression ratio of about 25. */
+  compressionRatio: 250,
   archiveEntries: 200_000,
   archiveDepth: 3,
   /** An archive or workbook inside an archive is opened in memory. */
   innerArchiveBytes: 128 * MB,
-  /** Of JSON values and XML elements. */
+  /** The maximum depth of JSON values and XML elements. */
   nesting: 32,
-  /** Of one row, JSON record, XML tag or backup line. */
+  /** The maximum length of one row, JSON record, XML tag or backup line. */
   recordLength: 16 * MB,
   columns: 2000,
 };

@@ -1,39 +1,39 @@
-/** A file that the user chose. It is read in pieces, never whole. */
+/** A user-selected file with random access, read in chunks. */
 export interface SourceFile {
   name: string;
   size: number;
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
-/** A loose file or a member of an archive. It can be read from its start any number of times. */
+/** A standalone file or an archive member. Each `open` call returns a new stream from offset 0. */
 export interface Content {
   name: string;
   size: number;
   open(): AsyncIterable<Uint8Array>;
 }
 
-const PIECE_BYTES = 128 * 1024;
+const CHUNK_BYTES = 128 * 1024;
 
-export const fileOfBytes = (name: string, bytes: Uint8Array): SourceFile => ({
+export const createMemoryFile = (name: string, bytes: Uint8Array): SourceFile => ({
   name,
   size: bytes.length,
   read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
 });
 
-export async function* piecesOf(
+export async function* readChunks(
   file: SourceFile,
   from = 0,
   until = file.size,
-  pieceBytes = PIECE_BYTES,
+  chunkBytes = CHUNK_BYTES,
 ): AsyncGenerator<Uint8Array> {
-  for (let offset = from; offset < until; offset += pieceBytes)
-    yield await file.read(offset, Math.min(pieceBytes, until - offset));
+  for (let offset = from; offset < until; offset += chunkBytes)
+    yield await file.read(offset, Math.min(chunkBytes, until - offset));
 }
 
-export const contentOf = (file: SourceFile): Content => ({
+export const toContent = (file: SourceFile): Content => ({
   name: file.name,
   size: file.size,
-  open: () => piecesOf(file),
+  open: () => readChunks(file),
 });
 
 /** Decodes `content` as UTF-8. Each invalid byte sequence becomes U+FFFD. */
@@ -49,7 +49,7 @@ export const hasDecodingError = (text: string): boolean => text.includes('\uFFFD
 export const describeEncodingError = (fileName: string): string =>
   `${fileName} is not UTF-8 text. If it is a spreadsheet, save it as “CSV UTF-8” or as an Excel workbook (.xlsx).`;
 
-export async function firstOf<Item>(items: AsyncIterable<Item>): Promise<Item | undefined> {
+export async function readFirstItem<Item>(items: AsyncIterable<Item>): Promise<Item | undefined> {
   for await (const item of items) return item;
   return undefined;
 }

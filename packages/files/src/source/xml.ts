@@ -1,6 +1,6 @@
 import { SaxesParser } from 'saxes';
 import { limits } from './limits';
-import { FinalRefusal } from './refusal';
+import { FatalImportError } from './errors';
 import { type Content, decodeText } from './sourceFile';
 
 export type Attributes = Partial<Record<string, string>>;
@@ -15,18 +15,18 @@ interface XmlHandlers {
 const stripPrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
 /**
- * Calls the handlers for `root` and everything in it, and pauses after each piece of the file.
- * What comes before `root` is passed over: some real DTDs are malformed, and no entity is ever expanded.
+ * Calls `handlers` for `root` and its descendants, and yields after each chunk. Skips the prolog, because
+ * some real DTDs are malformed. Entities declared there are never expanded.
  */
 export async function* walkXml(content: Content, root: string, handlers: XmlHandlers): AsyncGenerator<void> {
   const parser = new SaxesParser();
-  const state = { depth: 0, started: false, closed: false, linesBefore: 0, sinceTag: 0 };
-  // Real exports repeat attributes and hold control characters. The parser carries on past both.
+  const state = { depth: 0, started: false, closed: false, linesBefore: 0, lengthSinceTag: 0 };
+  // Real exports contain duplicate attributes and control characters. The parser recovers from both.
   parser.on('error', () => undefined);
   parser.on('opentag', ({ name, attributes }) => {
-    state.sinceTag = 0;
+    state.lengthSinceTag = 0;
     if (++state.depth > limits.nesting)
-      throw new FinalRefusal(`${content.name} is nested more than ${limits.nesting} levels deep.`);
+      throw new FatalImportError(`${content.name} is nested more than ${limits.nesting} levels deep.`);
     state.closed = false;
     handlers.open(stripPrefix(name), attributes, state.linesBefore + parser.line);
   });
@@ -39,7 +39,7 @@ export async function* walkXml(content: Content, root: string, handlers: XmlHand
 
   let prolog = '';
   for await (const text of decodeText(content)) {
-    state.sinceTag += text.length;
+    state.lengthSinceTag += text.length;
     if (state.started) parser.write(text);
     else {
       prolog += text;
@@ -50,8 +50,8 @@ export async function* walkXml(content: Content, root: string, handlers: XmlHand
         parser.write(prolog.slice(start));
       }
     }
-    if (state.sinceTag > limits.recordLength) break;
+    if (state.lengthSinceTag > limits.recordLength) break;
     yield;
   }
-  if (!state.closed) throw new FinalRefusal(`${content.name} is damaged or cut short. Export it again.`);
+  if (!state.closed) throw new FatalImportError(`${content.name} is damaged or cut short. Export it again.`);
 }

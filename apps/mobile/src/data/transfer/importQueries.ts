@@ -9,11 +9,11 @@ import { sleepNights } from '@health/domain/sleep/sleepNight';
 import { DAY_MS, MINUTE_MS } from '@health/domain/time/durations';
 import { dayOfWallTime, type LocalDay, localDayOf } from '@health/domain/time/localDay';
 import { wallTimeOf } from '@health/domain/time/moment';
-import { importedIdRange, type PastImport, pastImports } from '@health/domain/transfer/pastImport';
+import { getImportedIdRange, type PastImport, pastImports } from '@health/domain/transfer/pastImport';
 import { joinSpans, type Sample, type Stream } from '@health/domain/wearables/sample';
 import { sampleChunks } from '@health/domain/wearables/sampleChunk';
-import { type Found, only } from '@health/files/import/found';
-import type { Held } from '@health/files/import/plan/planRecords';
+import { type ParsedRecord, filterByKind } from '@health/files/import/parsedRecord';
+import type { ExistingRecords } from '@health/files/import/plan/planRecords';
 import { Q } from '@nozbe/watermelondb';
 import { listFoodEntriesOn } from '../food/entryQueries';
 import { listMeasurementsOn } from '../readings/readingQueries';
@@ -23,13 +23,13 @@ import { inRange } from '../store/clauses';
 import type { Reader } from '../store/store';
 import { listSamples } from '../wearables/sampleQueries';
 
-const RECORDS_A_TURN = 500;
+const UNDO_BATCH_SIZE = 500;
 
 /** Newest first. */
 export const listPastImports = async (reader: Reader): Promise<PastImport[]> =>
   (await reader.list(pastImports)).sort((a, b) => b.importedAt - a.importedAt);
 
-/** Leaves the values on disk, where they can be large. */
+/** Selects only the ids of `table`, because its row bodies can be large. */
 export const listIds = async (reader: Reader, table: Table): Promise<string[]> =>
   (
     await reader.list(
@@ -38,20 +38,25 @@ export const listIds = async (reader: Reader, table: Table): Promise<string[]> =
     )
   ).map(({ id }) => id);
 
-/** The live records that any of these findings could be a duplicate of. */
-export async function getHeldAround(reader: Reader, found: readonly Found[]): Promise<Held> {
-  function around<Value>(
-    kinds: Found['is'][],
-    list: (days: LocalDay[]) => Promise<Value[]>,
+/** Returns the stored records that are duplicate candidates for `records`. */
+export async function getExistingRecords(
+  reader: Reader,
+  records: readonly ParsedRecord[],
+): Promise<ExistingRecords> {
+  function listOnAdjacentDays<Value>(
+    kinds: ParsedRecord['is'][],
+    listOnDays: (days: LocalDay[]) => Promise<Value[]>,
   ): Promise<Value[]> {
     const days = new Set<number>();
-    for (const item of found)
+    for (const item of records)
       if (kinds.includes(item.is))
         for (const shift of [-1, 0, 1]) days.add(Math.floor(wallTimeOf(item) / DAY_MS) + shift);
-    return days.size > 0 ? list([...days].map((day) => dayOfWallTime(day * DAY_MS))) : Promise.resolve([]);
+    return days.size > 0
+      ? listOnDays([...days].map((day) => dayOfWallTime(day * DAY_MS)))
+      : Promise.resolve([]);
   }
 
-  async function samplesAround(
+  async function listNearbySamples(
     stream: Stream,
     items: readonly { at: number; endAt?: number }[],
   ): Promise<Sample[]> {
@@ -65,42 +70,48 @@ export async function getHeldAround(reader: Reader, found: readonly Found[]): Pr
   }
 
   return {
-    measurements: await around(['reading', 'figure'], (days) => listMeasurementsOn(reader, metricIds, days)),
-    dayFigures: await reader.getMany(
-      rollups,
-      only('figure', found).map((figure) => rollupId(figure.type, 'day', localDayOf(figure))),
+    measurements: await listOnAdjacentDays(['reading', 'figure'], (days) =>
+      listMeasurementsOn(reader, metricIds, days),
     ),
-    nights: await around(['sleep'], (days) => listSleepOn(reader, days)),
-    food: await around(['food'], (days) => listFoodEntriesOn(reader, days)),
-    sessions: await around(['session'], (days) =>
+    dayRollups: await reader.getMany(
+      rollups,
+      filterByKind('figure', records).map((figure) => rollupId(figure.type, 'day', localDayOf(figure))),
+    ),
+    nights: await listOnAdjacentDays(['sleep'], (days) => listSleepOn(reader, days)),
+    food: await listOnAdjacentDays(['food'], (days) => listFoodEntriesOn(reader, days)),
+    sessions: await listOnAdjacentDays(['session'], (days) =>
       reader.list(activitySessions, Q.where('day', Q.oneOf(days))),
     ),
-    markers: await around(['marker'], (days) => reader.list(markers, Q.where('day', Q.oneOf(days)))),
-    steps: await samplesAround('steps', only('steps', found)),
-    heartRates: await samplesAround('hr', only('heartRate', found)),
+    markers: await listOnAdjacentDays(['marker'], (days) =>
+      reader.list(markers, Q.where('day', Q.oneOf(days))),
+    ),
+    steps: await listNearbySamples('steps', filterByKind('steps', records)),
+    heartRates: await listNearbySamples('hr', filterByKind('heartRate', records)),
   };
 }
 
-/** Some of what is left of an import, or nothing once all of it is gone. */
-export async function findImported(
+/** Returns the next batch of records from `importId`, or undefined if none remain. */
+export async function findImportedBatch(
   reader: Reader,
   importId: string,
 ): Promise<[Entity, Identified[]] | undefined> {
-  const own = [inRange('id', importedIdRange(importId)), Q.take(RECORDS_A_TURN)];
-  const measured = await reader.list(measurements, ...own);
-  if (measured.length > 0) {
-    // A value that the user added to an imported reading has an id of its own, and goes with its reading.
-    const readings = new Set(measured.map(({ pairId }) => pairId));
-    const onThoseDays = await listMeasurementsOn(reader, metricIds, [...new Set(measured.map(dayTaken))]);
-    const added = onThoseDays.filter(
-      ({ id, pairId }) => pairId && readings.has(pairId) && !id.startsWith(pairId),
+  const batchClauses = [inRange('id', getImportedIdRange(importId)), Q.take(UNDO_BATCH_SIZE)];
+  const importedMeasurements = await reader.list(measurements, ...batchClauses);
+  if (importedMeasurements.length > 0) {
+    // Measurements that the user added to an imported reading are outside the id range, so match them by `pairId`.
+    const readingIds = new Set(importedMeasurements.map(({ pairId }) => pairId));
+    const sameDayMeasurements = await listMeasurementsOn(reader, metricIds, [
+      ...new Set(importedMeasurements.map(dayTaken)),
+    ]);
+    const added = sameDayMeasurements.filter(
+      ({ id, pairId }) => pairId && readingIds.has(pairId) && !id.startsWith(pairId),
     );
-    return [measurements, [...measured, ...added]];
+    return [measurements, [...importedMeasurements, ...added]];
   }
   for (const entity of [foodEntries, sleepNights, activitySessions, markers] as Entity[]) {
-    const values = await reader.list(entity, ...own);
+    const values = await reader.list(entity, ...batchClauses);
     if (values.length > 0) return [entity, values];
   }
-  const chunks = await reader.list(sampleChunks, Q.where('sourceId', importId), Q.take(RECORDS_A_TURN / 5));
+  const chunks = await reader.list(sampleChunks, Q.where('sourceId', importId), Q.take(UNDO_BATCH_SIZE / 5));
   return chunks.length > 0 ? [sampleChunks, chunks] : undefined;
 }

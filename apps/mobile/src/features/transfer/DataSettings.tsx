@@ -26,21 +26,21 @@ export function DataSettings(): ReactNode {
           icon="table-arrow-right"
           title="Export as CSV"
           subtitle="Every record, for a spreadsheet"
-          work={(watcher) => transfer.exportRecords(formats.units, watcher)}
+          job={(jobOptions) => transfer.exportRecords(formats.units, jobOptions)}
         />
         {sampled && (
           <ExportRow
             icon="heart-pulse"
             title="Export heart rate and steps"
             subtitle="Minute by minute, as CSV"
-            work={transfer.exportSamples}
+            job={transfer.exportSamples}
           />
         )}
         <ExportRow
           icon="content-save-outline"
           title="Make a backup"
           subtitle="Everything, in one file to keep"
-          work={transfer.backUp}
+          job={transfer.backUp}
         />
         <ListRow
           icon="backup-restore"

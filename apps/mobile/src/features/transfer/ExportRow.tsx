@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Outcome, Watcher } from '../../services/transfer/jobs';
+import type { JobResult, JobOptions } from '../../services/transfer/jobs';
 import type { IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { JobProgress } from './JobProgress';
@@ -9,14 +9,14 @@ interface Props {
   icon: IconName;
   title: string;
   subtitle: string;
-  work: (watcher: Watcher) => Outcome<void>;
+  job: (jobOptions: JobOptions) => JobResult<void>;
 }
 
-/** Progress shows in the row itself: iOS would close the share sheet along with a sheet of ours. */
-export function ExportRow({ work, ...row }: Props): ReactNode {
-  const { progress, refusal, run, cancel } = useJob();
+/** Renders progress inline, because dismissing an app modal on iOS also dismisses the share sheet. */
+export function ExportRow({ job, ...row }: Props): ReactNode {
+  const { progress, errorMessage, run, cancel } = useJob();
   if (!progress)
-    return <ListRow {...row} subtitle={refusal ?? row.subtitle} onPress={() => run('writing', work)} />;
+    return <ListRow {...row} subtitle={errorMessage ?? row.subtitle} onPress={() => run('writing', job)} />;
   return (
     <ListRow icon={row.icon} title={row.title}>
       <JobProgress progress={progress} onCancel={cancel} />

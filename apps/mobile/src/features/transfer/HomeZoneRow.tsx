@@ -6,7 +6,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { OptionList } from './OptionList';
 
-// Hermes cannot list its zones, so this is one city for each set of clock rules that many people live by.
+// Hermes cannot enumerate time zones, so this lists one city per widely used offset and DST rule.
 const citiesByRegion = {
   Africa: 'Abidjan Cairo Casablanca Johannesburg Lagos Nairobi',
   America: `Anchorage Bogota Caracas Chicago Denver Halifax Los_Angeles Mexico_City New_York Phoenix Santiago
@@ -31,11 +31,11 @@ interface Props {
 }
 
 export function HomeZoneRow({ zone, onChange }: Props): ReactNode {
-  const [choosing, setChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function choose(chosen: string | undefined): void {
-    setChoosing(false);
-    if (chosen !== zone) onChange(chosen);
+  function selectZone(selectedZone: string | undefined): void {
+    setIsPickerOpen(false);
+    if (selectedZone !== zone) onChange(selectedZone);
   }
 
   return (
@@ -45,16 +45,16 @@ export function HomeZoneRow({ zone, onChange }: Props): ReactNode {
           icon="earth"
           title="Time zone of these readings"
           subtitle={choices.find(({ value }) => value === zone)?.label}
-          onPress={() => setChoosing(true)}
+          onPress={() => setIsPickerOpen(true)}
         />
       </ListGroup>
-      {choosing && (
-        <Sheet title="Where were they taken?" onClose={() => setChoosing(false)}>
+      {isPickerOpen && (
+        <Sheet title="Where were they taken?" onClose={() => setIsPickerOpen(false)}>
           <Text color="muted">
             The file does not say. Choose a city that keeps the same time as your home did.
           </Text>
           <Card>
-            <OptionList label="Time zone" choices={choices} value={zone} onChange={choose} />
+            <OptionList label="Time zone" choices={choices} value={zone} onChange={selectZone} />
           </Card>
         </Sheet>
       )}

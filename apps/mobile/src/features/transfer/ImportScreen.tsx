@@ -11,19 +11,19 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { useAccount, useUser } from '../shell/contexts';
 import type { ScreenProps } from '../shell/navigation';
-import { ImportFindings } from './ImportFindings';
+import { ImportSummary } from './ImportSummary';
 import { JobProgress } from './JobProgress';
 import { PastImports } from './PastImports';
 import { useDiscardOnLeave, useJob } from './useJob';
-import { counted } from './wording';
+import { formatCount } from './wording';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   const { transfer, ports } = useAccount();
   const { formats } = useUser();
   const { confirm, toast } = useFeedback();
-  const { progress, refusal, run, cancel } = useJob();
+  const { progress, errorMessage, run, cancel } = useJob();
   const [preview, setPreview] = useState<ImportPreview>();
-  const [landed, setLanded] = useState<PastImport>();
+  const [completedImport, setCompletedImport] = useState<PastImport>();
   useDiscardOnLeave();
 
   // Leaving the screen cancels the job, which may have run for minutes.
@@ -37,60 +37,67 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
-  const entries = (count: number): string => counted(formats, count, 'entry', 'entries');
+  const formatEntryCount = (count: number): string => formatCount(formats, count, 'entry', 'entries');
 
-  async function read(request: ImportRequest): Promise<void> {
-    setLanded(undefined);
-    // The choice shows at once, and a further one starts the reading again.
-    setPreview((shown) => (shown?.request.files === request.files ? { ...shown, request } : undefined));
-    const outcome = await run('reading', (watcher) => transfer.previewImport(request, watcher));
-    setPreview((shown) => (shown && shown.request !== request ? shown : outcome?.value));
+  async function loadPreview(request: ImportRequest): Promise<void> {
+    setCompletedImport(undefined);
+    // Shows `request` immediately. A later request cancels this job and starts another.
+    setPreview((current) => (current?.request.files === request.files ? { ...current, request } : undefined));
+    const result = await run('reading', (jobOptions) => transfer.previewImport(request, jobOptions));
+    setPreview((current) => (current && current.request !== request ? current : result?.value));
   }
 
   async function chooseFiles(): Promise<void> {
     const files = await ports.fileExchange.pick({ multiple: true });
-    if (files.length > 0) await read({ files, ...NO_CHOICES });
+    if (files.length > 0) await loadPreview({ files, ...NO_CHOICES });
   }
 
-  async function land(agreed: ImportPreview): Promise<void> {
-    const outcome = await run('importing', (watcher) => transfer.confirmImport(agreed, watcher));
+  async function commitImport(confirmedPreview: ImportPreview): Promise<void> {
+    const result = await run('importing', (jobOptions) =>
+      transfer.confirmImport(confirmedPreview, jobOptions),
+    );
     setPreview(undefined);
-    setLanded(outcome?.value);
+    setCompletedImport(result?.value);
   }
 
-  async function undo({ id, name, entryCount }: PastImport): Promise<void> {
-    const agreed = await confirm({
+  async function undoImport({ id, name, entryCount }: PastImport): Promise<void> {
+    const isConfirmed = await confirm({
       title: 'Undo this import?',
-      message: `This removes the ${entries(entryCount)} from ${name}, with any changes that you made to them. You can import the file again.`,
+      message: `This removes the ${formatEntryCount(entryCount)} from ${name}, with any changes that you made to them. You can import the file again.`,
       confirmLabel: 'Undo import',
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    if (!agreed) return;
-    setLanded(undefined);
-    if (await run('undoing', (watcher) => transfer.undoImport(id, watcher))) toast('Import undone');
+    if (!isConfirmed) return;
+    setCompletedImport(undefined);
+    if (await run('undoing', (jobOptions) => transfer.undoImport(id, jobOptions))) toast('Import undone');
   }
 
-  function mainAction(): ReactNode {
+  function renderMainAction(): ReactNode {
     if (progress) return <JobProgress progress={progress} onCancel={cancel} />;
-    if (landed)
+    if (completedImport)
       return (
         <Button label="Go to dashboard" onPress={() => navigation.popTo('Tabs', { screen: 'Dashboard' })} />
       );
     if (preview?.report.openQuestions.length)
       return <Button label="Answer to continue" disabled onPress={() => undefined} />;
-    if (preview?.tally.added)
-      return <Button label={`Import ${entries(preview.tally.added)}`} onPress={() => land(preview)} />;
+    if (preview?.stats.added)
+      return (
+        <Button
+          label={`Import ${formatEntryCount(preview.stats.added)}`}
+          onPress={() => commitImport(preview)}
+        />
+      );
     return <Button label="Choose files" icon="folder-open-outline" onPress={chooseFiles} />;
   }
 
   if (preview)
     return (
-      <Screen key="preview" footer={mainAction()}>
-        <ImportFindings
+      <Screen key="preview" footer={renderMainAction()}>
+        <ImportSummary
           preview={preview}
           onChange={(changes) =>
-            progress?.stage !== 'importing' && void read({ ...preview.request, ...changes })
+            progress?.stage !== 'importing' && void loadPreview({ ...preview.request, ...changes })
           }
         />
         {!progress && <Button label="Start again" variant="quiet" onPress={() => setPreview(undefined)} />}
@@ -98,12 +105,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     );
 
   return (
-    <Screen footer={mainAction()}>
-      {refusal ? <Notice kind="problem" title="Nothing was imported" message={refusal} /> : null}
-      {landed ? (
+    <Screen footer={renderMainAction()}>
+      {errorMessage ? <Notice kind="problem" title="Nothing was imported" message={errorMessage} /> : null}
+      {completedImport ? (
         <EmptyState
           icon="check"
-          title={`${entries(landed.entryCount)} imported`}
+          title={`${formatEntryCount(completedImport.entryCount)} imported`}
           message="They are in your lists and charts. You can undo this import here at any time."
         >
           <Button label="Import more files" variant="secondary" onPress={chooseFiles} />
@@ -115,7 +122,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
           message="Export your data from Withings, Omron, Apple Health, Fitbit, Garmin or another app, and choose the file just as it came. Your own spreadsheet works too. You will see what was found before anything is saved."
         />
       )}
-      <PastImports disabled={progress !== undefined} onUndo={undo} />
+      <PastImports disabled={progress !== undefined} onUndo={undoImport} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { ListRow } from '../../ui/ListRow';
 import { useUser } from '../shell/contexts';
 import { useLive } from '../shell/useLive';
 import { ShortList } from './ShortList';
-import { counted } from './wording';
+import { formatCount } from './wording';
 
 interface Props {
   disabled: boolean;
@@ -23,7 +23,7 @@ export function PastImports({ disabled, onUndo }: Props): ReactNode {
         <ListRow
           title={item.name}
           subtitle={[
-            counted(formats, item.entryCount, 'entry', 'entries'),
+            formatCount(formats, item.entryCount, 'entry', 'entries'),
             formats.relativeMoment({ at: item.importedAt, utcOffsetMin: item.utcOffsetMin }, today),
           ].join(' · ')}
           trailing={<Button label="Undo" variant="quiet" disabled={disabled} onPress={() => onUndo(item)} />}

@@ -5,67 +5,70 @@ import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { OptionList } from './OptionList';
-import { fileLabel } from './wording';
+import { getBaseName } from './wording';
 
-interface Wording {
+interface QuestionText {
   title: string;
-  doubt: (file: string, example: string) => string;
-  labelOf: (option: string) => string | undefined;
+  describeAmbiguity: (file: string, example: string) => string;
+  getOptionLabel: (option: string) => string | undefined;
 }
 
-const labels =
-  (byOption: Partial<Record<string, string>>): Wording['labelOf'] =>
+const createLabelLookup =
+  (byOption: Partial<Record<string, string>>): QuestionText['getOptionLabel'] =>
   (option) =>
     byOption[option];
 
 const ALL_MINE = 'They are all mine';
 
-const wordings: Record<Topic, Wording> = {
+const textByTopic: Record<Topic, QuestionText> = {
   weightUnit: {
     title: 'Which unit are the weights in?',
-    doubt: (file, example) => `${file} has weights such as ${example}, with no unit.`,
-    labelOf: labels({ kg: 'Kilograms', lb: 'Pounds', st: 'Stones' }),
+    describeAmbiguity: (file, example) => `${file} has weights such as ${example}, with no unit.`,
+    getOptionLabel: createLabelLookup({ kg: 'Kilograms', lb: 'Pounds', st: 'Stones' }),
   },
   distanceUnit: {
     title: 'Which unit are the distances in?',
-    doubt: (file, example) => `${file} has distances such as ${example}, with no unit.`,
-    labelOf: labels({ km: 'Kilometres', mi: 'Miles', m: 'Metres' }),
+    describeAmbiguity: (file, example) => `${file} has distances such as ${example}, with no unit.`,
+    getOptionLabel: createLabelLookup({ km: 'Kilometres', mi: 'Miles', m: 'Metres' }),
   },
   blankDate: {
     title: 'Which day are the rows with no date from?',
-    doubt: (file, example) => `${file} has rows with a time, such as ${example}, but no date.`,
-    labelOf: labels({ inherit: 'The same day as the row above', skip: 'Leave them out' }),
+    describeAmbiguity: (file, example) => `${file} has rows with a time, such as ${example}, but no date.`,
+    getOptionLabel: createLabelLookup({ inherit: 'The same day as the row above', skip: 'Leave them out' }),
   },
   dateOrder: {
     title: 'Which comes first in the dates?',
-    doubt: (file, example) => `${file} has dates such as ${example}.`,
-    labelOf: labels({ DMY: 'The day', MDY: 'The month', YMD: 'The year' }),
+    describeAmbiguity: (file, example) => `${file} has dates such as ${example}.`,
+    getOptionLabel: createLabelLookup({ DMY: 'The day', MDY: 'The month', YMD: 'The year' }),
   },
   person: {
     title: 'Which of these is you?',
-    doubt: (file) => `${file} has readings under several names.`,
-    labelOf: labels({ [EVERYONE]: ALL_MINE }),
+    describeAmbiguity: (file) => `${file} has readings under several names.`,
+    getOptionLabel: createLabelLookup({ [EVERYONE]: ALL_MINE }),
   },
   height: {
     title: 'Which of these is you?',
-    doubt: (file) => `${file} has readings for people of different heights.`,
-    labelOf: (option) => (option === EVERYONE ? ALL_MINE : `Height ${option}`),
+    describeAmbiguity: (file) => `${file} has readings for people of different heights.`,
+    getOptionLabel: (option) => (option === EVERYONE ? ALL_MINE : `Height ${option}`),
   },
   decimalMark: {
     title: 'How are decimals written?',
-    doubt: (file, example) => `${file} has numbers such as ${example}.`,
-    labelOf: labels({ '.': 'With a point, as in 1.5', ',': 'With a comma, as in 1,5' }),
+    describeAmbiguity: (file, example) => `${file} has numbers such as ${example}.`,
+    getOptionLabel: createLabelLookup({ '.': 'With a point, as in 1.5', ',': 'With a comma, as in 1,5' }),
   },
   clock: {
     title: 'Which clock are the times from?',
-    doubt: (file, example) =>
+    describeAmbiguity: (file, example) =>
       `${file} has times such as ${example}. Compare one with the app that it came from.`,
-    labelOf: labels({ local: 'Local time, as that app shows', utc: 'Universal time (UTC)' }),
+    getOptionLabel: createLabelLookup({
+      local: 'Local time, as that app shows',
+      utc: 'Universal time (UTC)',
+    }),
   },
   meaning: {
     title: 'What do these values measure?',
-    doubt: (file, example) => `${file} calls them only “${example}”.`,
-    labelOf: (option) => (option === 'ignored' ? 'Something else' : roles[option as Role].label),
+    describeAmbiguity: (file, example) => `${file} calls them only “${example}”.`,
+    getOptionLabel: (option) => (option === 'ignored' ? 'Something else' : roles[option as Role].label),
   },
 };
 
@@ -80,16 +83,16 @@ export function QuestionCard({
   answer,
   onAnswer,
 }: Props): ReactNode {
-  const { title, doubt, labelOf } = wordings[topic];
+  const { title, describeAmbiguity, getOptionLabel } = textByTopic[topic];
   const choices = [...options]
     .sort((a, b) => Number(a === EVERYONE) - Number(b === EVERYONE))
-    .map((value) => ({ value, label: labelOf(value) ?? value }));
+    .map((value) => ({ value, label: getOptionLabel(value) ?? value }));
   return (
     <Card>
       <Stack gap="xs">
         <Text variant="strong">{title}</Text>
         <Text variant="caption" color="muted">
-          {doubt(fileLabel(file), example)}
+          {describeAmbiguity(getBaseName(file), example)}
         </Text>
       </Stack>
       <OptionList label={title} choices={choices} value={answer} onChange={onAnswer} />

@@ -6,7 +6,7 @@ import { measurements } from '@health/domain/readings/measurement';
 import { sleepNights } from '@health/domain/sleep/sleepNight';
 import { type ReactNode, useState } from 'react';
 import type { RestorePreview } from '../../services/transfer/backups';
-import type { Landed } from '../../services/transfer/landing';
+import type { CommitCounts } from '../../services/transfer/commitStaged';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListGroup } from '../../ui/ListGroup';
@@ -17,9 +17,9 @@ import { useAccount, useUser } from '../shell/contexts';
 import type { ScreenProps } from '../shell/navigation';
 import { JobProgress } from './JobProgress';
 import { useDiscardOnLeave, useJob } from './useJob';
-import { counted } from './wording';
+import { formatCount } from './wording';
 
-const listed = [
+const summaryEntities = [
   [measurements, 'Readings'],
   [sleepNights, 'Nights and naps'],
   [activitySessions, 'Activities'],
@@ -28,7 +28,13 @@ const listed = [
   [devices, 'Devices'],
 ] as const;
 
-function Heading({ preview, landed }: { preview?: RestorePreview; landed?: Landed }): ReactNode {
+function Heading({
+  preview,
+  commitCounts,
+}: {
+  preview?: RestorePreview;
+  commitCounts?: CommitCounts;
+}): ReactNode {
   const { formats, today } = useUser();
   if (!preview)
     return (
@@ -38,7 +44,7 @@ function Heading({ preview, landed }: { preview?: RestorePreview; landed?: Lande
         message="Its name starts with “health-backup”. It is checked from start to end before anything changes."
       />
     );
-  if (!landed)
+  if (!commitCounts)
     return (
       <EmptyState
         icon="shield-check-outline"
@@ -46,13 +52,13 @@ function Heading({ preview, landed }: { preview?: RestorePreview; landed?: Lande
         message={`Made: ${formats.relativeMoment(preview.created, today)}. Restoring adds its records to this account, and replaces your profile and units with its own.`}
       />
     );
-  if (landed.deleted === 0)
+  if (commitCounts.deleted === 0)
     return <EmptyState icon="check" title="Backup restored" message="Your history is now in this account." />;
   return (
     <Notice
       kind="warning"
       title="Restored, except what you deleted"
-      message={`You had deleted ${counted(formats, landed.deleted, 'value')} from this account, and deleting is final. To get everything below back, restore into a new account.`}
+      message={`You had deleted ${formatCount(formats, commitCounts.deleted, 'value')} from this account, and deleting is final. To get everything below back, restore into a new account.`}
     />
   );
 }
@@ -60,46 +66,50 @@ function Heading({ preview, landed }: { preview?: RestorePreview; landed?: Lande
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode {
   const { transfer, ports } = useAccount();
   const { formats } = useUser();
-  const { progress, refusal, run, cancel } = useJob();
-  const [state, setState] = useState<{ preview?: RestorePreview; landed?: Landed }>({});
-  const { preview, landed } = state;
+  const { progress, errorMessage, run, cancel } = useJob();
+  const [state, setState] = useState<{ preview?: RestorePreview; commitCounts?: CommitCounts }>({});
+  const { preview, commitCounts } = state;
   useDiscardOnLeave();
 
   async function chooseFile(): Promise<void> {
     const [file] = await ports.fileExchange.pick({ multiple: false });
     if (file)
       setState({
-        preview: (await run('reading', (watcher) => transfer.previewRestore(file, watcher)))?.value,
+        preview: (await run('reading', (jobOptions) => transfer.previewRestore(file, jobOptions)))?.value,
       });
   }
 
-  async function restore(agreed: RestorePreview): Promise<void> {
-    const outcome = await run('restoring', (watcher) => transfer.confirmRestore(agreed, watcher));
-    setState(outcome ? { preview: agreed, landed: outcome.value } : {});
+  async function restoreBackup(confirmedPreview: RestorePreview): Promise<void> {
+    const result = await run('restoring', (jobOptions) =>
+      transfer.confirmRestore(confirmedPreview, jobOptions),
+    );
+    setState(result ? { preview: confirmedPreview, commitCounts: result.value } : {});
   }
 
-  function mainAction(): ReactNode {
+  function renderMainAction(): ReactNode {
     if (progress) return <JobProgress progress={progress} onCancel={cancel} />;
     if (!preview) return <Button label="Choose backup" icon="folder-open-outline" onPress={chooseFile} />;
-    if (!landed) return <Button label="Restore" onPress={() => restore(preview)} />;
+    if (!commitCounts) return <Button label="Restore" onPress={() => restoreBackup(preview)} />;
     return (
       <Button label="Go to dashboard" onPress={() => navigation.popTo('Tabs', { screen: 'Dashboard' })} />
     );
   }
 
   return (
-    <Screen footer={mainAction()}>
-      {refusal ? <Notice kind="problem" title="The backup was not restored" message={refusal} /> : null}
+    <Screen footer={renderMainAction()}>
+      {errorMessage ? (
+        <Notice kind="problem" title="The backup was not restored" message={errorMessage} />
+      ) : null}
       <Heading {...state} />
       {preview?.invalidCount ? (
         <Notice
           kind="warning"
-          title={`${counted(formats, preview.invalidCount, 'entry', 'entries')} cannot be read`}
+          title={`${formatCount(formats, preview.invalidCount, 'entry', 'entries')} cannot be read`}
           message="Keep the backup file. After updating the app, restore it again to add what was left out."
         />
       ) : null}
       <ListGroup>
-        {listed.flatMap(([{ name }, label]) => {
+        {summaryEntities.flatMap(([{ name }, label]) => {
           const count = preview?.counts[name];
           return count ? <ListRow key={name} title={label} value={formats.number(count)} /> : [];
         })}

@@ -9,22 +9,26 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactNode;
 }
 
-const FIRST_ROWS = 6;
-const MORE_ROWS = 40;
+const INITIAL_ROW_COUNT = 6;
+const ROW_COUNT_INCREMENT = 40;
 
-/** A section that shows its first rows, and more on request. It is hidden while it has none. */
+/** Renders `INITIAL_ROW_COUNT` rows and a button for more. Renders nothing if `items` is empty. */
 export function ShortList<Item extends { id: string }>({ title, items, renderItem }: Props<Item>): ReactNode {
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   if (items.length === 0) return null;
   return (
     <Section title={title}>
       <ListGroup>
-        {items.slice(0, shown).map((item) => (
+        {items.slice(0, visibleCount).map((item) => (
           <Fragment key={item.id}>{renderItem(item)}</Fragment>
         ))}
       </ListGroup>
-      {items.length > shown && (
-        <Button label="Show more" variant="quiet" onPress={() => setShown(shown + MORE_ROWS)} />
+      {items.length > visibleCount && (
+        <Button
+          label="Show more"
+          variant="quiet"
+          onPress={() => setVisibleCount(visibleCount + ROW_COUNT_INCREMENT)}
+        />
       )}
     </Section>
   );

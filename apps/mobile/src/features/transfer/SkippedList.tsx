@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/ListRow';
 import { useUser } from '../shell/contexts';
 import { ShortList } from './ShortList';
-import { counted, fileLabel } from './wording';
+import { formatCount, getBaseName } from './wording';
 
-const order: Skipped['extent'][] = ['row', 'value', 'file'];
+const extentOrder: Skipped['extent'][] = ['row', 'value', 'file'];
 
 /** 4, 7, 8, 9 becomes "4, 7–9". */
-const inRuns = (rows: readonly number[]): string =>
+const formatRowRanges = (rows: readonly number[]): string =>
   rows
     .map((row, i) => {
       if (rows[i - 1] !== row - 1) return `, ${row}`;
@@ -18,12 +18,12 @@ const inRuns = (rows: readonly number[]): string =>
     .join('')
     .slice(2);
 
-function placeOf({ file, extent, count, rows }: Skipped, formats: Formats): string {
-  if (extent === 'file') return fileLabel(file);
-  const named = `${count === 1 ? 'Row' : 'Rows'} ${inRuns(rows)}`;
-  const which =
-    count === rows.length ? named : `${counted(formats, count, 'row')}, from row ${rows[0] ?? 1},`;
-  return `${which} of ${fileLabel(file)}${extent === 'value' ? '. The other values are kept.' : ''}`;
+function formatLocation({ file, extent, count, rows }: Skipped, formats: Formats): string {
+  if (extent === 'file') return getBaseName(file);
+  const rowList = `${count === 1 ? 'Row' : 'Rows'} ${formatRowRanges(rows)}`;
+  const rowsText =
+    count === rows.length ? rowList : `${formatCount(formats, count, 'row')}, from row ${rows[0] ?? 1},`;
+  return `${rowsText} of ${getBaseName(file)}${extent === 'value' ? '. The other values are kept.' : ''}`;
 }
 
 export function SkippedList({ skipped }: { skipped: readonly Skipped[] }): ReactNode {
@@ -31,8 +31,8 @@ export function SkippedList({ skipped }: { skipped: readonly Skipped[] }): React
   return (
     <ShortList
       title="Left out"
-      items={[...skipped].sort((a, b) => order.indexOf(a.extent) - order.indexOf(b.extent))}
-      renderItem={(item) => <ListRow title={item.reason} subtitle={placeOf(item, formats)} />}
+      items={[...skipped].sort((a, b) => extentOrder.indexOf(a.extent) - extentOrder.indexOf(b.extent))}
+      renderItem={(item) => <ListRow title={item.reason} subtitle={formatLocation(item, formats)} />}
     />
   );
 }

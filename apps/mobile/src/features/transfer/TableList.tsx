@@ -9,7 +9,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { OptionList } from './OptionList';
 import { ShortList } from './ShortList';
-import { fileLabel } from './wording';
+import { getBaseName } from './wording';
 
 interface Props {
   tables: readonly TableSummary[];
@@ -39,12 +39,12 @@ function ColumnsSheet({
 }: Pick<Props, 'onAssign'> & { table: TableSummary; onClose: () => void }): ReactNode {
   const [column, setColumn] = useState<ColumnSummary>();
 
-  function assign(id: string, role: Role): void {
+  function assignRole(id: string, role: Role): void {
     onAssign({ [id]: role });
     setColumn(undefined);
   }
 
-  function leaveOut(): void {
+  function ignoreTable(): void {
     onAssign(Object.fromEntries(table.columns.map(({ id }) => [id, 'ignored'])));
     onClose();
   }
@@ -57,35 +57,35 @@ function ColumnsSheet({
             label={column.heading}
             choices={roleChoices}
             value={column.role}
-            onChange={(role) => assign(column.id, role)}
+            onChange={(role) => assignRole(column.id, role)}
           />
         </Card>
       </Sheet>
     );
   return (
     <Sheet title="Columns" onClose={onClose}>
-      <Text color="muted">{fileLabel(table.file)}</Text>
+      <Text color="muted">{getBaseName(table.file)}</Text>
       <ListGroup>
-        {table.columns.map((each) => (
+        {table.columns.map((tableColumn) => (
           <ListRow
-            key={each.id}
-            title={each.heading}
-            subtitle={each.example.slice(0, MAX_EXAMPLE_LENGTH)}
-            value={roles[each.role].label}
-            onPress={() => setColumn(each)}
+            key={tableColumn.id}
+            title={tableColumn.heading}
+            subtitle={tableColumn.example.slice(0, MAX_EXAMPLE_LENGTH)}
+            value={roles[tableColumn.role].label}
+            onPress={() => setColumn(tableColumn)}
           />
         ))}
       </ListGroup>
       <Button label="Done" onPress={onClose} />
-      <Button label="Leave this table out" variant="quiet" onPress={leaveOut} />
+      <Button label="Leave this table out" variant="quiet" onPress={ignoreTable} />
     </Sheet>
   );
 }
 
-/** How each table was understood. Any column can be given another meaning. */
+/** Lists the column roles of `tables` and lets the user reassign them. */
 export function TableList({ tables, onAssign }: Props): ReactNode {
   const [openId, setOpenId] = useState<string>();
-  const open = tables.find(({ id }) => id === openId);
+  const openTable = tables.find(({ id }) => id === openId);
   return (
     <>
       <ShortList
@@ -93,13 +93,15 @@ export function TableList({ tables, onAssign }: Props): ReactNode {
         items={[...tables].sort((a, b) => Math.sign(b.rowsRead) - Math.sign(a.rowsRead))}
         renderItem={(table) => (
           <ListRow
-            title={fileLabel(table.file)}
+            title={getBaseName(table.file)}
             subtitle={describeColumns(table)}
             onPress={() => setOpenId(table.id)}
           />
         )}
       />
-      {open && <ColumnsSheet table={open} onAssign={onAssign} onClose={() => setOpenId(undefined)} />}
+      {openTable && (
+        <ColumnsSheet table={openTable} onAssign={onAssign} onClose={() => setOpenId(undefined)} />
+      )}
     </>
   );
 }

@@ -1,52 +1,52 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Outcome, Progress, Stage, Watcher } from '../../services/transfer/jobs';
+import type { JobResult, Progress, Stage, JobOptions } from '../../services/transfer/jobs';
 import { useFeedback } from '../../ui/feedback/feedback';
 import { useAccount } from '../shell/contexts';
 
 export interface Job {
-  /** Set while work is running. */
+  /** Defined while a job is running. */
   progress: Progress | undefined;
-  /** Why the last work was refused. */
-  refusal: string | undefined;
-  /** Shows `firstStage` at once, as `work` may be queued. Resolves to undefined if it is cancelled, refused or fails. */
+  /** The user-facing message of the last refused job. */
+  errorMessage: string | undefined;
+  /** Shows `firstStage` immediately, as `job` may be queued. Resolves to undefined unless `job` succeeds. */
   run<Value>(
     firstStage: Stage,
-    work: (watcher: Watcher) => Outcome<Value>,
+    job: (jobOptions: JobOptions) => JobResult<Value>,
   ): Promise<{ value: Value } | undefined>;
   cancel(): void;
 }
 
-/** One screen's long work. Starting more, or leaving the screen, cancels it. */
+/** Runs one job per screen. Starting another job or unmounting aborts the current one. */
 export function useJob(): Job {
   const { failed } = useFeedback();
   const [progress, setProgress] = useState<Progress>();
-  const [refusal, setRefusal] = useState<string>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const controllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
     progress,
-    refusal,
-    cancel: () => running.current?.abort(),
-    async run(firstStage, work) {
-      running.current?.abort();
-      const { signal } = (running.current = new AbortController());
-      setRefusal(undefined);
+    errorMessage,
+    cancel: () => controllerRef.current?.abort(),
+    async run(firstStage, job) {
+      controllerRef.current?.abort();
+      const { signal } = (controllerRef.current = new AbortController());
+      setErrorMessage(undefined);
       setProgress({ stage: firstStage, fraction: 0 });
-      const isCurrent = (): boolean => signal === running.current?.signal;
-      const outcome = await work({ signal, onProgress: (next) => isCurrent() && setProgress(next) }).catch(
+      const isCurrent = (): boolean => signal === controllerRef.current?.signal;
+      const result = await job({ signal, onProgress: (next) => isCurrent() && setProgress(next) }).catch(
         failed,
       );
       if (!isCurrent()) return undefined;
       setProgress(undefined);
-      if (outcome?.ok) return outcome;
-      if (outcome?.failure.cause === 'refused') setRefusal(outcome.failure.message);
+      if (result?.ok) return result;
+      if (result?.failure.cause === 'refused') setErrorMessage(result.failure.message);
       return undefined;
     },
   };
 }
 
-/** A preview and the copies of its files can fill gigabytes. */
+/** Discards the preview on unmount, because its staged rows and cached files can take gigabytes. */
 export function useDiscardOnLeave(): void {
   const { transfer, ports } = useAccount();
   useEffect(() => () => void transfer.discard().catch(ports.reportError), [transfer, ports]);

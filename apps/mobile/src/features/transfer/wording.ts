@@ -1,7 +1,11 @@
 import type { Formats } from '@health/domain/format/formats';
 
-export const counted = (formats: Formats, count: number, one: string, many = `${one}s`): string =>
-  `${formats.number(count)} ${count === 1 ? one : many}`;
+export const formatCount = (
+  formats: Formats,
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string => `${formats.number(count)} ${count === 1 ? singular : plural}`;
 
-/** Without the folders of its archive. */
-export const fileLabel = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+/** Returns `path` without its directories. */
+export const getBaseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);

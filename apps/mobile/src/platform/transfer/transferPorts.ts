@@ -5,7 +5,7 @@ import { expoFileExchange } from './expoFileExchange';
 
 const WAKE_LOCK_TAG = 'transfer';
 
-export const transferPorts = ({ reportError }: CorePorts): TransferPorts => ({
+export const createTransferPorts = ({ reportError }: CorePorts): TransferPorts => ({
   fileExchange: expoFileExchange,
   acquireWakeLock() {
     activateKeepAwakeAsync(WAKE_LOCK_TAG).catch(reportError);

@@ -160,12 +160,22 @@ test('the importer redirects a backup to the restore screen', async () => {
 });
 
 // Users keep their backups for years. If this fails, make the reader accept the fixture; do not edit the fixture.
-test('the stored version 1 backup is restored with its values and record counts', async () => {
-  const phone = await openTransferPhone(testPorts('2027-01-01T09:00:00Z', 'Pacific/Auckland'));
-  const { added } = await phone.restoreBackup(openFixture('backup/version-1.jsonl'));
-  expect(added).toBe(26);
-  expect(await phone.listAllRecords()).toMatchObject({
-    profiles: [{ birthDate: '1980-01-01' }],
-    goals: [{ metric: 'weight', target: 72 }],
+describe('the stored version 1 backup', () => {
+  async function restoreFixture() {
+    const phone = await openTransferPhone(testPorts('2027-01-01T09:00:00Z', 'Pacific/Auckland'));
+    return { phone, counts: await phone.restoreBackup(openFixture('backup/version-1.jsonl')) };
+  }
+
+  test('restores every record', async () => {
+    const { counts } = await restoreFixture();
+    expect(counts.added).toBe(26);
+  });
+
+  test('restores the stored values', async () => {
+    const { phone } = await restoreFixture();
+    expect(await phone.listAllRecords()).toMatchObject({
+      profiles: [{ birthDate: '1980-01-01' }],
+      goals: [{ metric: 'weight', target: 72 }],
+    });
   });
 });

@@ -109,8 +109,8 @@ describe('records CSV round trip', () => {
 
     test('adds nothing to the account that exported it', async () => {
       const phone = await openPopulatedPhone();
-      const { tally } = await phone.previewImport(createTextFile(await phone.exportCsv(units)));
-      expect(tally.counts.filter(({ added }) => added > 0)).toEqual([]);
+      const { stats } = await phone.previewImport(createTextFile(await phone.exportCsv(units)));
+      expect(stats.counts.filter(({ added }) => added > 0)).toEqual([]);
     });
   });
 

@@ -6,7 +6,7 @@ import { toMeasurements } from '@health/domain/readings/reading';
 import { addDays, ALL_DAYS } from '@health/domain/time/localDay';
 import { pastImports } from '@health/domain/transfer/pastImport';
 import { NO_CHOICES } from '@health/files/import/report';
-import { fileOfBytes } from '@health/files/source/sourceFile';
+import { createMemoryFile } from '@health/files/source/sourceFile';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { testPorts } from '../../../../../test/support/testPhone';
@@ -85,21 +85,21 @@ describe('preview', () => {
 
   test('gives the date range', async () => {
     const phone = await openTransferPhone();
-    const { tally } = await phone.previewImport(longFile);
-    expect(tally.range).toEqual({ from: '2020-01-01', until: '2021-12-31' });
+    const { stats } = await phone.previewImport(longFile);
+    expect(stats.range).toEqual({ from: '2020-01-01', until: '2021-12-31' });
   });
 
   test('gives the newest reading of each kind', async () => {
     const phone = await openTransferPhone();
-    const { tally } = await phone.previewImport(withingsWeights);
-    expect(tally.newestReadings.get('weight').values.weight).toBe(84.3);
+    const { stats } = await phone.previewImport(withingsWeights);
+    expect(stats.newestReadings.get('weight').values.weight).toBe(84.3);
   });
 
   test('counts exactly the pressures and weights that are then stored', async () => {
     const phone = await openTransferPhone();
     const preview = await phone.previewImport(openFixture('imports/bpmonitor-fl-v1-8.csv'));
     await phone.transfer.confirmImport(preview);
-    expect(preview.tally.counts).toMatchObject([
+    expect(preview.stats.counts).toMatchObject([
       { category: 'systolic', added: 3 },
       { category: 'weight', added: 1 },
     ]);
@@ -230,7 +230,7 @@ describe('duplicates', () => {
   test('a reading that the cuff already sent is counted as a duplicate', async () => {
     const phone = await openTransferPhone();
     await saveCuffReading(phone.store, '2024-02-11T07:16:42Z', { systolic: 137, diastolic: 87 });
-    expect((await phone.previewImport(omronReport)).tally.counts).toMatchObject([
+    expect((await phone.previewImport(omronReport)).stats.counts).toMatchObject([
       { added: 0, duplicates: 1 },
     ]);
   });
@@ -297,7 +297,7 @@ describe('atomicity', () => {
       'a.csv': strToU8('Date,kg\n2024-01-31,80'),
       'export.xml': strToU8('<HealthData>'),
     });
-    await expect(phone.importFile(fileOfBytes('export.zip', archive))).rejects.toThrow('cut short');
+    await expect(phone.importFile(createMemoryFile('export.zip', archive))).rejects.toThrow('cut short');
     expect(await phone.store.count(measurements)).toBe(0);
   });
 
@@ -344,9 +344,9 @@ describe('a running job', () => {
   test('reports each stage in order', async () => {
     const phone = await openTransferPhone();
     const stages = new Set();
-    const watcher = { onProgress: ({ stage }) => stages.add(stage) };
-    const preview = await phone.transfer.previewImport({ files: [longFile], ...NO_CHOICES }, watcher);
-    await phone.transfer.confirmImport(preview.value, watcher);
+    const jobOptions = { onProgress: ({ stage }) => stages.add(stage) };
+    const preview = await phone.transfer.previewImport({ files: [longFile], ...NO_CHOICES }, jobOptions);
+    await phone.transfer.confirmImport(preview.value, jobOptions);
     expect([...stages]).toEqual(['reading', 'comparing', 'importing']);
   });
 

@@ -1,5 +1,5 @@
 import { fail, type Result, succeed } from '@health/domain/result';
-import { Refusal } from '@health/files/source/refusal';
+import { UserFacingError } from '@health/files/source/errors';
 import type { TransferPorts } from './ports';
 
 export type Stage = 'reading' | 'comparing' | 'importing' | 'undoing' | 'restoring' | 'writing';
@@ -9,38 +9,38 @@ export interface Progress {
   fraction: number;
 }
 
-/** How a screen follows and cancels long work. */
-export interface Watcher {
+/** The cancellation signal and progress callback of a job. */
+export interface JobOptions {
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
 }
 
-export type Stop = { cause: 'cancelled' } | { cause: 'refused'; message: string };
+export type JobFailure = { cause: 'cancelled' } | { cause: 'refused'; message: string };
 
-export type Outcome<Value> = Promise<Result<Value, Stop>>;
+export type JobResult<Value> = Promise<Result<Value, JobFailure>>;
 
-/** Reports progress and lets the screen draw. Throws if the work must stop. */
-export type Pause = (stage: Stage, fraction: number) => Promise<void>;
+/** Reports progress and yields to the event loop. Throws `CancelledError` if the job must stop. */
+export type YieldProgress = (stage: Stage, fraction: number) => Promise<void>;
 
-/** Taking back half a restore would leave tombstones that block the next attempt. */
+/** Rolling back a partial restore would leave tombstones that block the next attempt. */
 export const canCancel = (stage: Stage): boolean => stage !== 'undoing' && stage !== 'restoring';
 
-class Cancelled extends Error {}
+class CancelledError extends Error {}
 
-/** The account is closing. What is left of the work is picked up when it next opens. */
-export class Closing extends Cancelled {}
+/** Thrown when the account closes during a job. An interrupted commit resumes when it next opens. */
+export class AccountClosingError extends CancelledError {}
 
-const WORK_BETWEEN_FRAMES_MS = 50;
+const YIELD_INTERVAL_MS = 50;
 
 export interface Jobs {
-  run<Value>(watcher: Watcher, work: (pause: Pause) => Promise<Value>): Outcome<Value>;
+  run<Value>(jobOptions: JobOptions, job: (yieldProgress: YieldProgress) => Promise<Value>): JobResult<Value>;
   stop(): Promise<void>;
 }
 
 /** Runs jobs one at a time, so that a backup never contains a partial import. */
 export function startJobs(ports: TransferPorts): Jobs {
-  let previous: Promise<unknown> = Promise.resolve();
-  let closing = false;
+  let previousJob: Promise<unknown> = Promise.resolve();
+  let isClosing = false;
   let releaseWakeLock: (() => void) | undefined;
 
   function finishJob(): void {
@@ -48,39 +48,39 @@ export function startJobs(ports: TransferPorts): Jobs {
     releaseWakeLock = undefined;
   }
 
-  function createPause({ signal, onProgress }: Watcher): Pause {
-    let last: { stage?: Stage; at: number } = { at: 0 };
+  function createYieldProgress({ signal, onProgress }: JobOptions): YieldProgress {
+    let lastYield: { stage?: Stage; at: number } = { at: 0 };
     return async (stage, fraction) => {
       // A job that no screen observes may be running in the background, where the lock is unavailable.
       if (onProgress) releaseWakeLock ??= ports.acquireWakeLock();
-      if (stage !== last.stage || performance.now() - last.at > WORK_BETWEEN_FRAMES_MS) {
+      if (stage !== lastYield.stage || performance.now() - lastYield.at > YIELD_INTERVAL_MS) {
         onProgress?.({ stage, fraction });
         await new Promise((resolve) => setTimeout(resolve, 0));
-        last = { stage, at: performance.now() };
+        lastYield = { stage, at: performance.now() };
       }
-      if (closing) throw new Closing();
-      if (signal?.aborted && canCancel(stage)) throw new Cancelled();
+      if (isClosing) throw new AccountClosingError();
+      if (signal?.aborted && canCancel(stage)) throw new CancelledError();
     };
   }
 
-  function toStop(error: unknown): Result<never, Stop> {
-    if (error instanceof Cancelled) return fail({ cause: 'cancelled' });
-    if (error instanceof Refusal) return fail({ cause: 'refused', message: error.message });
+  function toJobFailure(error: unknown): Result<never, JobFailure> {
+    if (error instanceof CancelledError) return fail({ cause: 'cancelled' });
+    if (error instanceof UserFacingError) return fail({ cause: 'refused', message: error.message });
     throw error;
   }
 
   return {
-    run(watcher, work) {
-      const outcome = previous
-        .then(() => work(createPause(watcher)))
+    run(jobOptions, job) {
+      const result = previousJob
+        .then(() => job(createYieldProgress(jobOptions)))
         .finally(finishJob)
-        .then(succeed, toStop);
-      previous = Promise.allSettled([outcome]);
-      return outcome;
+        .then(succeed, toJobFailure);
+      previousJob = Promise.allSettled([result]);
+      return result;
     },
     async stop() {
-      closing = true;
-      await previous;
+      isClosing = true;
+      await previousJob;
     },
   };
 }

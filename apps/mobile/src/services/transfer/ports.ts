@@ -3,12 +3,12 @@ import type { SourceFile } from '@health/files/source/sourceFile';
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  /** Written out as it comes. If it throws, nothing is shared. */
+  /** Streamed to disk. If the iterator throws, nothing is shared. */
   text: AsyncIterable<string> | Iterable<string>;
 }
 
 export interface FileExchange {
-  /** Gives no files if the user backs out. */
+  /** Resolves to an empty array if the user cancels the picker. */
   pick(options: { multiple: boolean }): Promise<SourceFile[]>;
   share(file: OutgoingFile): Promise<void>;
   /** Deletes the app's cached copies of the files that `pick` returned. */

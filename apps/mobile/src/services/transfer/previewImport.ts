@@ -1,94 +1,104 @@
 import { groupBy, slicesOf } from '@health/domain/lists';
-import { importedId, MAX_IMPORT_NAME_LENGTH } from '@health/domain/transfer/pastImport';
+import { createImportedId, MAX_IMPORT_NAME_LENGTH } from '@health/domain/transfer/pastImport';
 import { findZone } from '@health/files/import/cells/zones';
-import type { Found } from '@health/files/import/found';
-import { joinParts } from '@health/files/import/plan/joinParts';
+import type { ParsedRecord } from '@health/files/import/parsedRecord';
+import { mergePartialRecords } from '@health/files/import/plan/mergePartialRecords';
 import { planRecords } from '@health/files/import/plan/planRecords';
-import { Tally } from '@health/files/import/plan/tally';
-import { cutAtWeeks, weekOf } from '@health/files/import/plan/weeks';
-import { type FoundBatch, readFiles } from '@health/files/import/readFiles';
+import { ImportStats } from '@health/files/import/plan/importStats';
+import { splitAtWeekBoundary, getWeekIndex } from '@health/files/import/plan/weeks';
+import { type ParsedBatch, readFiles } from '@health/files/import/readFiles';
 import { type Choices, Report } from '@health/files/import/report';
 import type { SourceFile } from '@health/files/source/sourceFile';
 import { Q } from '@nozbe/watermelondb';
 import { inRange } from '../../data/store/clauses';
 import type { Store } from '../../data/store/store';
-import { getHeldAround } from '../../data/transfer/importQueries';
-import { orderedId, stagedFindings, stagedPages } from '../../data/transfer/tables';
+import { getExistingRecords } from '../../data/transfer/importQueries';
+import { createSortableId, stagedFindings, stagedPages } from '../../data/transfer/tables';
 import type { AccountContext } from '../account/context';
-import type { Pause } from './jobs';
+import type { YieldProgress } from './jobs';
 
 export interface ImportRequest extends Choices {
   files: readonly SourceFile[];
-  /** An IANA name. Without one, times that name no zone are placed in the phone's. */
+  /** The IANA zone for times that have none. Defaults to the phone's zone. */
   homeZone?: string;
 }
 
-/** It counts the very records that are staged, so what it shows is what is stored. */
+/** The counts are computed from the staged records, so they equal what a commit stores. */
 export interface ImportPreview {
   id: string;
   name: string;
   request: ImportRequest;
   report: Report;
   /** Empty while a question is open. */
-  tally: Tally;
+  stats: ImportStats;
   recordCount: number;
 }
 
-interface Sorted {
+interface WeekPartitions {
   countByWeek: Map<number, number>;
   fileNames: string[];
 }
 
-const FINDINGS_IN_MEMORY = 4000;
-const MOST_WEEKS_AT_ONCE = 26;
-const RECORDS_A_PAGE = 1000;
+const MAX_BUFFERED_RECORDS = 4000;
+const MAX_WEEKS_PER_BATCH = 26;
+const RECORDS_PER_PAGE = 1000;
 // A code point takes up to two UTF-16 units, and the count of other files follows the name.
 const MAX_FILE_NAME_CODE_POINTS = Math.floor(MAX_IMPORT_NAME_LENGTH / 3);
 
-async function sortIntoWeeks(
+async function partitionByWeek(
   store: Store,
-  batches: AsyncIterable<FoundBatch>,
-  pause: Pause,
-): Promise<Sorted> {
-  const sorted: Sorted = { countByWeek: new Map(), fileNames: [] };
-  let waiting: FoundBatch[] = [];
-  let waitingCount = 0;
-  let serial = 0;
+  batches: AsyncIterable<ParsedBatch>,
+  yieldProgress: YieldProgress,
+): Promise<WeekPartitions> {
+  const partitions: WeekPartitions = { countByWeek: new Map(), fileNames: [] };
+  let bufferedBatches: ParsedBatch[] = [];
+  let bufferedCount = 0;
+  let sequenceNumber = 0;
 
-  async function flush(): Promise<void> {
-    const packs = [...groupBy(waiting, ({ fileIndex }) => fileIndex)].flatMap(([fileIndex, own]) =>
-      [...groupBy(own.flatMap(({ found }) => found).flatMap(cutAtWeeks), weekOf)].map(([week, found]) => {
-        sorted.countByWeek.set(week, (sorted.countByWeek.get(week) ?? 0) + found.length);
-        return { id: orderedId(week, serial++), fileIndex, found };
-      }),
+  async function flushBuffer(): Promise<void> {
+    const stagedRows = [...groupBy(bufferedBatches, ({ fileIndex }) => fileIndex)].flatMap(
+      ([fileIndex, fileBatches]) =>
+        [
+          ...groupBy(
+            fileBatches.flatMap(({ records }) => records).flatMap(splitAtWeekBoundary),
+            getWeekIndex,
+          ),
+        ].map(([week, records]) => {
+          partitions.countByWeek.set(week, (partitions.countByWeek.get(week) ?? 0) + records.length);
+          return { id: createSortableId(week, sequenceNumber++), fileIndex, found: records };
+        }),
     );
-    waiting = [];
-    waitingCount = 0;
-    await store.write((transaction) => transaction.put(stagedFindings, packs));
+    bufferedBatches = [];
+    bufferedCount = 0;
+    await store.write((transaction) => transaction.put(stagedFindings, stagedRows));
   }
 
   for await (const batch of batches) {
-    await pause('reading', batch.fraction);
-    if (batch.found.length === 0) continue;
-    sorted.fileNames[batch.fileIndex] = batch.file;
-    waiting.push(batch);
-    waitingCount += batch.found.length;
-    if (waitingCount >= FINDINGS_IN_MEMORY) await flush();
+    await yieldProgress('reading', batch.fraction);
+    if (batch.records.length === 0) continue;
+    partitions.fileNames[batch.fileIndex] = batch.file;
+    bufferedBatches.push(batch);
+    bufferedCount += batch.records.length;
+    if (bufferedCount >= MAX_BUFFERED_RECORDS) await flushBuffer();
   }
-  await flush();
-  return sorted;
+  await flushBuffer();
+  return partitions;
 }
 
-/** Runs of weeks, oldest first, each with about as many findings as are worked on at once. */
-function runsOf(countByWeek: Map<number, number>): { first: number; last: number; count: number }[] {
-  const runs: ReturnType<typeof runsOf> = [];
+/** Groups weeks into ascending ranges of about `MAX_BUFFERED_RECORDS` records each. */
+function groupWeekRanges(countByWeek: Map<number, number>): { first: number; last: number; count: number }[] {
+  const weekRanges: ReturnType<typeof groupWeekRanges> = [];
   for (const [week, count] of [...countByWeek].sort(([a], [b]) => a - b)) {
-    const run = runs.at(-1);
-    if (run && run.count + count <= FINDINGS_IN_MEMORY && week - run.first < MOST_WEEKS_AT_ONCE)
-      Object.assign(run, { last: week, count: run.count + count });
-    else runs.push({ first: week, last: week, count });
+    const weekRange = weekRanges.at(-1);
+    if (
+      weekRange &&
+      weekRange.count + count <= MAX_BUFFERED_RECORDS &&
+      week - weekRange.first < MAX_WEEKS_PER_BATCH
+    )
+      Object.assign(weekRange, { last: week, count: weekRange.count + count });
+    else weekRanges.push({ first: week, last: week, count });
   }
-  return runs;
+  return weekRanges;
 }
 
 function formatImportName([firstFile, ...otherFiles]: readonly SourceFile[]): string {
@@ -96,11 +106,11 @@ function formatImportName([firstFile, ...otherFiles]: readonly SourceFile[]): st
   return otherFiles.length > 0 ? `${name} and ${otherFiles.length} more` : name;
 }
 
-/** Reads the files and stages the records that they would add. The account itself is left untouched. */
+/** Parses `request.files` and stages the new records without modifying the account's records. */
 export async function previewImport(
   { store, ports }: AccountContext,
   request: ImportRequest,
-  pause: Pause,
+  yieldProgress: YieldProgress,
 ): Promise<ImportPreview> {
   const name = formatImportName(request.files);
   const preview = {
@@ -108,34 +118,39 @@ export async function previewImport(
     name,
     request,
     report: new Report(),
-    tally: new Tally(),
+    stats: new ImportStats(),
     recordCount: 0,
   };
-  const { id: importId, report, tally } = preview;
+  const { id: importId, report, stats } = preview;
   const homeZone = (request.homeZone && findZone(request.homeZone)) || ports.clock;
   const batches = readFiles(request.files, { choices: request, homeZone, now: ports.clock.now(), report });
-  await pause('reading', 0);
-  const { countByWeek, fileNames } = await sortIntoWeeks(store, batches, pause);
+  await yieldProgress('reading', 0);
+  const { countByWeek, fileNames } = await partitionByWeek(store, batches, yieldProgress);
   if (report.openQuestions.length > 0) return preview;
 
-  const serials = { record: 0, page: 0 };
-  const planning = { importId, tally, nextId: () => importedId(importId, serials.record++) };
-  const runs = runsOf(countByWeek);
-  for (const [i, { first, last }] of runs.entries()) {
-    await pause('comparing', i / runs.length);
-    const weeks = inRange('id', { from: orderedId(first), until: orderedId(last + 1) });
-    const packs = await store.list(stagedFindings, weeks, Q.sortBy('id'));
-    const files = [...groupBy(packs, ({ fileIndex }) => fileIndex)].map(([fileIndex, own]): Found[] =>
-      joinParts(
-        own.flatMap(({ found }) => found),
-        (reason, row) => report.skip(fileNames[fileIndex] ?? name, 'row', reason, row),
-      ),
+  const sequenceNumbers = { record: 0, page: 0 };
+  const planContext = {
+    importId,
+    stats,
+    createId: () => createImportedId(importId, sequenceNumbers.record++),
+  };
+  const weekRanges = groupWeekRanges(countByWeek);
+  for (const [i, { first, last }] of weekRanges.entries()) {
+    await yieldProgress('comparing', i / weekRanges.length);
+    const weekClause = inRange('id', { from: createSortableId(first), until: createSortableId(last + 1) });
+    const stagedRows = await store.list(stagedFindings, weekClause, Q.sortBy('id'));
+    const files = [...groupBy(stagedRows, ({ fileIndex }) => fileIndex)].map(
+      ([fileIndex, fileBatches]): ParsedRecord[] =>
+        mergePartialRecords(
+          fileBatches.flatMap(({ found: records }) => records),
+          (reason, row) => report.skip(fileNames[fileIndex] ?? name, 'row', reason, row),
+        ),
     );
-    const pages = planRecords(files, await getHeldAround(store, files.flat()), planning).flatMap(
+    const pages = planRecords(files, await getExistingRecords(store, files.flat()), planContext).flatMap(
       ({ entity, values }) => {
         preview.recordCount += values.length;
-        return slicesOf(values, RECORDS_A_PAGE).map((automatic) => ({
-          id: orderedId(serials.page++),
+        return slicesOf(values, RECORDS_PER_PAGE).map((automatic) => ({
+          id: createSortableId(sequenceNumbers.page++),
           entity,
           automatic,
         }));
@@ -145,7 +160,7 @@ export async function previewImport(
       transaction.put(stagedPages, pages);
       transaction.drop(
         stagedFindings,
-        packs.map(({ id }) => id),
+        stagedRows.map(({ id }) => id),
       );
     });
   }

@@ -3,32 +3,46 @@ import { currentDay } from '@health/domain/time/localDay';
 import { currentMoment } from '@health/domain/time/moment';
 import type { PastImport } from '@health/domain/transfer/pastImport';
 import type { DisplayUnits } from '@health/domain/units/displayUnits';
-import { backupLines } from '@health/files/backup/backupFormat';
+import { generateBackupLines } from '@health/files/backup/backupFormat';
 import { toGpx } from '@health/files/export/gpx';
-import { Refusal } from '@health/files/source/refusal';
+import { UserFacingError } from '@health/files/source/errors';
 import type { SourceFile } from '@health/files/source/sourceFile';
 import { listFixes } from '../../data/activities/sessionQueries';
 import { getPullFraction } from '../../data/sync/syncQueries';
 import type { AccountContext } from '../account/context';
 import { generateBackupPages, previewRestore, type RestorePreview } from './backups';
-import { recordLines, sampleLines } from './csvExports';
-import { Closing, type Jobs, type Outcome, type Pause, startJobs, type Watcher } from './jobs';
-import { dropStaged, finishInterrupted, type Landed, landImport, landRestore, undoImport } from './landing';
+import { generateRecordLines, generateSampleLines } from './csvExports';
+import {
+  AccountClosingError,
+  type Jobs,
+  type JobResult,
+  type YieldProgress,
+  startJobs,
+  type JobOptions,
+} from './jobs';
+import {
+  clearStagingTables,
+  resumeInterruptedJob,
+  type CommitCounts,
+  commitImport,
+  commitRestore,
+  undoImport,
+} from './commitStaged';
 import type { OutgoingFile, TransferPorts } from './ports';
 import { type ImportPreview, type ImportRequest, previewImport } from './previewImport';
 
 /** Only the latest preview can be confirmed, and only once. */
 export interface TransferService {
-  previewImport(request: ImportRequest, watcher?: Watcher): Outcome<ImportPreview>;
-  confirmImport(preview: ImportPreview, watcher?: Watcher): Outcome<PastImport>;
-  undoImport(importId: string, watcher?: Watcher): Outcome<void>;
-  previewRestore(file: SourceFile, watcher?: Watcher): Outcome<RestorePreview>;
-  confirmRestore(preview: RestorePreview, watcher?: Watcher): Outcome<Landed>;
-  /** Throws away the preview, with the app's copies of its files. */
-  discard(): Outcome<void>;
-  exportRecords(units: DisplayUnits, watcher?: Watcher): Outcome<void>;
-  exportSamples(watcher?: Watcher): Outcome<void>;
-  backUp(watcher?: Watcher): Outcome<void>;
+  previewImport(request: ImportRequest, jobOptions?: JobOptions): JobResult<ImportPreview>;
+  confirmImport(preview: ImportPreview, jobOptions?: JobOptions): JobResult<PastImport>;
+  undoImport(importId: string, jobOptions?: JobOptions): JobResult<void>;
+  previewRestore(file: SourceFile, jobOptions?: JobOptions): JobResult<RestorePreview>;
+  confirmRestore(preview: RestorePreview, jobOptions?: JobOptions): JobResult<CommitCounts>;
+  /** Deletes the staged preview and the cached copies of its files. */
+  discard(): JobResult<void>;
+  exportRecords(units: DisplayUnits, jobOptions?: JobOptions): JobResult<void>;
+  exportSamples(jobOptions?: JobOptions): JobResult<void>;
+  backUp(jobOptions?: JobOptions): JobResult<void>;
   shareRoute(sessionId: string): Promise<void>;
 }
 
@@ -38,21 +52,23 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
   const jobs = startJobs(ports);
   let stagedId: string | undefined;
 
-  const run: Jobs['run'] = (watcher, work) =>
-    jobs.run(watcher, async (pause) => {
-      await finishInterrupted(store, pause);
-      return work(pause);
+  const runJob: Jobs['run'] = (jobOptions, job) =>
+    jobs.run(jobOptions, async (yieldProgress) => {
+      await resumeInterruptedJob(store, yieldProgress);
+      return job(yieldProgress);
     });
 
-  /** With half the history, an export would be incomplete and an import would miss duplicates. */
-  async function refuseWhilePulling(): Promise<void> {
+  /** During the initial pull, an export would be incomplete and an import would miss duplicates. */
+  async function requireCompleteHistory(): Promise<void> {
     if ((await getPullFraction(store)) !== undefined)
-      throw new Refusal('Your history is still arriving on this phone. Try again once it has synced.');
+      throw new UserFacingError(
+        'Your history is still arriving on this phone. Try again once it has synced.',
+      );
   }
 
-  async function unstage(): Promise<void> {
+  async function clearPreview(): Promise<void> {
     stagedId = undefined;
-    await dropStaged(store);
+    await clearStagingTables(store);
   }
 
   function removeCachedFiles(): void {
@@ -60,88 +76,94 @@ export function startTransfer(context: AccountContext<TransferPorts>): TransferS
     fileExchange.removeSharedFiles();
   }
 
-  const stage = <Preview extends { id: string }>(
-    watcher: Watcher,
-    work: (pause: Pause) => Promise<Preview>,
-  ): Outcome<Preview> =>
-    run(watcher, async (pause) => {
-      await unstage();
-      await refuseWhilePulling();
-      const preview = await work(pause);
+  const stagePreview = <Preview extends { id: string }>(
+    jobOptions: JobOptions,
+    job: (yieldProgress: YieldProgress) => Promise<Preview>,
+  ): JobResult<Preview> =>
+    runJob(jobOptions, async (yieldProgress) => {
+      await clearPreview();
+      await requireCompleteHistory();
+      const preview = await job(yieldProgress);
       stagedId = preview.id;
       return preview;
     });
 
-  const confirm = <Value>(
+  const confirmPreview = <Value>(
     id: string,
-    watcher: Watcher,
-    work: (pause: Pause) => Promise<Value>,
-  ): Outcome<Value> =>
-    run(watcher, (pause) => {
-      if (id !== stagedId) throw new Refusal('This preview is out of date. Choose the file again.');
+    jobOptions: JobOptions,
+    job: (yieldProgress: YieldProgress) => Promise<Value>,
+  ): JobResult<Value> =>
+    runJob(jobOptions, (yieldProgress) => {
+      if (id !== stagedId) throw new UserFacingError('This preview is out of date. Choose the file again.');
       stagedId = undefined;
-      return work(pause);
+      return job(yieldProgress);
     });
 
-  const share = (
+  const shareExport = (
     name: string,
-    watcher: Watcher,
-    textOf: (pause: Pause) => OutgoingFile['text'],
-  ): Outcome<void> =>
-    run(watcher, async (pause) => {
-      await refuseWhilePulling();
-      await pause('writing', 0);
+    jobOptions: JobOptions,
+    generateText: (yieldProgress: YieldProgress) => OutgoingFile['text'],
+  ): JobResult<void> =>
+    runJob(jobOptions, async (yieldProgress) => {
+      await requireCompleteHistory();
+      await yieldProgress('writing', 0);
       await fileExchange.share({
         name: name.replace('.', `-${currentDay(clock)}.`),
         mimeType: name.endsWith('.csv') ? 'text/csv' : 'application/octet-stream',
-        text: textOf(pause),
+        text: generateText(yieldProgress),
       });
     });
 
-  const discard = (): Outcome<void> => run({}, () => unstage().then(fileExchange.removePickedFiles));
+  const discard = (): JobResult<void> =>
+    runJob({}, () => clearPreview().then(fileExchange.removePickedFiles));
 
-  run({}, async () => {
-    await unstage();
+  runJob({}, async () => {
+    await clearPreview();
     removeCachedFiles();
   }).catch(ports.reportError);
   context.onClose(() => jobs.stop().then(removeCachedFiles));
 
   return {
     discard,
-    previewImport: (request, watcher = {}) =>
-      stage(watcher, (pause) => previewImport(context, request, pause)),
-    confirmImport: ({ id, name, tally, recordCount }, watcher = {}) =>
-      confirm(id, watcher, async (pause) => {
+    previewImport: (request, jobOptions = {}) =>
+      stagePreview(jobOptions, (yieldProgress) => previewImport(context, request, yieldProgress)),
+    confirmImport: ({ id, name, stats, recordCount }, jobOptions = {}) =>
+      confirmPreview(id, jobOptions, async (yieldProgress) => {
         const { at: importedAt, utcOffsetMin } = currentMoment(clock);
-        const record = { id, name, importedAt, utcOffsetMin, entryCount: tally.added, recordCount };
-        if (recordCount > 0) await landImport(store, record, pause);
+        const record = { id, name, importedAt, utcOffsetMin, entryCount: stats.added, recordCount };
+        if (recordCount > 0) await commitImport(store, record, yieldProgress);
         return record;
       }),
-    undoImport: (importId, watcher = {}) =>
-      run(watcher, async (pause) => {
-        await refuseWhilePulling();
+    undoImport: (importId, jobOptions = {}) =>
+      runJob(jobOptions, async (yieldProgress) => {
+        await requireCompleteHistory();
         // A preview has counted this import's records as duplicates.
-        await unstage();
-        await undoImport(store, importId, pause);
+        await clearPreview();
+        await undoImport(store, importId, yieldProgress);
       }),
-    previewRestore: (file, watcher = {}) => stage(watcher, (pause) => previewRestore(context, file, pause)),
-    confirmRestore: ({ id }, watcher = {}) =>
-      confirm(id, watcher, (pause) =>
-        landRestore(store, pause).catch((error: unknown) => {
-          if (error instanceof Closing) throw error;
+    previewRestore: (file, jobOptions = {}) =>
+      stagePreview(jobOptions, (yieldProgress) => previewRestore(context, file, yieldProgress)),
+    confirmRestore: ({ id }, jobOptions = {}) =>
+      confirmPreview(id, jobOptions, (yieldProgress) =>
+        commitRestore(store, yieldProgress).catch((error: unknown) => {
+          if (error instanceof AccountClosingError) throw error;
           ports.reportError(error);
-          throw new Refusal(
+          throw new UserFacingError(
             'The restore stopped part-way. Check that the phone has free space, then restore again.',
           );
         }),
       ),
-    exportRecords: (units, watcher = {}) =>
-      share('health-records.csv', watcher, (pause) => recordLines(context, units, pause)),
-    exportSamples: (watcher = {}) =>
-      share('health-samples.csv', watcher, (pause) => sampleLines(store, pause)),
-    backUp: (watcher = {}) =>
-      share('health-backup.jsonl', watcher, (pause) =>
-        backupLines(currentMoment(clock), generateBackupPages(store, pause)),
+    exportRecords: (units, jobOptions = {}) =>
+      shareExport('health-records.csv', jobOptions, (yieldProgress) =>
+        generateRecordLines(context, units, yieldProgress),
+      ),
+    exportSamples: (jobOptions = {}) =>
+      shareExport('health-samples.csv', jobOptions, (yieldProgress) =>
+        generateSampleLines(store, yieldProgress),
+      ),
+    backUp: (jobOptions = {}) =>
+      shareExport('health-backup.jsonl', jobOptions, (yieldProgress) =>
+        generateBackupLines(currentMoment(clock), generateBackupPages(store, yieldProgress)),
       ),
     async shareRoute(sessionId) {
       const session = await store.get(activitySessions, sessionId);

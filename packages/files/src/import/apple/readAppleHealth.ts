@@ -2,16 +2,16 @@ import { sum } from '@health/domain/lists';
 import { momentAt } from '@health/domain/time/moment';
 import type { Content } from '../../source/sourceFile';
 import { type Attributes, walkXml } from '../../source/xml';
-import { type Cell, type Cells, type Conventions, FigureReader } from '../cells/figureReader';
-import { isLikely, placeTime, UNLIKELY_DATE } from '../cells/placeTime';
-import { parseWrittenTime } from '../cells/writtenTime';
-import type { Found, FoundSleepStage, FoundTime } from '../found';
-import { recordsOfRow } from '../records/recordsOfRow';
+import { type Cell, type Cells, type Conventions, ValueReader } from '../cells/valueReader';
+import { isPlausibleTime, resolveTime, IMPLAUSIBLE_DATE_MESSAGE } from '../cells/resolveTime';
+import { parseDateTime } from '../cells/dateTimeParts';
+import type { ParsedRecord, ParsedSleepStage, ParsedTime } from '../parsedRecord';
+import { parseRow } from '../records/parseRow';
 import type { ReadContext } from '../report';
-import { namedCell } from '../tables/rowCells';
-import { unitNamed } from '../vocabulary/units';
+import { createMetricCell } from '../tables/rowCells';
+import { parseUnit } from '../vocabulary/units';
 
-/** An element whose values may come from the elements inside it. */
+/** An XML element whose `cells` may be filled from its child elements. */
 interface Entry {
   attributes: Attributes;
   line: number;
@@ -23,38 +23,38 @@ const TYPE_PREFIX = /^HK(?:[A-Za-z]+TypeIdentifier|WorkoutActivityType|DataType)
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 const PRESSURE = 'HKCorrelationTypeIdentifierBloodPressure';
 
-export const isAppleHealth = (opening: string): boolean => /<(!DOCTYPE )?HealthData\b/.test(opening);
+export const isAppleHealth = (leadingText: string): boolean => /<(!DOCTYPE )?HealthData\b/.test(leadingText);
 
-const cellOf = (text: string | undefined, unit = ''): Cell | undefined =>
-  text ? { text, unit: unitNamed(unit) } : undefined;
+const createCell = (text: string | undefined, unit = ''): Cell | undefined =>
+  text ? { text, unit: parseUnit(unit) } : undefined;
 
-const workoutCells = (workout: Attributes): Cells => ({
+const createWorkoutCells = (workout: Attributes): Cells => ({
   activity: { text: (workout.workoutActivityType ?? '').replace(TYPE_PREFIX, '') },
-  duration: cellOf(workout.duration, workout.durationUnit),
-  distance: cellOf(workout.totalDistance, workout.totalDistanceUnit),
+  duration: createCell(workout.duration, workout.durationUnit),
+  distance: createCell(workout.totalDistance, workout.totalDistanceUnit),
 });
 
-/** A session's calories include the resting burn, so they are kept only where the file gives both parts. */
+/** A session's calories include basal energy, so `cells.burned` needs both the active and basal statistics. */
 function addStatistic(
   { cells, energies }: Required<Entry>,
   { type = '', sum: total, average, unit }: Attributes,
 ): void {
-  if (type.includes('Distance')) cells.distance = cellOf(total, unit);
-  else if (type.endsWith('HeartRate')) cells.avgHr = cellOf(average);
+  if (type.includes('Distance')) cells.distance = createCell(total, unit);
+  else if (type.endsWith('HeartRate')) cells.avgHr = createCell(average);
   else if (type.endsWith('EnergyBurned') && energies.push(Number(total)) === 2)
-    cells.burned = cellOf(sum(energies).toFixed(1), unit);
+    cells.burned = createCell(sum(energies).toFixed(1), unit);
 }
 
-function stageOf(value = ''): FoundSleepStage['stage'] {
+function parseSleepStage(value = ''): ParsedSleepStage['stage'] {
   if (value.includes('Asleep')) return 'asleep';
   return value.endsWith('Awake') ? 'awake' : 'inBed';
 }
 
-/** Reads the export file alone. The phone's health store is never asked. */
+/** Parses an Apple Health export file. Does not access HealthKit. */
 export async function* readAppleHealth(
   content: Content,
   context: ReadContext,
-): AsyncGenerator<Found[], void> {
+): AsyncGenerator<ParsedRecord[], void> {
   const { homeZone, now, report } = context;
   // Apple Health states every unit, so only the decimal mark is used.
   const conventions: Conventions = {
@@ -62,33 +62,40 @@ export async function* readAppleHealth(
     distanceUnit: () => 'km',
     decimalMark: () => '.',
   };
-  const found: Found[] = [];
-  let outer: Required<Entry> | undefined;
+  const pendingRecords: ParsedRecord[] = [];
+  let parentEntry: Required<Entry> | undefined;
   let inCorrelation = false;
 
-  const skip = (reason: string, line: number): void => report.skip(content.name, 'row', reason, line);
+  const skipRow = (reason: string, line: number): void => report.skip(content.name, 'row', reason, line);
 
-  // The offset is that of the phone on the day of the export, so it gives the instant but not the place.
-  function timeOf(text = ''): FoundTime | undefined {
-    const written = parseWrittenTime(text);
-    const midnight = written?.day?.DMY;
-    if (!written || midnight === undefined || midnight !== written.day?.MDY) return undefined;
-    return momentAt(placeTime(midnight, written, homeZone).at, homeZone);
+  // The offset is the phone's at export time, so only the instant is used, with the offset of `homeZone`.
+  function parseTime(text = ''): ParsedTime | undefined {
+    const parts = parseDateTime(text);
+    const midnight = parts?.day?.DMY;
+    if (!parts || midnight === undefined || midnight !== parts.day?.MDY) return undefined;
+    return momentAt(resolveTime(midnight, parts, homeZone).at, homeZone);
   }
 
-  function add({ attributes, line, cells }: Entry): void {
+  function addEntry({ attributes, line, cells }: Entry): void {
     const { type, value, startDate, endDate, sourceName: by } = attributes;
-    const time = timeOf(startDate);
-    const end = endDate === startDate ? time : timeOf(endDate);
-    if (!time || !end) return skip('No date', line);
-    if (!isLikely(time.at, now) || !isLikely(end.at, now)) return skip(UNLIKELY_DATE, line);
+    const time = parseTime(startDate);
+    const end = endDate === startDate ? time : parseTime(endDate);
+    if (!time || !end) return skipRow('No date', line);
+    if (!isPlausibleTime(time.at, now) || !isPlausibleTime(end.at, now))
+      return skipRow(IMPLAUSIBLE_DATE_MESSAGE, line);
     report.usedHomeZone = true;
     const start = { at: time.at, utcOffsetMin: time.utcOffsetMin, by };
     if (type === SLEEP)
-      return void found.push({ is: 'sleepStage', ...start, end, row: line, stage: stageOf(value) });
+      return void pendingRecords.push({
+        is: 'sleepStage',
+        ...start,
+        end,
+        row: line,
+        stage: parseSleepStage(value),
+      });
 
-    const figures = new FigureReader(cells, conventions);
-    const records = recordsOfRow(figures, {
+    const valueReader = new ValueReader(cells, conventions);
+    const records = parseRow(valueReader, {
       start,
       end,
       day: start,
@@ -96,39 +103,39 @@ export async function* readAppleHealth(
       partial: true,
       stepIntervals: true,
     });
-    found.push(...records);
-    if (records.length === 0) skip(figures.problems[0] ?? 'No values', line);
-    else for (const problem of figures.problems) report.skip(content.name, 'value', problem, line);
+    pendingRecords.push(...records);
+    if (records.length === 0) skipRow(valueReader.problems[0] ?? 'No values', line);
+    else for (const problem of valueReader.problems) report.skip(content.name, 'value', problem, line);
   }
 
   function openRecord(attributes: Attributes, line: number): void {
     const { type = '', value = '', unit = 'no unit' } = attributes;
-    // Every record inside a correlation is also listed by itself. Only the pairing of pressures is news.
-    if (inCorrelation && !outer) return;
-    if (type === SLEEP) return add({ attributes, line, cells: {} });
-    const named = namedCell(type.replace(TYPE_PREFIX, ''), value, unit || 'no unit');
-    if (!named.ok) return skip(named.failure, line);
-    const [role, cell] = named.value;
-    if (outer && inCorrelation) outer.cells[role] = cell;
-    else add({ attributes, line, cells: { [role]: cell } });
+    // Records in a correlation are repeated at the top level. Only blood pressure correlations add a pairing.
+    if (inCorrelation && !parentEntry) return;
+    if (type === SLEEP) return addEntry({ attributes, line, cells: {} });
+    const metricCell = createMetricCell(type.replace(TYPE_PREFIX, ''), value, unit || 'no unit');
+    if (!metricCell.ok) return skipRow(metricCell.failure, line);
+    const [role, cell] = metricCell.value;
+    if (parentEntry && inCorrelation) parentEntry.cells[role] = cell;
+    else addEntry({ attributes, line, cells: { [role]: cell } });
   }
 
-  const pieces = walkXml(content, 'HealthData', {
+  const xmlWalker = walkXml(content, 'HealthData', {
     open(name, attributes, line) {
       if (name === 'Record') openRecord(attributes, line);
       else if (name === 'Workout')
-        outer = { attributes, line, cells: workoutCells(attributes), energies: [] };
+        parentEntry = { attributes, line, cells: createWorkoutCells(attributes), energies: [] };
       else if (name === 'Correlation') {
         inCorrelation = true;
-        if (attributes.type === PRESSURE) outer = { attributes, line, cells: {}, energies: [] };
-      } else if (name === 'WorkoutStatistics' && outer) addStatistic(outer, attributes);
+        if (attributes.type === PRESSURE) parentEntry = { attributes, line, cells: {}, energies: [] };
+      } else if (name === 'WorkoutStatistics' && parentEntry) addStatistic(parentEntry, attributes);
     },
     close(name) {
       if (name !== 'Workout' && name !== 'Correlation') return;
-      if (outer) add(outer);
-      outer = undefined;
+      if (parentEntry) addEntry(parentEntry);
+      parentEntry = undefined;
       inCorrelation = false;
     },
   });
-  while (!(await pieces.next()).done) yield found.splice(0);
+  while (!(await xmlWalker.next()).done) yield pendingRecords.splice(0);
 }

@@ -1,6 +1,6 @@
 import type { Zone } from '@health/domain/time/clock';
 import { createIntlZone } from '@health/domain/time/intlZone';
-import { parseOffset } from './writtenTime';
+import { parseOffset } from './dateTimeParts';
 
 const MAX_CACHED_ZONES = 1000;
 

@@ -9,64 +9,67 @@ import { areTwins } from '@health/domain/readings/twins';
 import type { SleepNight } from '@health/domain/sleep/sleepNight';
 import { type LocalDay, midnightOf } from '@health/domain/time/localDay';
 import type { Moment } from '@health/domain/time/moment';
-import type { Comparison } from './withoutDuplicates';
+import type { Comparison } from './removeDuplicates';
 
-const near = (first = NaN, second = NaN, tolerance = 0.5): boolean => Math.abs(first - second) <= tolerance;
+const isWithinTolerance = (first = NaN, second = NaN, tolerance = 0.5): boolean =>
+  Math.abs(first - second) <= tolerance;
 
-const onDay = (day: LocalDay): Moment => ({ at: midnightOf(day), utcOffsetMin: 0 });
+const toMidnightMoment = (day: LocalDay): Moment => ({ at: midnightOf(day), utcOffsetMin: 0 });
 
-const ANY_LEADING_VALUES = { systolic: 0, diastolic: 0, weight: 0 };
+const PLACEHOLDER_PRIMARY_VALUES = { systolic: 0, diastolic: 0, weight: 0 };
 
 export const readingComparison: Comparison<Reading> = {
-  momentOf: momentTaken,
-  isSame(found, held) {
-    // A pulse or a body fat that stands alone has no leading value to be judged by.
-    if (found.values[found.kind] === undefined)
+  getMoment: momentTaken,
+  isSame(imported, existing) {
+    // A reading with only a pulse or body fat has no primary value, so all of its values are compared.
+    if (imported.values[imported.kind] === undefined)
       return (
-        (Object.keys(found.values) as MetricId[]).every((id) =>
-          near(found.values[id], held.values[id], 0.05),
+        (Object.keys(imported.values) as MetricId[]).every((id) =>
+          isWithinTolerance(imported.values[id], existing.values[id], 0.05),
         ) &&
         readingComparison.isSame(
-          { ...found, values: ANY_LEADING_VALUES },
-          { ...held, values: ANY_LEADING_VALUES },
+          { ...imported, values: PLACEHOLDER_PRIMARY_VALUES },
+          { ...existing, values: PLACEHOLDER_PRIMARY_VALUES },
         )
       );
-    // A file of instants may have been placed in another zone than the one where the reading was taken.
+    // UTC timestamps may have been resolved in a different zone, so also compare with the existing offset.
     return (
-      areTwins(found, held) ||
-      (!found.dateOnly && areTwins({ ...found, utcOffsetMin: held.utcOffsetMin }, held))
+      areTwins(imported, existing) ||
+      (!imported.dateOnly && areTwins({ ...imported, utcOffsetMin: existing.utcOffsetMin }, existing))
     );
   },
 };
 
-export const figureComparison: Comparison<Measurement> = {
-  momentOf: momentTaken,
-  isSame: (found, held) =>
-    found.type === held.type &&
-    near(found.value, held.value) &&
-    (found.takenAt === held.takenAt || dayTaken(found) === dayTaken(held)),
+export const measurementComparison: Comparison<Measurement> = {
+  getMoment: momentTaken,
+  isSame: (imported, existing) =>
+    imported.type === existing.type &&
+    isWithinTolerance(imported.value, existing.value) &&
+    (imported.takenAt === existing.takenAt || dayTaken(imported) === dayTaken(existing)),
 };
 
 export const sleepComparison: Comparison<SleepNight> = {
-  momentOf: ({ date }) => onDay(date),
-  isSame: (found, held) =>
-    near(found.asleepMin, held.asleepMin) && (found.date === held.date || near(found.endAt, held.endAt)),
+  getMoment: ({ date }) => toMidnightMoment(date),
+  isSame: (imported, existing) =>
+    isWithinTolerance(imported.asleepMin, existing.asleepMin) &&
+    (imported.date === existing.date || isWithinTolerance(imported.endAt, existing.endAt)),
 };
 
 export const foodComparison: Comparison<FoodEntry> = {
-  momentOf: momentEaten,
-  isSame: (found, held) =>
-    found.name === held.name &&
-    near(found.kcal, held.kcal) &&
-    (found.loggedAt === held.loggedAt || (found.meal === held.meal && dayEaten(found) === dayEaten(held))),
+  getMoment: momentEaten,
+  isSame: (imported, existing) =>
+    imported.name === existing.name &&
+    isWithinTolerance(imported.kcal, existing.kcal) &&
+    (imported.loggedAt === existing.loggedAt ||
+      (imported.meal === existing.meal && dayEaten(imported) === dayEaten(existing))),
 };
 
 export const sessionComparison: Comparison<ActivitySession> = {
-  momentOf: momentStarted,
-  isSame: (found, held) => overlapMs(found, held) > lengthMs(found) / 2,
+  getMoment: momentStarted,
+  isSame: (imported, existing) => overlapMs(imported, existing) > lengthMs(imported) / 2,
 };
 
 export const markerComparison: Comparison<Marker> = {
-  momentOf: ({ day }) => onDay(day),
-  isSame: (found, held) => found.day === held.day && found.label === held.label,
+  getMoment: ({ day }) => toMidnightMoment(day),
+  isSame: (imported, existing) => imported.day === existing.day && imported.label === existing.label,
 };

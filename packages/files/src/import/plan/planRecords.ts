@@ -11,17 +11,23 @@ import { localDayOf } from '@health/domain/time/localDay';
 import { packSamples } from '@health/domain/wearables/packSamples';
 import type { Sample } from '@health/domain/wearables/sample';
 import { sampleChunks } from '@health/domain/wearables/sampleChunk';
-import { type Found, type FoundFood, only } from '../found';
-import * as by from './comparisons';
-import { newHeartRates, newSteps } from './planSamples';
-import type { Category, Tally } from './tally';
-import { foodEntryOf, measurementsOf, type NewIds, nightOf, sessionOf } from './toRecords';
-import { type Comparison, withoutDuplicates } from './withoutDuplicates';
+import { type ParsedRecord, type ParsedFood, filterByKind } from '../parsedRecord';
+import * as comparisons from './comparisons';
+import { selectNewHeartRates, selectNewSteps } from './planSamples';
+import type { Category, ImportStats } from './importStats';
+import {
+  createFoodEntry,
+  createMeasurements,
+  type NewIds,
+  createSleepNight,
+  createSession,
+} from './toRecords';
+import { type Comparison, removeDuplicates } from './removeDuplicates';
 
-/** The account's live records around the days being planned. */
-export interface Held {
+/** The account's stored records on and adjacent to the imported days. */
+export interface ExistingRecords {
   measurements: readonly Measurement[];
-  dayFigures: readonly Rollup[];
+  dayRollups: readonly Rollup[];
   nights: readonly SleepNight[];
   food: readonly FoodEntry[];
   sessions: readonly ActivitySession[];
@@ -30,10 +36,10 @@ export interface Held {
   heartRates: readonly Sample[];
 }
 
-export interface Planning {
+export interface PlanContext {
   importId: string;
-  tally: Tally;
-  nextId(): string;
+  stats: ImportStats;
+  createId(): string;
 }
 
 export interface NewRecords {
@@ -41,86 +47,112 @@ export interface NewRecords {
   values: Identified[];
 }
 
-const isDayTotal = ({ name, meal, dateOnly }: FoundFood): boolean => !name && !meal && Boolean(dateOnly);
+const isDayTotal = ({ name, meal, dateOnly }: ParsedFood): boolean => !name && !meal && Boolean(dateOnly);
 
-/** A day's total adds nothing where the app already has that total, or the meals that make it up. */
-function withoutKnownTotals(files: readonly Found[][], held: Held, tally: Tally): Found[][] {
-  const figures = new Map(held.dayFigures.map(({ id, last }) => [id, last]));
+/** Removes daily totals that equal an existing rollup, and calorie totals for days that have meals. */
+function removeDuplicateTotals(
+  files: readonly ParsedRecord[][],
+  existing: ExistingRecords,
+  stats: ImportStats,
+): ParsedRecord[][] {
+  const dayValues = new Map(existing.dayRollups.map(({ id, last }) => [id, last]));
   const daysWithMeals = new Set([
-    ...held.food.map(dayEaten),
-    ...files.flatMap((file) => only('food', file).filter((food) => !isDayTotal(food))).map(localDayOf),
+    ...existing.food.map(dayEaten),
+    ...files
+      .flatMap((file) => filterByKind('food', file).filter((food) => !isDayTotal(food)))
+      .map(localDayOf),
   ]);
-  function knownAs(found: Found): Category | undefined {
-    if (found.is === 'food')
-      return isDayTotal(found) && daysWithMeals.has(localDayOf(found)) ? 'food' : undefined;
-    if (found.is !== 'figure') return undefined;
-    const figure = figures.get(rollupId(found.type, 'day', localDayOf(found))) ?? NaN;
-    return Math.abs(figure - found.value) < 0.5 ? found.type : undefined;
+  function getDuplicateCategory(record: ParsedRecord): Category | undefined {
+    if (record.is === 'food')
+      return isDayTotal(record) && daysWithMeals.has(localDayOf(record)) ? 'food' : undefined;
+    if (record.is !== 'figure') return undefined;
+    const dayValue = dayValues.get(rollupId(record.type, 'day', localDayOf(record))) ?? NaN;
+    return Math.abs(dayValue - record.value) < 0.5 ? record.type : undefined;
   }
   return files.map((file) =>
-    file.filter((found) => {
-      const category = knownAs(found);
-      if (category) tally.count(category, found, false);
+    file.filter((record) => {
+      const category = getDuplicateCategory(record);
+      if (category) stats.countRecord(category, record, false);
       return !category;
     }),
   );
 }
 
-/** The records that some whole days add to the account. Takes what each file has for those days. */
-export function planRecords(given: readonly Found[][], held: Held, planning: Planning): NewRecords[] {
-  const { importId, tally, nextId } = planning;
-  const files = withoutKnownTotals(given, held, tally);
+/** Returns the records to add to the account. `recordsByFile` must contain complete days. */
+export function planRecords(
+  recordsByFile: readonly ParsedRecord[][],
+  existing: ExistingRecords,
+  planContext: PlanContext,
+): NewRecords[] {
+  const { importId, stats, createId } = planContext;
+  const files = removeDuplicateTotals(recordsByFile, existing, stats);
 
-  function fresh<Is extends Found['is'], Item>(
-    is: Is,
-    convert: (found: Extract<Found, { is: Is }>, ids: NewIds) => NoInfer<Item | Item[]>,
-    heldItems: readonly Item[],
+  function selectNewItems<Kind extends ParsedRecord['is'], Item>(
+    recordKind: Kind,
+    convertRecord: (record: Extract<ParsedRecord, { is: Kind }>, ids: NewIds) => NoInfer<Item | Item[]>,
+    existingItems: readonly Item[],
     comparison: Comparison<Item>,
-    categoryOf: (item: Item) => Category,
+    getCategory: (item: Item) => Category,
   ): Item[] {
-    return withoutDuplicates(
-      files.map((file) => only(is, file).flatMap((found) => convert(found, { id: nextId(), importId }))),
-      heldItems,
+    return removeDuplicates(
+      files.map((file) =>
+        filterByKind(recordKind, file).flatMap((record) =>
+          convertRecord(record, { id: createId(), importId }),
+        ),
+      ),
+      existingItems,
       comparison,
-      (item, isNew) => tally.count(categoryOf(item), comparison.momentOf(item), isNew),
+      (item, isNew) => stats.countRecord(getCategory(item), comparison.getMoment(item), isNew),
     );
   }
 
-  const readings = fresh(
+  const readings = selectNewItems(
     'reading',
-    (found, ids) => groupIntoReadings(measurementsOf(found, ids)),
-    visibleReadings(held.measurements),
-    by.readingComparison,
+    (record, ids) => groupIntoReadings(createMeasurements(record, ids)),
+    visibleReadings(existing.measurements),
+    comparisons.readingComparison,
     ({ kind, values }) => (kind === 'systolic' && !values.systolic ? 'pulse' : kind),
   );
-  tally.updateNewestReadings(readings);
-  const figures = fresh(
+  stats.updateNewestReadings(readings);
+  const standaloneMeasurements = selectNewItems(
     'figure',
-    measurementsOf,
-    held.measurements,
-    by.figureComparison,
+    createMeasurements,
+    existing.measurements,
+    comparisons.measurementComparison,
     ({ type }) => type as Category,
   );
-  const newMarkers = fresh(
+  const newMarkers = selectNewItems(
     'marker',
-    (found, { id }) => ({ id, day: localDayOf(found), label: found.label }),
-    held.markers,
-    by.markerComparison,
+    (record, { id }) => ({ id, day: localDayOf(record), label: record.label }),
+    existing.markers,
+    comparisons.markerComparison,
     () => 'marker',
   );
   const samples = {
-    steps: newSteps(files, held.steps, tally),
-    hr: newHeartRates(files, held.heartRates, tally),
+    steps: selectNewSteps(files, existing.steps, stats),
+    hr: selectNewHeartRates(files, existing.heartRates, stats),
   };
   const byEntity = {
-    [measurements.name]: readings.flatMap(({ parts }) => parts).concat(figures),
-    [sleepNights.name]: fresh('sleep', nightOf, held.nights, by.sleepComparison, () => 'sleep'),
-    [foodEntries.name]: fresh('food', foodEntryOf, held.food, by.foodComparison, () => 'food'),
-    [activitySessions.name]: fresh(
+    [measurements.name]: readings.flatMap(({ parts }) => parts).concat(standaloneMeasurements),
+    [sleepNights.name]: selectNewItems(
+      'sleep',
+      createSleepNight,
+      existing.nights,
+      comparisons.sleepComparison,
+      () => 'sleep',
+    ),
+    [foodEntries.name]: selectNewItems(
+      'food',
+      createFoodEntry,
+      existing.food,
+      comparisons.foodComparison,
+      () => 'food',
+    ),
+    [activitySessions.name]: selectNewItems(
       'session',
-      sessionOf,
-      held.sessions,
-      by.sessionComparison,
+      createSession,
+      existing.sessions,
+      comparisons.sessionComparison,
       () => 'session',
     ),
     [markers.name]: newMarkers,

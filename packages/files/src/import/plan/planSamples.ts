@@ -4,55 +4,55 @@ import { wallTimeOf } from '@health/domain/time/moment';
 import { type Sample, startOfMinute } from '@health/domain/wearables/sample';
 import { uniteSamples } from '@health/domain/wearables/sampleChunk';
 import { spreadSteps, sumByMinute } from '@health/domain/wearables/stepMinutes';
-import { type Found, only } from '../found';
-import type { Tally } from './tally';
+import { type ParsedRecord, filterByKind } from '../parsedRecord';
+import type { ImportStats } from './importStats';
 
-const WORN = /watch|band|uhr|montre|reloj|orologio|horloge|ウォッチ|手表/i;
+const WEARABLE_NAME = /watch|band|uhr|montre|reloj|orologio|horloge|ウォッチ|手表/i;
 
-const minutesOf = (samples: readonly Sample[]): Set<number> =>
+const collectMinutes = (samples: readonly Sample[]): Set<number> =>
   new Set(samples.map(({ at }) => startOfMinute(at)));
 
-/** A phone and a watch count the same walk, so each minute comes from one of them: a worn one, or else the busiest. */
-function stepsByMinute(files: readonly (readonly Found[])[]): Sample[] {
-  const counters = files
-    .flatMap((file) => [...groupBy(only('steps', file), ({ by = '' }) => by)])
+/** Sources can overlap, so each minute uses one: a wearable if any, otherwise the highest step total. */
+function selectStepsByMinute(files: readonly (readonly ParsedRecord[])[]): Sample[] {
+  const sources = files
+    .flatMap((file) => [...groupBy(filterByKind('steps', file), ({ by = '' }) => by)])
     .map(([name, counts]) => ({
       counts,
-      worn: WORN.test(name),
+      isWearable: WEARABLE_NAME.test(name),
       total: sum(counts.map(({ value }) => value)),
     }))
-    .sort((a, b) => Number(a.worn) - Number(b.worn) || a.total - b.total);
+    .sort((a, b) => Number(a.isWearable) - Number(b.isWearable) || a.total - b.total);
   const minutes = new Map<number, Sample>();
-  for (const { counts } of counters)
+  for (const { counts } of sources)
     for (const minute of sumByMinute(counts.flatMap((count) => spreadSteps(count, count.endAt, count.value))))
       minutes.set(minute.at, minute);
   return [...minutes.values()];
 }
 
-/** The app takes each minute from one source, so a minute that it already has is a duplicate. */
-export function newSteps(
-  files: readonly (readonly Found[])[],
-  held: readonly Sample[],
-  tally: Tally,
+/** Each minute is counted from one source, so any minute present in `existing` is a duplicate. */
+export function selectNewSteps(
+  files: readonly (readonly ParsedRecord[])[],
+  existing: readonly Sample[],
+  stats: ImportStats,
 ): Sample[] {
-  const covered = minutesOf(held);
-  const days = groupBy(stepsByMinute(files), (minute) => Math.floor(wallTimeOf(minute) / DAY_MS));
+  const existingMinutes = collectMinutes(existing);
+  const days = groupBy(selectStepsByMinute(files), (minute) => Math.floor(wallTimeOf(minute) / DAY_MS));
   return [...days.values()].flatMap((minutes) => {
-    const fresh = minutes.filter(({ at }) => !covered.has(at));
-    tally.count('steps', minutes[0], fresh.length > 0);
-    return fresh;
+    const newMinutes = minutes.filter(({ at }) => !existingMinutes.has(at));
+    stats.countRecord('steps', minutes[0], newMinutes.length > 0);
+    return newMinutes;
   });
 }
 
-export function newHeartRates(
-  files: readonly (readonly Found[])[],
-  held: readonly Sample[],
-  tally: Tally,
+export function selectNewHeartRates(
+  files: readonly (readonly ParsedRecord[])[],
+  existing: readonly Sample[],
+  stats: ImportStats,
 ): Sample[] {
-  const covered = minutesOf(held);
-  return uniteSamples(files.flatMap((file) => only('heartRate', file))).filter((sample) => {
-    const isNew = !covered.has(startOfMinute(sample.at));
-    tally.count('hr', sample, isNew);
+  const existingMinutes = collectMinutes(existing);
+  return uniteSamples(files.flatMap((file) => filterByKind('heartRate', file))).filter((sample) => {
+    const isNew = !existingMinutes.has(startOfMinute(sample.at));
+    stats.countRecord('hr', sample, isNew);
     return isNew;
   });
 }

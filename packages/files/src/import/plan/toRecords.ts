@@ -7,54 +7,57 @@ import type { Measurement } from '@health/domain/readings/measurement';
 import { toMeasurements } from '@health/domain/readings/reading';
 import { sleepEfficiencyPct, type SleepNight } from '@health/domain/sleep/sleepNight';
 import { localDayOf } from '@health/domain/time/localDay';
-import type { FoundFigure, FoundFood, FoundReading, FoundSession, FoundSleep } from '../found';
+import type { ParsedValue, ParsedFood, ParsedReading, ParsedSession, ParsedSleep } from '../parsedRecord';
 
 export interface NewIds {
   id: string;
   importId: string;
 }
 
-export function measurementsOf(found: FoundReading | FoundFigure, { id, importId }: NewIds): Measurement[] {
-  const { at: takenAt, utcOffsetMin, dateOnly } = found;
+export function createMeasurements(
+  record: ParsedReading | ParsedValue,
+  { id, importId }: NewIds,
+): Measurement[] {
+  const { at: takenAt, utcOffsetMin, dateOnly } = record;
   const details = { takenAt, utcOffsetMin, dateOnly, source: 'import', importId } as const;
-  if (found.is === 'figure') return toMeasurements(id, { [found.type]: found.value }, details);
-  return toMeasurements(id, found.values, { ...details, flags: found.flags, note: found.note }).map((part) =>
-    part.type === 'musclePct' ? { ...part, basis: found.basis } : part,
+  if (record.is === 'figure') return toMeasurements(id, { [record.type]: record.value }, details);
+  return toMeasurements(id, record.values, { ...details, flags: record.flags, note: record.note }).map(
+    (part) => (part.type === 'musclePct' ? { ...part, basis: record.basis } : part),
   );
 }
 
-export function nightOf(found: FoundSleep, ids: NewIds): SleepNight {
-  const { asleepMin, inBedMin, awakenings, end } = found;
+export function createSleepNight(record: ParsedSleep, ids: NewIds): SleepNight {
+  const { asleepMin, inBedMin, awakenings, end } = record;
   return {
     ...ids,
-    date: localDayOf(end ?? found),
+    date: localDayOf(end ?? record),
     asleepMin,
     inBedMin: inBedMin || undefined,
     efficiencyPct: inBedMin ? sleepEfficiencyPct(asleepMin, inBedMin) : undefined,
     awakenings: awakenings && Math.round(awakenings),
     ...(end && {
-      startAt: found.at,
+      startAt: record.at,
       endAt: end.at,
       utcOffsetMin: end.utcOffsetMin,
-      startUtcOffsetMin: found.utcOffsetMin === end.utcOffsetMin ? undefined : found.utcOffsetMin,
+      startUtcOffsetMin: record.utcOffsetMin === end.utcOffsetMin ? undefined : record.utcOffsetMin,
     }),
   };
 }
 
-export function foodEntryOf(found: FoundFood, ids: NewIds): FoodEntry {
-  const { is, by, row, at, dateOnly, meal, grams = 0, ...eaten } = found;
+export function createFoodEntry(record: ParsedFood, ids: NewIds): FoodEntry {
+  const { is, by, row, at, dateOnly, meal, grams = 0, ...foodFields } = record;
   return {
     ...ids,
-    ...eaten,
-    // A pinch keeps its calories, though the diary holds no weight under a gram.
+    ...foodFields,
+    // Omits a weight under `GRAMS_BOUNDS.min` and keeps the entry's calories.
     grams: grams >= GRAMS_BOUNDS.min ? grams : undefined,
-    meal: meal ?? (dateOnly ? 'snack' : mealAt(found)),
+    meal: meal ?? (dateOnly ? 'snack' : mealAt(record)),
     source: 'import',
     loggedAt: at,
   };
 }
 
-export function sessionOf(found: FoundSession, ids: NewIds): ActivitySession {
-  const { is, by, row, at, dateOnly, ...session } = found;
+export function createSession(record: ParsedSession, ids: NewIds): ActivitySession {
+  const { is, by, row, at, dateOnly, ...session } = record;
   return { ...ids, ...session, startAt: at, detectedBy: 'manual', zoneSeconds: zoneFloorsPct.map(() => 0) };
 }

@@ -1,20 +1,21 @@
 import { DAY_MS, HOUR_MS } from '@health/domain/time/durations';
 import { wallTimeOf } from '@health/domain/time/moment';
 import { spreadSteps } from '@health/domain/wearables/stepMinutes';
-import type { Found } from '../found';
+import type { ParsedRecord } from '../parsedRecord';
 
-// The stages of one night stay together when the day turns at 18:00.
-const EVENING_MS = 6 * HOUR_MS;
+// Shifts the day boundary to 18:00, so that the stages of one night share a partition.
+const SLEEP_DAY_SHIFT_MS = 6 * HOUR_MS;
 
-/** Files come in any order, so what they hold is sorted into weeks, which are then worked on a few at a time. */
-export const weekOf = (found: Found): number =>
-  Math.floor((wallTimeOf(found) + (found.is === 'sleepStage' ? EVENING_MS : 0)) / (7 * DAY_MS));
+/** Returns the partition key of `record`. Files are unordered, so records are staged and processed by week. */
+export const getWeekIndex = (record: ParsedRecord): number =>
+  Math.floor((wallTimeOf(record) + (record.is === 'sleepStage' ? SLEEP_DAY_SHIFT_MS : 0)) / (7 * DAY_MS));
 
-/** Steps that run on into the next week are cut into minutes, so that each week has all of its own. */
-export function cutAtWeeks(found: Found): Found | Found[] {
-  if (found.is !== 'steps' || weekOf(found) >= weekOf({ ...found, at: found.endAt })) return found;
-  return spreadSteps(found, found.endAt, found.value).map((minute) => ({
-    ...found,
+/** Splits a step interval that crosses a week boundary into minutes, so that each partition is complete. */
+export function splitAtWeekBoundary(record: ParsedRecord): ParsedRecord | ParsedRecord[] {
+  if (record.is !== 'steps' || getWeekIndex(record) >= getWeekIndex({ ...record, at: record.endAt }))
+    return record;
+  return spreadSteps(record, record.endAt, record.value).map((minute) => ({
+    ...record,
     ...minute,
     endAt: minute.at,
   }));

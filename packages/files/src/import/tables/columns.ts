@@ -1,12 +1,12 @@
 import { parseQuantity } from '../cells/quantity';
-import { looksLikeDate, parseWrittenTime } from '../cells/writtenTime';
+import { isDateText, parseDateTime } from '../cells/dateTimeParts';
 import type { ColumnOverride } from '../vocabulary/dialects';
-import { roleOfUnit, type Term } from '../vocabulary/headings';
+import { roleByUnit, type Term } from '../vocabulary/headings';
 import { readHeading, repeatableRoles } from '../vocabulary/readHeading';
-import { type Role, roles, sleepStageRoles, takesUnit } from '../vocabulary/roles';
-import { wordsOf } from '../vocabulary/spelling';
-import { type FileUnit, POUNDS_A_STONE, unitNamed } from '../vocabulary/units';
-import { averageWords, birthDateWords, derivedWords, isBlank, sittingWords } from '../vocabulary/words';
+import { type Role, roles, sleepStageRoles, acceptsUnit } from '../vocabulary/roles';
+import { splitWords } from '../vocabulary/spelling';
+import { type FileUnit, POUNDS_PER_STONE, parseUnit } from '../vocabulary/units';
+import { averageWords, birthDateWords, derivedWords, isBlank, readingLabelWords } from '../vocabulary/words';
 import type { TablePart } from './table';
 
 export interface Column {
@@ -15,9 +15,9 @@ export interface Column {
   headingWords: string[];
   role: Role;
   unit: Term['unit'];
-  /** Its first cells that are not blank. */
+  /** The non-blank cells among the first `SAMPLE_ROWS` rows. */
   examples: string[];
-  /** Among columns with one role, the lowest is read. */
+  /** Among columns with the same role, the lowest rank is used. */
   rank: number;
 }
 
@@ -26,19 +26,22 @@ const LOOSE_RANK = 10;
 const UNNAMED_RANK = 20;
 const MIN_BODY_WATER_PCT = 20;
 
-const mostly = (examples: readonly string[], test: (cell: string) => boolean): boolean =>
-  examples.filter(test).length > examples.length / 2;
+const matchesMajority = (examples: readonly string[], predicate: (cell: string) => boolean): boolean =>
+  examples.filter(predicate).length > examples.length / 2;
 
 /** Cells that state their own unit, such as "7h 30min", are excluded. Returns 0 if no cell remains. */
 function getMaxUnitlessValue(columns: readonly Column[]): number {
   const quantities = columns.flatMap(({ examples }) => examples.flatMap((cell) => parseQuantity(cell) ?? []));
-  return Math.max(0, ...quantities.filter(({ unit }) => !unit).map(({ meanings }) => meanings[0] ?? 0));
+  return Math.max(
+    0,
+    ...quantities.filter(({ unit }) => !unit).map(({ candidates: headingMatches }) => headingMatches[0] ?? 0),
+  );
 }
 
-export const withRole = (columns: readonly Column[], ...wanted: Role[]): Column[] =>
-  columns.filter(({ role }) => wanted.includes(role));
+export const filterByRole = (columns: readonly Column[], ...expectedRoles: Role[]): Column[] =>
+  columns.filter(({ role }) => expectedRoles.includes(role));
 
-const containsDates = ({ examples }: Column): boolean => examples.some((cell) => parseWrittenTime(cell)?.day);
+const containsDates = ({ examples }: Column): boolean => examples.some((cell) => parseDateTime(cell)?.day);
 
 export const hasHeadingWord = ({ headingWords }: Column, words: ReadonlySet<string>): boolean =>
   headingWords.some((word) => words.has(word));
@@ -47,31 +50,33 @@ export const hasHeadingWord = ({ headingWords }: Column, words: ReadonlySet<stri
 function getPersonLabel(column: Column): string | undefined {
   if (!readHeading(column.heading).loose || hasHeadingWord(column, averageWords)) return undefined;
   const labels = column.heading.match(/\([^)]+\)/g)?.map((text) => text.slice(1, -1));
-  return labels?.find((label) => !unitNamed(label));
+  return labels?.find((label) => !parseUnit(label));
 }
 
-function byHeadings({ head, rows }: TablePart): Column[] {
-  const meanings = head.headings.map(readHeading);
-  return meanings.map(({ terms, unit, loose }, index) => {
-    const isNear = (role: Role): boolean =>
-      meanings.some(
+function createColumnsFromHeadings({ head, rows }: TablePart): Column[] {
+  const headingMatches = head.headings.map(readHeading);
+  return headingMatches.map(({ terms, unit, loose }, index) => {
+    const hasOtherColumn = (role: Role): boolean =>
+      headingMatches.some(
         (other, i) =>
           i !== index &&
-          // Two vague headings, such as "Name" and "Type", must not vouch for each other.
+          // Two ambiguous headings, such as "Name" and "Type", must not satisfy each other's `requiresAnyOf`.
           other.terms.some(
-            (term) => term.role === role && !(term.beside && (role === 'food' || role === 'meal')),
+            (term) => term.role === role && !(term.requiresAnyOf && (role === 'food' || role === 'meal')),
           ),
       );
-    const term = terms.find(({ beside }) => beside?.some(isNear) ?? true);
+    const term = terms.find(({ requiresAnyOf }) => requiresAnyOf?.some(hasOtherColumn) ?? true);
     const role = term?.role ?? 'ignored';
-    const stated = unit ?? term?.unit;
-    const unitRank = stated ? (roles[role].units?.indexOf(stated === 'mass' ? 'kg' : stated) ?? 0) : 0.5;
+    const statedUnit = unit ?? term?.unit;
+    const unitRank = statedUnit
+      ? (roles[role].units?.indexOf(statedUnit === 'mass' ? 'kg' : statedUnit) ?? 0)
+      : 0.5;
     return {
       index,
       heading: head.headings[index] ?? '',
-      headingWords: wordsOf(head.headings[index] ?? ''),
+      headingWords: splitWords(head.headings[index] ?? ''),
       role,
-      unit: stated,
+      unit: statedUnit,
       examples: rows
         .slice(0, SAMPLE_ROWS)
         .map(({ cells }) => cells[index] ?? '')
@@ -83,40 +88,40 @@ function byHeadings({ head, rows }: TablePart): Column[] {
 
 /** Cells override headings: "Día" holds dates, "Day" may hold weekdays and "Data" may hold JSON. */
 function recogniseDateColumn(columns: readonly Column[]): void {
-  for (const column of withRole(columns, 'diastolic'))
-    if (mostly(column.examples, looksLikeDate)) column.role = 'date';
+  for (const column of filterByRole(columns, 'diastolic'))
+    if (matchesMajority(column.examples, isDateText)) column.role = 'date';
 
-  if (!withRole(columns, 'date', 'start', 'time').some(containsDates)) {
-    const dateColumn = withRole(columns, 'ignored').find(
-      (column) => column.examples.slice(0, 20).some(looksLikeDate) && !hasHeadingWord(column, birthDateWords),
+  if (!filterByRole(columns, 'date', 'start', 'time').some(containsDates)) {
+    const dateColumn = filterByRole(columns, 'ignored').find(
+      (column) => column.examples.slice(0, 20).some(isDateText) && !hasHeadingWord(column, birthDateWords),
     );
     if (!dateColumn) return;
     dateColumn.role = 'date';
   }
-  for (const column of withRole(columns, 'date')) {
+  for (const column of filterByRole(columns, 'date')) {
     if (containsDates(column)) continue;
-    column.role = mostly(column.examples, (cell) => /^\d\d?:\d\d/.test(cell)) ? 'time' : 'ignored';
+    column.role = matchesMajority(column.examples, (cell) => /^\d\d?:\d\d/.test(cell)) ? 'time' : 'ignored';
   }
 }
 
 /** Year and month columns apply only to a date column of days, such as "20" or "20 Feb". */
 function ignoreUnneededDateParts(columns: readonly Column[]): void {
-  const hasPartialDates = withRole(columns, 'date').every(({ examples }) =>
-    mostly(examples, (cell) => /^\D*\d\d?\D*$/.test(cell)),
+  const hasPartialDates = filterByRole(columns, 'date').every(({ examples }) =>
+    matchesMajority(examples, (cell) => /^\D*\d\d?\D*$/.test(cell)),
   );
-  if (!hasPartialDates) for (const column of withRole(columns, 'year', 'month')) column.role = 'ignored';
+  if (!hasPartialDates) for (const column of filterByRole(columns, 'year', 'month')) column.role = 'ignored';
 }
 
 /** A diary's bedtime is not the time of the readings in its row. */
 function ignoreBedtimeBesideReadings(columns: readonly Column[]): void {
-  if (withRole(columns, 'systolic', 'pressure', 'weight').length === 0) return;
-  for (const column of withRole(columns, 'start'))
+  if (filterByRole(columns, 'systolic', 'pressure', 'weight').length === 0) return;
+  for (const column of filterByRole(columns, 'start'))
     if (/bed|sleep/i.test(column.heading) && !containsDates(column)) column.role = 'ignored';
 }
 
 /** A diary's "Water (oz)", or "Water" with values such as 8, is the amount drunk and not body water. */
 function ignoreDrinkingWater(columns: readonly Column[]): void {
-  for (const column of withRole(columns, 'water').filter(({ unit }) => !unit)) {
+  for (const column of filterByRole(columns, 'water').filter(({ unit }) => !unit)) {
     const maxValue = getMaxUnitlessValue([column]);
     const hasUnknownUnit = readHeading(column.heading).loose;
     // A value under 1 is a percentage written as a fraction.
@@ -126,9 +131,9 @@ function ignoreDrinkingWater(columns: readonly Column[]): void {
 
 /** The "heart rate" of a cuff or a scale is that reading's pulse. In a daily summary, it is the day's average. */
 function recognisePulse(columns: readonly Column[]): void {
-  const hasRole = (...candidates: Role[]): boolean => withRole(columns, ...candidates).length > 0;
+  const hasRole = (...candidates: Role[]): boolean => filterByRole(columns, ...candidates).length > 0;
   if (hasRole('pulse') || !hasRole('systolic', 'pressure', 'weight')) return;
-  for (const column of withRole(columns, 'heartRate')) {
+  for (const column of filterByRole(columns, 'heartRate')) {
     const isDailyAverage = hasRole('restingHr', 'steps') && /\b(avg|average|mean)\b/i.test(column.heading);
     column.role = isDailyAverage ? 'ignored' : 'pulse';
   }
@@ -136,18 +141,19 @@ function recognisePulse(columns: readonly Column[]): void {
 
 /** Assigns roles to unrecognised columns from their cells. Only 120/80 and AM/PM override an unknown heading. */
 function recogniseByCells(columns: readonly Column[]): void {
-  const lacksRole = (...candidates: Role[]): boolean => withRole(columns, ...candidates).length === 0;
+  const lacksRole = (...candidates: Role[]): boolean => filterByRole(columns, ...candidates).length === 0;
   const lacksPressureHeading = lacksRole('systolic', 'pressure');
-  for (const column of withRole(columns, 'ignored')) {
+  for (const column of filterByRole(columns, 'ignored')) {
     const examples = column.examples.slice(0, 20);
-    const matchesPattern = (pattern: RegExp): boolean => mostly(examples, (cell) => pattern.test(cell));
+    const matchesPattern = (pattern: RegExp): boolean =>
+      matchesMajority(examples, (cell) => pattern.test(cell));
     const hasUnit = (unit: FileUnit): boolean =>
-      mostly(examples, (cell) => parseQuantity(cell)?.unit === unit);
+      matchesMajority(examples, (cell) => parseQuantity(cell)?.unit === unit);
     column.rank = UNNAMED_RANK;
     if (hasHeadingWord(column, derivedWords)) continue;
     // After the first column of pressures, "Evening" is another reading, but "Average" is not.
     const isFurtherReading =
-      lacksPressureHeading && column.headingWords.every((word) => sittingWords.has(word));
+      lacksPressureHeading && column.headingWords.every((word) => readingLabelWords.has(word));
     if ((lacksRole('systolic', 'pressure') || isFurtherReading) && matchesPattern(/^\d{2,3} ?\/ ?\d{2,3}$/))
       column.role = 'pressure';
     else if (!lacksRole('time') && matchesPattern(/^[ap]\.? ?m\.?$/i)) column.role = 'meridiem';
@@ -157,31 +163,32 @@ function recogniseByCells(columns: readonly Column[]): void {
     else if (hasUnit('mmHg') && lacksRole('diastolic'))
       column.role = lacksRole('systolic') ? 'systolic' : 'diastolic';
     else
-      column.role = Object.entries(roleOfUnit).find(([unit]) => hasUnit(unit as FileUnit))?.[1] ?? 'ignored';
+      column.role = Object.entries(roleByUnit).find(([unit]) => hasUnit(unit as FileUnit))?.[1] ?? 'ignored';
   }
 }
 
 /** In a table of activities whose dates include the time of day, "Time" is the duration. */
 function recogniseActivityDuration(columns: readonly Column[]): void {
-  const datesIncludeTime = withRole(columns, 'date').some(({ examples }) =>
-    mostly(examples, (cell) => Boolean(parseWrittenTime(cell)?.clockMs)),
+  const datesIncludeTime = filterByRole(columns, 'date').some(({ examples }) =>
+    matchesMajority(examples, (cell) => Boolean(parseDateTime(cell)?.clockMs)),
   );
-  if (!datesIncludeTime || withRole(columns, 'activity').length === 0) return;
-  for (const column of withRole(columns, 'time'))
-    if (mostly(column.examples, (cell) => /^\d+:\d\d:\d\d/.test(cell))) column.role = 'duration';
+  if (!datesIncludeTime || filterByRole(columns, 'activity').length === 0) return;
+  for (const column of filterByRole(columns, 'time'))
+    if (matchesMajority(column.examples, (cell) => /^\d+:\d\d:\d\d/.test(cell))) column.role = 'duration';
 }
 
 function joinStonesAndPounds(columns: readonly Column[]): void {
-  const weights = withRole(columns, 'weight');
+  const weights = filterByRole(columns, 'weight');
   const pounds = weights.find(({ unit }) => unit === 'lb');
-  const isUnderOneStone = (cell: string): boolean => (parseQuantity(cell)?.meanings[0] ?? 0) < POUNDS_A_STONE;
+  const isUnderOneStone = (cell: string): boolean =>
+    (parseQuantity(cell)?.candidates[0] ?? 0) < POUNDS_PER_STONE;
   if (weights.some(({ unit }) => unit === 'st') && pounds?.examples.every(isUnderOneStone))
     pounds.role = 'pounds';
 }
 
-/** Hours, minutes and seconds of a night's sleep are too far apart to be confused. */
+/** Infers hours, minutes or seconds from the largest value, since their ranges for a night do not overlap. */
 function inferSleepUnits(columns: readonly Column[]): void {
-  const unitlessColumns = withRole(columns, 'asleep', 'inBed', ...sleepStageRoles).filter(
+  const unitlessColumns = filterByRole(columns, 'asleep', 'inBed', ...sleepStageRoles).filter(
     ({ unit }) => !unit,
   );
   const maxValue = getMaxUnitlessValue(unitlessColumns);
@@ -194,13 +201,13 @@ function inferSleepUnits(columns: readonly Column[]): void {
 /** True for a diary such as "AM systolic, PM systolic" or "Morning weight, Evening weight". */
 function hasSeveralReadingsPerRow(columns: readonly Column[]): boolean {
   const labelledColumns = columns.filter(
-    (column) => hasHeadingWord(column, sittingWords) || getPersonLabel(column),
+    (column) => hasHeadingWord(column, readingLabelWords) || getPersonLabel(column),
   );
   return [
-    withRole(columns, 'systolic'),
-    withRole(columns, 'pressure'),
-    withRole(labelledColumns, 'weight'),
-    withRole(labelledColumns, 'temperature'),
+    filterByRole(columns, 'systolic'),
+    filterByRole(columns, 'pressure'),
+    filterByRole(labelledColumns, 'weight'),
+    filterByRole(labelledColumns, 'temperature'),
   ].some((group) => group.length > 1);
 }
 
@@ -220,7 +227,7 @@ function ignoreRedundantColumns(columns: readonly Column[]): void {
 
 /** Splits tables laid side by side, such as one per month, at each repeat of the date heading. */
 export function splitIntoBlocks(columns: readonly Column[]): Column[][] {
-  const [firstDate, ...laterDates] = withRole(columns, 'date');
+  const [firstDate, ...laterDates] = filterByRole(columns, 'date');
   const repeatedDates = laterDates.filter(({ heading }) => heading === firstDate?.heading);
   const startIndexes = [0, ...repeatedDates.map(({ index }) => index)];
   return startIndexes.map((startIndex, blockIndex) =>
@@ -234,7 +241,9 @@ type PersonSelector = (names: string[]) => string | undefined;
 /** Applies to a table with a column for each person, such as "BP (Anna)" and "BP (Tom)". */
 function ignoreOtherPeople(columns: readonly Column[], selectPerson: PersonSelector): void {
   const names = (['systolic', 'pressure', 'weight'] as const)
-    .map((role) => [...new Set(withRole(columns, role).flatMap((column) => getPersonLabel(column) ?? []))])
+    .map((role) => [
+      ...new Set(filterByRole(columns, role).flatMap((column) => getPersonLabel(column) ?? [])),
+    ])
     .find((labels) => labels.length > 1);
   const selectedName = names && selectPerson(names);
   if (!names || !selectedName) return;
@@ -248,7 +257,7 @@ function applyOverride(column: Column, { role, unit }: ColumnOverride): void {
   if (role !== column.role) {
     const headingUnit = readHeading(column.heading).unit;
     const defaultUnit = role === 'bone' ? 'mass' : undefined;
-    column.unit = headingUnit && takesUnit(role, headingUnit) ? headingUnit : defaultUnit;
+    column.unit = headingUnit && acceptsUnit(role, headingUnit) ? headingUnit : defaultUnit;
   }
   Object.assign(column, { role, unit: column.unit ?? unit, rank: -LOOSE_RANK });
 }
@@ -259,7 +268,7 @@ export function recogniseColumns(
   getOverride: (column: Column) => ColumnOverride | undefined,
   selectPerson: PersonSelector,
 ): Column[] {
-  const columns = byHeadings(part);
+  const columns = createColumnsFromHeadings(part);
   recogniseDateColumn(columns);
   recogniseByCells(columns);
   ignoreUnneededDateParts(columns);

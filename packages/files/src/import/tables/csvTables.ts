@@ -1,69 +1,71 @@
 import Papa from 'papaparse';
 import { limits } from '../../source/limits';
-import { Refusal } from '../../source/refusal';
-import { type Content, firstOf, decodeText } from '../../source/sourceFile';
-import { looksLikeDate } from '../cells/writtenTime';
+import { UserFacingError } from '../../source/errors';
+import { type Content, readFirstItem, decodeText } from '../../source/sourceFile';
+import { isDateText } from '../cells/dateTimeParts';
 import { expandSeries } from './expandSeries';
 import { countHeadings, splitTables } from './splitTables';
 import type { Row, TablePart } from './table';
 
-// On a tie the comma comes last, because it is also a decimal mark.
+// In tie-break order. The comma is last because it is also a decimal mark.
 const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 60;
 const SAMPLE_LENGTH = 32_000;
 
-const withPlainLineEnds = (text: string): string => text.replace(/\r\n?/g, '\n');
+const normalizeLineEndings = (text: string): string => text.replace(/\r\n?/g, '\n');
 
-/** The one that brings out the most known headings or, failing that, the most dates. */
-function separatorOf(opening: string): string {
-  const text = withPlainLineEnds(opening.slice(0, SAMPLE_LENGTH));
-  const present = SEPARATORS.filter((separator) => text.includes(separator));
-  if (present.length < 2) return present[0] ?? ',';
-  const scores = present.map((delimiter) => {
+/** Returns the separator that yields the most known headings, then the most rows with dates. */
+function detectSeparator(leadingText: string): string {
+  const text = normalizeLineEndings(leadingText.slice(0, SAMPLE_LENGTH));
+  const candidates = SEPARATORS.filter((separator) => text.includes(separator));
+  if (candidates.length < 2) return candidates[0] ?? ',';
+  const scores = candidates.map((delimiter) => {
     const rows = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: SAMPLE_ROWS }).data.filter(
       (cells) => cells.length > 1,
     );
-    const dated = rows.filter((cells) => cells.some((cell) => looksLikeDate(cell.trim())));
-    return Math.max(0, ...rows.map(countHeadings)) * SAMPLE_ROWS + dated.length;
+    const datedRows = rows.filter((cells) => cells.some((cell) => isDateText(cell.trim())));
+    return Math.max(0, ...rows.map(countHeadings)) * SAMPLE_ROWS + datedRows.length;
   });
-  return present[scores.indexOf(Math.max(...scores))] ?? ',';
+  return candidates[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-async function* csvRows(content: Content, delimiter: string): AsyncGenerator<Row[]> {
+async function* readCsvRows(content: Content, delimiter: string): AsyncGenerator<Row[]> {
   const parser = new Papa.Parser({ delimiter, newline: '\n' });
-  // Papa takes a quote for text when a space comes before it.
+  // Papa Parse treats a quote that follows a space as literal text.
   const quotedCell = new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*(?:"|$))`, 'g');
-  let rest = '';
+  let remainder = '';
   let rowCount = 0;
 
-  function takeRows(more: boolean): Row[] {
-    // A CR at the end may be half of a line end.
-    const held = more && rest.endsWith('\r') ? '\r' : '';
-    let text = withPlainLineEnds(held ? rest.slice(0, -1) : rest);
+  function takeRows(hasMoreInput: boolean): Row[] {
+    // A trailing CR may be the first character of a CRLF that spans two chunks.
+    const trailingCr = hasMoreInput && remainder.endsWith('\r') ? '\r' : '';
+    let text = normalizeLineEndings(trailingCr ? remainder.slice(0, -1) : remainder);
     if (text.includes(' "')) text = text.replace(quotedCell, '$1$2');
-    const { data, errors, meta } = parser.parse(text, 0, more) as Papa.ParseResult<string[]>;
-    rest = text.slice(meta.cursor) + held;
-    const swallowing = errors.find(({ row = 0 }) => data[row]?.some((cell) => cell.trim().includes('\n')));
-    if (swallowing || rest.length > limits.recordLength) {
-      const row = rowCount + (swallowing?.row ?? data.length) + 1;
-      throw new Refusal(
+    const { data, errors, meta } = parser.parse(text, 0, hasMoreInput) as Papa.ParseResult<string[]>;
+    remainder = text.slice(meta.cursor) + trailingCr;
+    const unclosedQuoteError = errors.find(({ row = 0 }) =>
+      data[row]?.some((cell) => cell.trim().includes('\n')),
+    );
+    if (unclosedQuoteError || remainder.length > limits.recordLength) {
+      const row = rowCount + (unclosedQuoteError?.row ?? data.length) + 1;
+      throw new UserFacingError(
         `Row ${row} of ${content.name} never ends. Look for a quotation mark that is not closed.`,
       );
     }
     return data.map((cells) => ({ number: ++rowCount, cells: cells.map((cell) => cell.trim()) }));
   }
 
-  // Reading one piece ahead lets a small file arrive as one batch, with its last row.
+  // Reads one chunk ahead, so that a small file is yielded as one batch that includes its last row.
   for await (const text of decodeText(content)) {
-    if (rest) yield takeRows(true);
-    rest += text;
+    if (remainder) yield takeRows(true);
+    remainder += text;
   }
   yield takeRows(false);
 }
 
 export async function* readCsvTables(content: Content): AsyncGenerator<TablePart> {
-  const separator = separatorOf((await firstOf(decodeText(content))) ?? '');
+  const separator = detectSeparator((await readFirstItem(decodeText(content))) ?? '');
   const decimalMark = separator === ',' ? '.' : undefined;
-  for await (const part of splitTables(content.name, csvRows(content, separator), { decimalMark }))
+  for await (const part of splitTables(content.name, readCsvRows(content, separator), { decimalMark }))
     yield expandSeries(part);
 }

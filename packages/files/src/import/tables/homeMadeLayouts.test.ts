@@ -1,15 +1,16 @@
-import { readWhole } from '@health/dev/transfer/readWhole';
+import { readAllRecords } from '@health/dev/transfer/readAllRecords';
 import { strToU8 } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { fileOfBytes } from '../../source/sourceFile';
+import { createMemoryFile } from '../../source/sourceFile';
 import { EVERYONE } from '../report';
 
-const readCsv = (text, answers?) => readWhole(fileOfBytes('diary.csv', strToU8(text)), answers);
+const readCsv = (text, answers?) => readAllRecords(createMemoryFile('diary.csv', strToU8(text)), answers);
 
-const readValues = async (text, answers?) => (await readCsv(text, answers)).found.map(({ values }) => values);
+const readValues = async (text, answers?) =>
+  (await readCsv(text, answers)).records.map(({ values }) => values);
 
 const readTimes = async (text, answers?) =>
-  (await readCsv(text, answers)).found.map(({ at, dateOnly }) =>
+  (await readCsv(text, answers)).records.map(({ at, dateOnly }) =>
     new Date(at).toISOString().slice(0, dateOnly ? 10 : 16),
   );
 
@@ -84,15 +85,15 @@ test.each([
 });
 
 test('a sleep column can mix clock durations and decimal hours', async () => {
-  const { found } = await readCsv('Date,Sleep\n2024-02-20,7:30\n2024-02-21,7.5');
-  expect(found.map(({ asleepMin }) => asleepMin)).toEqual([450, 450]);
+  const { records } = await readCsv('Date,Sleep\n2024-02-20,7:30\n2024-02-21,7.5');
+  expect(records.map(({ asleepMin }) => asleepMin)).toEqual([450, 450]);
 });
 
 test('an exercise row in a food diary is not a food entry', async () => {
-  const { found } = await readCsv(
+  const { records } = await readCsv(
     'Date,Name,Type,Calories,Carbs (g)\n2024-02-20,Apple,Lunch,95,25\n2024-02-20,Walking,Exercise,120,',
   );
-  expect(found.map(({ name }) => name)).toEqual(['Apple']);
+  expect(records.map(({ name }) => name)).toEqual(['Apple']);
 });
 
 test('a column for each person raises the person question', async () => {
@@ -130,19 +131,22 @@ test.each([
 
 test('a list two levels deep in a JSON file is read', async () => {
   const json = JSON.stringify({ data: { readings: [{ date: '2024-02-20', ...MORNING_PRESSURE }] } });
-  const { found } = await readWhole(fileOfBytes('diary.json', strToU8(json)));
-  expect(found).toMatchObject([{ values: MORNING_PRESSURE }]);
+  const { records } = await readAllRecords(createMemoryFile('diary.json', strToU8(json)));
+  expect(records).toMatchObject([{ values: MORNING_PRESSURE }]);
 });
 
 describe('a Windows-1252 file', () => {
-  const file = fileOfBytes('diary.csv', Buffer.from('Date,Temp (°F),Note\n2024-02-20,98.6,café\n', 'latin1'));
+  const file = createMemoryFile(
+    'diary.csv',
+    Buffer.from('Date,Temp (°F),Note\n2024-02-20,98.6,café\n', 'latin1'),
+  );
 
   test('gives its readings', async () => {
-    expect((await readWhole(file)).found).toMatchObject([{ values: { tempC: 37 } }]);
+    expect((await readAllRecords(file)).records).toMatchObject([{ values: { tempC: 37 } }]);
   });
 
   test('reports each row that lost an accented letter', async () => {
-    const { report } = await readWhole(file);
+    const { report } = await readAllRecords(file);
     expect([...report.skipped.values()]).toMatchObject([
       { reason: expect.stringContaining('CSV UTF-8'), rows: [2] },
     ]);

@@ -1,51 +1,57 @@
 import { weightUnits } from '@health/domain/units/preferences';
-import type { Conventions } from '../cells/figureReader';
+import type { Conventions } from '../cells/valueReader';
 import { EVERYONE, type ReadContext, type TableSummary, type Topic } from '../report';
 import { type ColumnOverride, detectDialect, type Dialect, findColumnOverride } from '../vocabulary/dialects';
-import { roleOfUnit } from '../vocabulary/headings';
-import { readHeading, termNamed } from '../vocabulary/readHeading';
-import { type Role, roles, takesUnit } from '../vocabulary/roles';
+import { roleByUnit } from '../vocabulary/headings';
+import { readHeading, findTerm } from '../vocabulary/readHeading';
+import { type Role, roles, acceptsUnit } from '../vocabulary/roles';
 import type { FileUnit } from '../vocabulary/units';
-import { type Column, recogniseColumns, withRole } from './columns';
+import { type Column, recogniseColumns, filterByRole } from './columns';
 import type { TablePart } from './table';
 
 export interface TableSource {
   file: string;
-  /** An archive keeps its files' own names, and holds many files that are not for us. */
+  /** True for an archive member, which has its original name and may contain unsupported data. */
   archived: boolean;
   open(): AsyncIterable<TablePart>;
 }
 
-/** How to read one table. */
+/** The column roles and conventions of one table. */
 export interface Layout {
   columns: Column[];
   dialect: Dialect;
   serialDayOffset: number;
   conventions: Conventions;
   summary: TableSummary;
-  /** Gives the user's answer. Until there is one, it notes the question and gives the first option. */
-  ask<Option extends string>(topic: Topic, example: string, options: readonly [Option, ...Option[]]): Option;
+  /** Adds the question to the report. Returns the user's answer, or `options[0]` if there is none. */
+  askQuestion<Option extends string>(
+    topic: Topic,
+    example: string,
+    options: readonly [Option, ...Option[]],
+  ): Option;
 }
 
-const VALUE_MEANINGS = ['steps', 'weight', 'restingHr', 'heartRate', 'temperature', 'ignored'] as const;
+const VALUE_ROLES = ['steps', 'weight', 'restingHr', 'heartRate', 'temperature', 'ignored'] as const;
 
 /** `Takeout/weight-2016-03-01.json` gives `weight`. */
-const stemOf = (file: string): string =>
+const getFileStem = (file: string): string =>
   file
     .slice(file.lastIndexOf('/') + 1)
     .replace(/\.\w+$/, '')
     .replace(/[\d_\-(). ]+/g, ' ')
     .trim();
 
-function statedWeightUnit(preamble: readonly string[]): FileUnit | undefined {
-  const stating = preamble.map(readHeading).filter(({ terms }) => terms.some(({ role }) => role === 'unit'));
-  return stating.find(({ unit }) => unit && takesUnit('weight', unit))?.unit;
+function findPreambleWeightUnit(preamble: readonly string[]): FileUnit | undefined {
+  const unitLines = preamble
+    .map(readHeading)
+    .filter(({ terms }) => terms.some(({ role }) => role === 'unit'));
+  return unitLines.find(({ unit }) => unit && acceptsUnit('weight', unit))?.unit;
 }
 
-function decimalMarkIn(columns: readonly Column[]): string | undefined {
-  const figures = columns.filter(({ role }) => roles[role].units).flatMap(({ examples }) => examples);
+function detectDecimalMark(columns: readonly Column[]): string | undefined {
+  const numericCells = columns.filter(({ role }) => roles[role].units).flatMap(({ examples }) => examples);
   const marks = new Set(
-    figures.flatMap((cell) => /\d([.,])(?:\d\d?|\d{4,})(?![\d.,])/.exec(cell)?.[1] ?? []),
+    numericCells.flatMap((cell) => /\d([.,])(?:\d\d?|\d{4,})(?![\d.,])/.exec(cell)?.[1] ?? []),
   );
   return marks.size === 1 ? [...marks][0] : undefined;
 }
@@ -54,10 +60,10 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
   const { headings, preamble, json = false, serialDayOffset = 0 } = part.head;
   const { file, archived } = source;
   // Separately picked files may use different units, so each has its own id and questions.
-  const fileKey = archived || json ? stemOf(file) : file;
+  const fileKey = archived || json ? getFileStem(file) : file;
   const id = JSON.stringify([fileKey, ...headings]);
   const dialect = detectDialect(headings, json);
-  const fileNameRole = termNamed(stemOf(file))?.role;
+  const fileNameRole = findTerm(getFileStem(file))?.role;
 
   function getOverride({ index, heading, role }: Column): ColumnOverride | undefined {
     const chosenRole = choices.roles[`${id}/${index}`];
@@ -67,7 +73,7 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
     return findColumnOverride(dialect, heading);
   }
 
-  const ask: Layout['ask'] = (topic, example, options) => {
+  const askQuestion: Layout['askQuestion'] = (topic, example, options) => {
     // The tables of one file share its conventions, but each "value" column has its own meaning.
     const questionId = `${topic === 'meaning' ? id : fileKey}/${topic}/${options.join()}`;
     const answer = options.find((option) => option === choices.answers[questionId]);
@@ -77,20 +83,20 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
   };
 
   const columns = recogniseColumns(part, getOverride, (names) => {
-    const answer = ask('person', names.join(', '), [EVERYONE, ...names]);
+    const answer = askQuestion('person', names.join(', '), [EVERYONE, ...names]);
     return answer === EVERYONE ? undefined : answer;
   });
 
   function resolveValueRole({ heading, unit }: Column): Role {
     const statedUnit = unit === 'mass' ? undefined : unit;
     const namedRole = dialect.valueRole ?? fileNameRole;
-    if (namedRole && roles[namedRole].units && takesUnit(namedRole, statedUnit)) return namedRole;
+    if (namedRole && roles[namedRole].units && acceptsUnit(namedRole, statedUnit)) return namedRole;
     if (columns.some(({ role }) => roles[role].units)) return 'ignored';
-    const unitRole = statedUnit && roleOfUnit[statedUnit];
-    return unitRole ?? (archived ? 'ignored' : ask('meaning', heading, VALUE_MEANINGS));
+    const unitRole = statedUnit && roleByUnit[statedUnit];
+    return unitRole ?? (archived ? 'ignored' : askQuestion('meaning', heading, VALUE_ROLES));
   }
-  if (withRole(columns, 'metric').length === 0)
-    for (const column of withRole(columns, 'value')) column.role = resolveValueRole(column);
+  if (filterByRole(columns, 'metric').length === 0)
+    for (const column of filterByRole(columns, 'value')) column.role = resolveValueRole(column);
 
   const summary = report.tables.get(id) ?? {
     id,
@@ -107,12 +113,12 @@ export function createLayout(part: TablePart, source: TableSource, { choices, re
   };
   report.tables.set(id, summary);
 
-  const weightUnit = statedWeightUnit(preamble) ?? dialect.weightUnit;
-  const decimalMark = decimalMarkIn(columns) ?? part.head.decimalMark;
+  const weightUnit = findPreambleWeightUnit(preamble) ?? dialect.weightUnit;
+  const decimalMark = detectDecimalMark(columns) ?? part.head.decimalMark;
   const conventions: Conventions = {
-    weightUnit: (example) => weightUnit ?? ask('weightUnit', example, weightUnits),
-    distanceUnit: (example) => ask('distanceUnit', example, ['km', 'mi', 'm']),
-    decimalMark: (example) => decimalMark ?? ask('decimalMark', example, ['.', ',']),
+    weightUnit: (example) => weightUnit ?? askQuestion('weightUnit', example, weightUnits),
+    distanceUnit: (example) => askQuestion('distanceUnit', example, ['km', 'mi', 'm']),
+    decimalMark: (example) => decimalMark ?? askQuestion('decimalMark', example, ['.', ',']),
   };
-  return { columns, dialect, serialDayOffset, conventions, summary, ask };
+  return { columns, dialect, serialDayOffset, conventions, summary, askQuestion };
 }

@@ -1,27 +1,28 @@
-import { readWhole } from '@health/dev/transfer/readWhole';
+import { readAllRecords } from '@health/dev/transfer/readAllRecords';
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
-import { fileOfBytes } from '../../source/sourceFile';
-import { parseWrittenTime } from '../cells/writtenTime';
+import { createMemoryFile } from '../../source/sourceFile';
+import { parseDateTime } from '../cells/dateTimeParts';
 import { terms } from '../vocabulary/headings';
 import { readHeading } from '../vocabulary/readHeading';
-import { spellingsIn } from '../vocabulary/spelling';
+import { splitSpellings } from '../vocabulary/spelling';
 
-const read = (text, answers?, name = 'table.csv') => readWhole(fileOfBytes(name, strToU8(text)), answers);
+const readTable = (text, answers?, name = 'table.csv') =>
+  readAllRecords(createMemoryFile(name, strToU8(text)), answers);
 
-/** Each record as its local time and its figures. */
-async function listed(text, answers?, name?) {
-  const { found } = await read(text, answers, name);
-  return found.map((item) => {
+/** Formats each record as its local time followed by its values. */
+async function summarizeRecords(text, answers?, name?) {
+  const { records } = await readTable(text, answers, name);
+  return records.map((item) => {
     const time = new Date(item.at + item.utcOffsetMin * 60_000)
       .toISOString()
       .slice(0, item.dateOnly ? 10 : 16);
-    const figures = item.values ?? {
+    const values = item.values ?? {
       [item.type ?? item.is]: item.value ?? item.asleepMin ?? item.durationS ?? item.kcal,
     };
-    const shown = Object.entries(figures).map(([type, value]) => `${type} ${+value.toFixed(1)}`);
-    return [time, ...shown, ...(item.flags ?? [])].join(' ');
+    const valueTexts = Object.entries(values).map(([type, value]) => `${type} ${+value.toFixed(1)}`);
+    return [time, ...valueTexts, ...(item.flags ?? [])].join(' ');
   });
 }
 
@@ -122,11 +123,11 @@ test.each([
     'from,to,Activity type\n2024-01-08T18:00:00+01:00,2024-01-08T18:30:00+01:00,Running',
     '2024-01-08T18:00 session 1800',
   ],
-])('%j is understood unaided', async (text, ...expected) => {
-  expect(await listed(text)).toEqual(expected);
+])('%j is parsed without questions', async (text, ...expected) => {
+  expect(await summarizeRecords(text)).toEqual(expected);
 });
 
-test.each([
+describe.each([
   ['weightUnit', 'Date,Weight\n2024-02-20,148.6', 'lb', '2024-02-20 weight 67.4'],
   ['dateOrder', 'Date,kg\n03/04/2024,80', 'MDY', '2024-03-04 weight 80'],
   [
@@ -143,54 +144,65 @@ test.each([
     'utc',
     '2018-11-30T00:54 weight 90',
   ],
-])('an open %s is asked, never guessed', async (topic, text, given, expected) => {
-  expect((await read(text)).report.openQuestions).toMatchObject([{ topic }]);
-  expect(await listed(text, { [topic]: given })).toEqual([expected]);
+])('an ambiguous %s', (topic, text, answer, expected) => {
+  test('raises a question', async () => {
+    expect((await readTable(text)).report.openQuestions).toMatchObject([{ topic }]);
+  });
+
+  test('is resolved by the answer', async () => {
+    expect(await summarizeRecords(text, { [topic]: answer })).toEqual([expected]);
+  });
 });
 
 test('steps by the minute are intervals, not daily totals', async () => {
   const minutes = ['00', '01'].map((minute) => ({ dateTime: `02/03/19 00:${minute}:00`, value: '20' }));
-  const { found } = await read(JSON.stringify(minutes), { clock: 'utc' }, 'steps-2019-02-03.json');
-  expect(found).toMatchObject([{ is: 'steps', at: Date.parse('2019-02-03'), value: 20 }, { is: 'steps' }]);
+  const { records } = await readTable(JSON.stringify(minutes), { clock: 'utc' }, 'steps-2019-02-03.json');
+  expect(records).toMatchObject([{ is: 'steps', at: Date.parse('2019-02-03'), value: 20 }, { is: 'steps' }]);
 });
 
-test('each row or value that is left out is named with its reason', async () => {
-  const { found, report } = await read(
-    [
-      'Date,Sys,Dia,Pulse',
-      '2024-02-30,120,80,60',
-      '2024-02-01,80,120,60',
-      '2024-02-02,1200,80,60',
-      '2024-02-03,120,,60',
-      '2024-02-04,120,80,#REF!',
-      '1970-01-01,120,80,60',
-      '2024-02-05,120,5,80,60',
-      '2024-02-06',
-    ].join('\n'),
+describe('a table with invalid rows', () => {
+  const text = [
+    'Date,Sys,Dia,Pulse',
+    '2024-02-30,120,80,60',
+    '2024-02-01,80,120,60',
+    '2024-02-02,1200,80,60',
+    '2024-02-03,120,,60',
+    '2024-02-04,120,80,#REF!',
+    '1970-01-01,120,80,60',
+    '2024-02-05,120,5,80,60',
+    '2024-02-06',
+  ].join('\n');
+
+  test('gives only its valid values', async () => {
+    const { records } = await readTable(text);
+    expect(records).toMatchObject([{ values: { systolic: 120, diastolic: 80 } }]);
+  });
+
+  test('reports each skipped row or value with its reason', async () => {
+    const { report } = await readTable(text);
+    expect(
+      [...report.skipped.values()].map(({ extent, rows, reason }) => `${extent} ${rows}: ${reason}`),
+    ).toEqual([
+      'row 2: “2024-02-30” is not a date',
+      'row 3: Systolic must exceed diastolic',
+      'row 4: Systolic “1200” is outside the possible range',
+      'row 5: One of the two pressures is missing',
+      'value 6: Pulse “#REF!” is not a number',
+      'row 7: The date is in the future or before 1971',
+      'row 8: More cells than there are headings',
+      'row 9: No values',
+    ]);
+  });
+});
+
+test('every name in the vocabulary matches its term', () => {
+  const unreachableNames = terms.flatMap((term) =>
+    splitSpellings(term.names).filter((name) => !readHeading(name).terms.includes(term)),
   );
-  expect(found).toMatchObject([{ values: { systolic: 120, diastolic: 80 } }]);
-  expect(
-    [...report.skipped.values()].map(({ extent, rows, reason }) => `${extent} ${rows}: ${reason}`),
-  ).toEqual([
-    'row 2: “2024-02-30” is not a date',
-    'row 3: Systolic must exceed diastolic',
-    'row 4: Systolic “1200” is outside the possible range',
-    'row 5: One of the two pressures is missing',
-    'value 6: Pulse “#REF!” is not a number',
-    'row 7: The date is in the future or before 1971',
-    'row 8: More cells than there are headings',
-    'row 9: No values',
-  ]);
+  expect(unreachableNames).toEqual([]);
 });
 
-test('every heading of the vocabulary can be reached', () => {
-  const lost = terms.flatMap((term) =>
-    spellingsIn(term.names).filter((name) => !readHeading(name).terms.includes(term)),
-  );
-  expect(lost).toEqual([]);
-});
-
-test('a time is read back as any of these languages writes it', () => {
+test('a date and time formatted in any supported locale is parsed', () => {
   const locales = 'en-US en-GB de fr es it pt nl sv nb da fi pl tr ru ja zh ko'.split(' ');
   const formats = locales.flatMap((locale) =>
     ['medium', 'long', 'full'].map(
@@ -200,8 +212,8 @@ test('a time is read back as any of these languages writes it', () => {
   fc.assert(
     fc.property(fc.constantFrom(...formats), fc.integer({ min: 16e6, max: 30e6 }), (format, minutes) => {
       const text = format.format(minutes * 60_000);
-      const written = parseWrittenTime(text);
-      expect(written?.day?.DMY + written?.clockMs, text).toBe(minutes * 60_000);
+      const parts = parseDateTime(text);
+      expect(parts?.day?.DMY + parts?.clockMs, text).toBe(minutes * 60_000);
     }),
     { numRuns: 3000 },
   );

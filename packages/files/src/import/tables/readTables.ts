@@ -1,40 +1,41 @@
 import { HOUR_MS } from '@health/domain/time/durations';
 import { localDayOf } from '@health/domain/time/localDay';
-import { Refusal } from '../../source/refusal';
+import { UserFacingError } from '../../source/errors';
 import { describeEncodingError, hasDecodingError } from '../../source/sourceFile';
-import { type Cells, FigureReader } from '../cells/figureReader';
-import { looksLikeDate } from '../cells/writtenTime';
-import type { Found } from '../found';
-import { recordsOfRow } from '../records/recordsOfRow';
+import { type Cells, ValueReader } from '../cells/valueReader';
+import { isDateText } from '../cells/dateTimeParts';
+import type { ParsedRecord } from '../parsedRecord';
+import { parseRow } from '../records/parseRow';
 import { EVERYONE, type ReadContext } from '../report';
 import { roles } from '../vocabulary/roles';
-import { signNamed } from '../vocabulary/words';
-import { splitIntoBlocks, withRole } from './columns';
+import { parseFlagState } from '../vocabulary/words';
+import { splitIntoBlocks, filterByRole } from './columns';
 import { type Layout, createLayout, type TableSource } from './layout';
-import { selectCells, namedCell, groupColumnsByReading } from './rowCells';
+import { selectCells, createMetricCell, groupColumnsByReading } from './rowCells';
 import { createTimeReader, type TimeReader } from './rowTimes';
-import { fillSurvey, needsSurvey, personColumnOf, personIn, type Survey } from './survey';
+import { scanFile, needsFileScan, findPersonColumn, readPerson, type FileScan } from './fileScan';
 import type { Row, TableHead } from './table';
 
-interface Outcome {
-  found: Found[];
+interface RowResult {
+  records: ParsedRecord[];
   problems: string[];
 }
 
-const SHORTEST_DAY_MS = 22 * HOUR_MS;
-const UNREADABLE_LETTERS = 'Accented letters could not be read. To keep them, save the file as “CSV UTF-8”';
+const MIN_DAY_LENGTH_MS = 22 * HOUR_MS;
+const DECODING_ERROR_MESSAGE =
+  'Accented letters could not be read. To keep them, save the file as “CSV UTF-8”';
 
-const refused = (reason: string): Outcome => ({ found: [], problems: [reason] });
+const rejectRow = (reason: string): RowResult => ({ records: [], problems: [reason] });
 
-const holdsFigures = ({ columns }: Layout): boolean =>
+const hasValueColumns = ({ columns }: Layout): boolean =>
   columns.some(({ role }) => roles[role].units !== undefined || role === 'metric' || role === 'activity');
 
-/** Several counts on one day are parts of it, unless they stand beside readings, as in a diary. */
-function countsStepsByInterval(rows: readonly Row[], layout: Layout, timesOf: TimeReader): boolean {
-  if (withRole(layout.columns, 'systolic', 'pressure', 'weight').length > 0) return false;
+/** True if days have several step counts and the table has no blood pressure or weight column. */
+function countsStepsByInterval(rows: readonly Row[], layout: Layout, readTimes: TimeReader): boolean {
+  if (filterByRole(layout.columns, 'systolic', 'pressure', 'weight').length > 0) return false;
   const days = rows.flatMap((row) => {
     const cells = selectCells(row, layout.columns);
-    const times = cells.steps && timesOf(cells);
+    const times = cells.steps && readTimes(cells);
     return times?.ok && !times.value.start.dateOnly ? [localDayOf(times.value.start)] : [];
   });
   return new Set(days).size <= days.length * 0.75 && days.length > 0;
@@ -43,110 +44,115 @@ function countsStepsByInterval(rows: readonly Row[], layout: Layout, timesOf: Ti
 function createRowReader(
   layout: Layout,
   sample: readonly Row[],
-  survey: Survey,
+  fileScan: FileScan,
   context: ReadContext,
-): (row: Row) => Outcome {
-  const { columns, dialect, conventions, ask } = layout;
+): (row: Row) => RowResult {
+  const { columns, dialect, conventions, askQuestion } = layout;
   const columnGroups = splitIntoBlocks(columns).flatMap(groupColumnsByReading);
-  const personColumn = personColumnOf(layout);
-  const partial = withRole(columns, 'metric').length > 0;
-  const byInterval = countsStepsByInterval(sample, layout, createTimeReader(layout, survey, context));
-  const readTimes = createTimeReader(layout, survey, context);
+  const personColumn = findPersonColumn(layout);
+  const partial = filterByRole(columns, 'metric').length > 0;
+  const byInterval = countsStepsByInterval(sample, layout, createTimeReader(layout, fileScan, context));
+  const readTimes = createTimeReader(layout, fileScan, context);
   const lastColumn = columns.at(-1);
 
-  function isSomeoneElse(row: Row): boolean {
-    const person = personColumn && personIn(row, personColumn);
-    if (!person || survey.people.size < 2) return false;
-    const chosen = ask(personColumn.role === 'person' ? 'person' : 'height', personColumn.heading, [
-      EVERYONE,
-      ...survey.people,
-    ]);
-    return chosen !== EVERYONE && chosen !== person;
+  function isOtherPerson(row: Row): boolean {
+    const person = personColumn && readPerson(row, personColumn);
+    if (!person || fileScan.people.size < 2) return false;
+    const selectedPerson = askQuestion(
+      personColumn.role === 'person' ? 'person' : 'height',
+      personColumn.heading,
+      [EVERYONE, ...fileScan.people],
+    );
+    return selectedPerson !== EVERYONE && selectedPerson !== person;
   }
 
-  function readCells(cells: Cells, row: number): Outcome {
-    if (cells.deleted && signNamed(cells.deleted.text) === 'raised') return refused('Deleted in that app');
+  function readCells(cells: Cells, row: number): RowResult {
+    if (cells.deleted && parseFlagState(cells.deleted.text) === 'raised')
+      return rejectRow('Deleted in that app');
     const times = readTimes(cells);
-    if (!times.ok) return refused(times.failure);
+    if (!times.ok) return rejectRow(times.failure);
     if (cells.activity)
       cells.activity.text = dialect.activityCodes?.[cells.activity.text] ?? cells.activity.text;
     if (cells.metric && cells.value) {
-      const named = namedCell(cells.metric.text, cells.value.text, cells.unit?.text);
-      if (!named.ok) return refused(named.failure);
-      cells[named.value[0]] = named.value[1];
+      const metricCell = createMetricCell(cells.metric.text, cells.value.text, cells.unit?.text);
+      if (!metricCell.ok) return rejectRow(metricCell.failure);
+      cells[metricCell.value[0]] = metricCell.value[1];
     }
     const { start, end, day } = times.value;
-    const stepIntervals = end ? end.at - start.at < SHORTEST_DAY_MS : byInterval && !start.dateOnly;
-    const figures = new FigureReader(cells, conventions);
-    const setting = { start: { ...start, by: cells.source?.text }, end, day, row, partial, stepIntervals };
-    return { found: recordsOfRow(figures, setting), problems: figures.problems };
+    const stepIntervals = end ? end.at - start.at < MIN_DAY_LENGTH_MS : byInterval && !start.dateOnly;
+    const valueReader = new ValueReader(cells, conventions);
+    const rowContext = { start: { ...start, by: cells.source?.text }, end, day, row, partial, stepIntervals };
+    return { records: parseRow(valueReader, rowContext), problems: valueReader.problems };
   }
 
   return (row) => {
-    if (!row.cells.some(Boolean)) return refused('No values');
-    if (isSomeoneElse(row)) return refused('Someone else’s');
-    const surplus = row.cells.splice(columns.length).filter(Boolean);
-    // An unquoted separator splits a note harmlessly. Anywhere else it has pushed values into the wrong columns.
-    if (surplus.length > 0 && lastColumn?.role !== 'note')
-      return refused('More cells than there are headings');
-    if (surplus.length > 0) row.cells.push([row.cells.pop(), ...surplus].filter(Boolean).join(', '));
-    const outcomes = columnGroups
+    if (!row.cells.some(Boolean)) return rejectRow('No values');
+    if (isOtherPerson(row)) return rejectRow('Someone else’s');
+    const extraCells = row.cells.splice(columns.length).filter(Boolean);
+    // An unquoted separator is recoverable in a final note column. Elsewhere it shifts values between columns.
+    if (extraCells.length > 0 && lastColumn?.role !== 'note')
+      return rejectRow('More cells than there are headings');
+    if (extraCells.length > 0) row.cells.push([row.cells.pop(), ...extraCells].filter(Boolean).join(', '));
+    const results = columnGroups
       .map((group) => selectCells(row, group))
       .filter((cells) => Object.keys(cells).length > 0)
       .map((cells) => readCells(cells, row.number));
     return {
-      found: outcomes.flatMap(({ found }) => found),
-      problems: outcomes.flatMap(({ problems }) => problems),
+      records: results.flatMap(({ records }) => records),
+      problems: results.flatMap(({ problems }) => problems),
     };
   };
 }
 
-/** The records of every table in one file. */
-export async function* readTables(source: TableSource, context: ReadContext): AsyncGenerator<Found[], void> {
+/** Yields the records of every table in `source`. */
+export async function* readTables(
+  source: TableSource,
+  context: ReadContext,
+): AsyncGenerator<ParsedRecord[], void> {
   const { report } = context;
-  const survey: Survey = { provenOrders: new Set(), people: new Set() };
-  let surveyed = false;
-  let table: { head: TableHead; layout: Layout; read?: (row: Row) => Outcome } | undefined;
+  const fileScan: FileScan = { provenOrders: new Set(), people: new Set() };
+  let isScanned = false;
+  let table: { head: TableHead; layout: Layout; readRow?: (row: Row) => RowResult } | undefined;
 
   for await (const part of source.open()) {
     if (table?.head !== part.head) {
       table = { head: part.head, layout: createLayout(part, source, context) };
       // A heading that failed to decode may name a column that the app keeps.
-      if (withRole(table.layout.columns, 'ignored').some(({ heading }) => hasDecodingError(heading)))
-        throw new Refusal(describeEncodingError(source.file));
-      if (!holdsFigures(table.layout)) {
+      if (filterByRole(table.layout.columns, 'ignored').some(({ heading }) => hasDecodingError(heading)))
+        throw new UserFacingError(describeEncodingError(source.file));
+      if (!hasValueColumns(table.layout)) {
         report.skip(table.layout.summary.file, 'file', 'No column holds something that the app keeps');
-        // An archive can hold gigabytes of such files.
+        // Stops early, because an archive can contain gigabytes of unsupported files.
         if (source.archived && (part.rows[0]?.number ?? 0) <= 2) return;
       }
     }
     const { layout } = table;
-    if (!holdsFigures(layout)) {
+    if (!hasValueColumns(layout)) {
       yield [];
       continue;
     }
-    if (!surveyed && needsSurvey(part.rows, layout)) {
-      surveyed = true;
-      yield* fillSurvey(survey, source, context);
+    if (!isScanned && needsFileScan(part.rows, layout)) {
+      isScanned = true;
+      yield* scanFile(fileScan, source, context);
     }
-    const read = (table.read ??= createRowReader(layout, part.rows, survey, context));
+    const readRow = (table.readRow ??= createRowReader(layout, part.rows, fileScan, context));
     yield part.rows.flatMap((row) => {
-      const { found, problems } = read(row);
-      if (found.length > 0) {
+      const { records, problems } = readRow(row);
+      if (records.length > 0) {
         layout.summary.rowsRead += 1;
-        if (row.cells.some(hasDecodingError)) problems.push(UNREADABLE_LETTERS);
+        if (row.cells.some(hasDecodingError)) problems.push(DECODING_ERROR_MESSAGE);
         for (const problem of problems) report.skip(source.file, 'value', problem, row.number);
       } else if (!isCaption(row, layout))
         report.skip(source.file, 'row', problems[0] ?? 'No values', row.number);
-      return found;
+      return records;
     });
   }
-  if (!table) throw new Refusal(`${source.file} has no rows of data.`);
+  if (!table) throw new UserFacingError(`${source.file} has no rows of data.`);
 }
 
 /** True for a section title, a legend or a date above its times: a single cell in a row shorter than the table. */
 const isCaption = ({ cells }: Row, { columns }: Layout): boolean =>
   cells.length < columns.length &&
   cells.filter(Boolean).length === 1 &&
-  !withRole(columns, 'date').some(({ index }) => looksLikeDate(cells[index] ?? '')) &&
+  !filterByRole(columns, 'date').some(({ index }) => isDateText(cells[index] ?? '')) &&
   (cells.join('').match(/\d+/g)?.length ?? 0) <= 3;

@@ -1,14 +1,14 @@
 import { groupBy } from '@health/domain/lists';
 import { fail, type Result, succeed } from '@health/domain/result';
-import { type Cell, type Cells, quoted } from '../cells/figureReader';
-import { type HeadingMeaning, readHeading } from '../vocabulary/readHeading';
-import { type Role, roles, takesUnit } from '../vocabulary/roles';
-import { unitNamed } from '../vocabulary/units';
+import { type Cell, type Cells, quoteText } from '../cells/valueReader';
+import { type HeadingMatch, readHeading } from '../vocabulary/readHeading';
+import { type Role, roles, acceptsUnit } from '../vocabulary/roles';
+import { parseUnit } from '../vocabulary/units';
 import { afterNoonWords, isBlank } from '../vocabulary/words';
-import { type Column, hasHeadingWord, withRole } from './columns';
+import { type Column, hasHeadingWord, filterByRole } from './columns';
 import type { Row } from './table';
 
-const MAX_REMEMBERED_NAMES = 1000;
+const MAX_CACHED_HEADINGS = 1000;
 // Excludes 00:30 to 03:59 written with two digits, which in an evening column is after midnight.
 const TWELVE_HOUR_TIME = /^([1-9]|0[4-9]|1[01])[:.]\d\d$/;
 const PRIMARY_ROLES: Role[] = ['systolic', 'pressure', 'weight', 'temperature'];
@@ -29,7 +29,7 @@ const SHARED_ROLES: Role[] = [
 export function groupColumnsByReading(columns: readonly Column[]): Column[][] {
   const usedColumns = columns.filter(({ role }) => role !== 'ignored');
   const roleGroups = [...groupBy(usedColumns, ({ role }) => role).values()];
-  const readingCount = Math.max(1, ...PRIMARY_ROLES.map((role) => withRole(columns, role).length));
+  const readingCount = Math.max(1, ...PRIMARY_ROLES.map((role) => filterByRole(columns, role).length));
   return Array.from({ length: readingCount }, (_, readingIndex) =>
     roleGroups.flatMap((group) => {
       // With two time columns and four readings, each time applies to two consecutive readings.
@@ -66,27 +66,33 @@ export function selectCells(row: Row, columns: readonly Column[]): Cells {
   mergeDateParts(cells);
   if (cells.weight && cells.pounds) cells.weight.text += ` st ${cells.pounds.text}`;
   const cellWithRowUnit = cells.weight ?? cells.distance;
-  if (cellWithRowUnit && cells.unit) cellWithRowUnit.unit ??= unitNamed(cells.unit.text);
+  if (cellWithRowUnit && cells.unit) cellWithRowUnit.unit ??= parseUnit(cells.unit.text);
   return cells;
 }
 
-const meanings = new Map<string, HeadingMeaning>();
+const headingCache = new Map<string, HeadingMatch>();
 
-function meaningOf(name: string): HeadingMeaning {
-  if (meanings.size > MAX_REMEMBERED_NAMES) meanings.clear();
-  const meaning = meanings.get(name) ?? readHeading(name);
-  meanings.set(name, meaning);
-  return meaning;
+function readHeadingCached(name: string): HeadingMatch {
+  if (headingCache.size > MAX_CACHED_HEADINGS) headingCache.clear();
+  const headingMatch = headingCache.get(name) ?? readHeading(name);
+  headingCache.set(name, headingMatch);
+  return headingMatch;
 }
 
-/** For files with one value to a row, which name its metric and unit beside it. */
-export function namedCell(metric: string, text: string, unitName?: string): Result<[Role, Cell], string> {
-  const meaning = meaningOf(metric);
-  const term = meaning.terms.find(({ role, beside }) => !beside && roles[role].units);
-  if (!term) return fail(`The app does not keep ${quoted(metric)}`);
-  const unit = unitName ? meaningOf(unitName).unit : meaning.unit;
+/** Resolves the role and unit of a cell in a file that has a metric, a value and a unit in each row. */
+export function createMetricCell(
+  metric: string,
+  text: string,
+  unitName?: string,
+): Result<[Role, Cell], string> {
+  const headingMatch = readHeadingCached(metric);
+  const term = headingMatch.terms.find(
+    ({ role, requiresAnyOf: requiresAnyOf }) => !requiresAnyOf && roles[role].units,
+  );
+  if (!term) return fail(`The app does not keep ${quoteText(metric)}`);
+  const unit = unitName ? readHeadingCached(unitName).unit : headingMatch.unit;
   const unitless = roles[term.role].units?.[0] === 'count';
-  if (unitName && !unitless && !(unit && takesUnit(term.role, unit)))
-    return fail(`${roles[term.role].label} cannot be read in ${quoted(unitName)}`);
+  if (unitName && !unitless && !(unit && acceptsUnit(term.role, unit)))
+    return fail(`${roles[term.role].label} cannot be read in ${quoteText(unitName)}`);
   return succeed([term.role, { text, unit: unit ?? term.unit }]);
 }

@@ -2,36 +2,36 @@ import { fail, type Result, succeed } from '@health/domain/result';
 import type { Zone } from '@health/domain/time/clock';
 import { DAY_MS, SECOND_MS } from '@health/domain/time/durations';
 import type { Moment, WallTime } from '@health/domain/time/moment';
-import { type Cells, quoted } from '../cells/figureReader';
-import { isLikely, placeTime, UNLIKELY_DATE } from '../cells/placeTime';
+import { type Cells, quoteText } from '../cells/valueReader';
+import { isPlausibleTime, resolveTime, IMPLAUSIBLE_DATE_MESSAGE } from '../cells/resolveTime';
 import {
   type DateOrder,
   dateOrders,
   parseOffset,
   parseTimeOfDay,
-  parseWrittenTime,
-  type WrittenTime,
-} from '../cells/writtenTime';
+  parseDateTime,
+  type DateTimeParts,
+} from '../cells/dateTimeParts';
 import { findZone } from '../cells/zones';
-import type { RowSetting } from '../records/recordsOfRow';
+import type { RowContext } from '../records/parseRow';
 import type { ReadContext } from '../report';
-import { fold } from '../vocabulary/spelling';
-import { sittingWords } from '../vocabulary/words';
-import { type Column, withRole } from './columns';
+import { foldText } from '../vocabulary/spelling';
+import { readingLabelWords } from '../vocabulary/words';
+import { type Column, filterByRole } from './columns';
 import type { Layout } from './layout';
-import type { Survey } from './survey';
+import type { FileScan } from './fileScan';
 
-export type TimeReader = (cells: Cells) => Result<Pick<RowSetting, 'start' | 'end' | 'day'>, string>;
+export type TimeReader = (cells: Cells) => Result<Pick<RowContext, 'start' | 'end' | 'day'>, string>;
 
 type TimeRole = 'start' | 'date' | 'time' | 'end';
-type ParsedCell = WrittenTime & { text: string };
+type ParsedCell = DateTimeParts & { text: string };
 
 const SERIAL_DAY = /^\d{5}(?=\.\d+$|$)/;
 const TWO_DIGIT_DATE = /^(\d\d)[/.-](?:0?\d|1[0-2])[/.-](\d\d?)(?!\d)/;
 const MIN_BLANK_DATE_COUNT = 2;
 const MIN_BLANK_DATE_SHARE = 0.25;
 
-function orderInHeading(heading = ''): DateOrder | undefined {
+function parseHeadingDateOrder(heading = ''): DateOrder | undefined {
   if (/\b(dd|tt|jj)\W?mm/i.test(heading)) return 'DMY';
   return /(^|[ ([])mm\W?dd/i.test(heading) ? 'MDY' : undefined;
 }
@@ -42,8 +42,8 @@ const parseHeadingOffset = (heading: string): number | undefined =>
 
 /** True for a diary that writes each date once, beside the first of that day's times. */
 function hasManyBlankDates(columns: readonly Column[]): boolean {
-  const dateCount = withRole(columns, 'date')[0]?.examples.length ?? 0;
-  const timeCount = withRole(columns, 'time')[0]?.examples.length ?? 0;
+  const dateCount = filterByRole(columns, 'date')[0]?.examples.length ?? 0;
+  const timeCount = filterByRole(columns, 'time')[0]?.examples.length ?? 0;
   return timeCount - dateCount >= Math.max(MIN_BLANK_DATE_COUNT, MIN_BLANK_DATE_SHARE * timeCount);
 }
 
@@ -56,21 +56,21 @@ function mayBeYearFirst(dateTexts: readonly string[]): boolean {
 }
 
 /** Returns the order that the dialect or the heading states. Asks the user if the year may come first. */
-function getStatedOrder({ columns, dialect, ask }: Layout): DateOrder | 'YMD' | undefined {
-  const { heading, examples = [] } = withRole(columns, 'date')[0] ?? {};
-  const order = dialect.dateOrder ?? orderInHeading(heading);
+function getStatedOrder({ columns, dialect, askQuestion }: Layout): DateOrder | 'YMD' | undefined {
+  const { heading, examples = [] } = filterByRole(columns, 'date')[0] ?? {};
+  const order = dialect.dateOrder ?? parseHeadingDateOrder(heading);
   if (order || !mayBeYearFirst(examples)) return order;
-  return ask('dateOrder', examples[0] ?? '', ['YMD', ...dateOrders] as const);
+  return askQuestion('dateOrder', examples[0] ?? '', ['YMD', ...dateOrders] as const);
 }
 
 /** The reader keeps the previous row's date, so it must be given the rows of one table in order. */
 export function createTimeReader(
   layout: Layout,
-  { provenOrders }: Survey,
+  { provenOrders }: FileScan,
   { homeZone, now, report }: ReadContext,
 ): TimeReader {
-  const { columns, dialect, serialDayOffset, ask } = layout;
-  const hasOneTimeColumn = withRole(columns, 'start', 'date', 'time').length === 1;
+  const { columns, dialect, serialDayOffset, askQuestion } = layout;
+  const hasOneTimeColumn = filterByRole(columns, 'start', 'date', 'time').length === 1;
   const mayInheritDates = hasManyBlankDates(columns);
   const statedOrder = getStatedOrder(layout);
   const dayMonthOrder = statedOrder === 'YMD' ? undefined : statedOrder;
@@ -82,7 +82,7 @@ export function createTimeReader(
   function parseCell(role: TimeRole, text: string): ParsedCell | undefined {
     const fullText = statedOrder === 'YMD' && role === 'date' ? text.replace(TWO_DIGIT_DATE, '20$&') : text;
     const rebasedText = fullText.replace(SERIAL_DAY, (day) => String(Number(day) + serialDayOffset));
-    const time = isTimeOfDay(role) ? parseTimeOfDay(rebasedText) : parseWrittenTime(rebasedText);
+    const time = isTimeOfDay(role) ? parseTimeOfDay(rebasedText) : parseDateTime(rebasedText);
     return time && { ...time, offsetMin: time.offsetMin ?? headingOffsets.get(role), text };
   }
 
@@ -92,15 +92,15 @@ export function createTimeReader(
     const order = conflictingOrder
       ? undefined
       : (provenOrder ?? dayMonthOrder ?? (dotted ? 'DMY' : undefined));
-    return day[order ?? ask('dateOrder', text, dateOrders)];
+    return day[order ?? askQuestion('dateOrder', text, dateOrders)];
   }
 
-  function getClock({ clockMs, offsetMin, text }: ParsedCell): WrittenTime {
+  function getClock({ clockMs, offsetMin, text }: ParsedCell): DateTimeParts {
     if (dialect.lastSecondIsNoTime && clockMs === DAY_MS - SECOND_MS) return {};
     const isAmbiguous = dialect.hasAmbiguousClock && !dialect.valueRole && offsetMin === undefined;
     return {
       clockMs,
-      offsetMin: isAmbiguous && ask('clock', text, ['local', 'utc']) === 'utc' ? 0 : offsetMin,
+      offsetMin: isAmbiguous && askQuestion('clock', text, ['local', 'utc']) === 'utc' ? 0 : offsetMin,
     };
   }
 
@@ -108,8 +108,8 @@ export function createTimeReader(
     // Garmin gives each date a row of its own, above that day's times.
     if (hasOneTimeColumn) return hasClock;
     const text = cells.time?.text ?? '';
-    const namesTime = hasClock || sittingWords.has(fold(text));
-    return mayInheritDates && namesTime && ask('blankDate', text, ['inherit', 'skip']) === 'inherit';
+    const namesTime = hasClock || readingLabelWords.has(foldText(text));
+    return mayInheritDates && namesTime && askQuestion('blankDate', text, ['inherit', 'skip']) === 'inherit';
   }
 
   /** An end with no date is on the day of the start, and is dropped if that puts it before the start. */
@@ -117,7 +117,7 @@ export function createTimeReader(
     if (cell.clockMs === undefined) return undefined;
     const midnight = cell.day ? getMidnight(cell) : startMidnight;
     if (midnight === undefined) return undefined;
-    const end = placeTime(midnight, getClock(cell), zone);
+    const end = resolveTime(midnight, getClock(cell), zone);
     return cell.day || end.at >= start.at ? end : undefined;
   }
 
@@ -130,30 +130,31 @@ export function createTimeReader(
       if (cell) parsedCells.push(cell);
       else if (!isTimeOfDay(role)) {
         previousDate = undefined;
-        return fail(`${quoted(text)} is not a date`);
+        return fail(`${quoteText(text)} is not a date`);
       }
       // A word such as "morning" makes the row date-only.
-      else if (/\d/.test(text)) return fail(`${quoted(text)} is not a time`);
+      else if (/\d/.test(text)) return fail(`${quoteText(text)} is not a time`);
       if (cell?.day) previousDate = cell;
     }
     const hasDate = parsedCells.some(({ day }) => day) || inheritsDate(cells, parsedCells.length > 0);
     const date = hasDate ? (parsedCells.find(({ day }) => day) ?? previousDate) : undefined;
     if (!date) return fail('No date');
     const midnight = getMidnight(date);
-    if (midnight === undefined) return fail(`${quoted(date.text)} has its day and month the other way round`);
+    if (midnight === undefined)
+      return fail(`${quoteText(date.text)} has its day and month the other way round`);
 
     const zone = cells.zone ? findZone(cells.zone.text) : homeZone;
-    if (!zone) return fail(`${quoted(cells.zone?.text ?? '')} is not a time zone`);
+    if (!zone) return fail(`${quoteText(cells.zone?.text ?? '')} is not a time zone`);
     const clockCell =
       parsedCells.find(({ clockMs }) => clockMs) ?? parsedCells.find(({ clockMs }) => clockMs === 0);
     const clock = clockCell ? getClock(clockCell) : {};
-    const start = placeTime(midnight, clock, zone);
-    if (!isLikely(start.at, now)) return fail(UNLIKELY_DATE);
+    const start = resolveTime(midnight, clock, zone);
+    if (!isPlausibleTime(start.at, now)) return fail(IMPLAUSIBLE_DATE_MESSAGE);
     report.usedHomeZone ||= !cells.zone && !start.dateOnly && !clock.offsetMin;
 
     const endCell = cells.end && parseCell('end', cells.end.text);
-    if (cells.end && !endCell) return fail(`${quoted(cells.end.text)} is not an end time`);
+    if (cells.end && !endCell) return fail(`${quoteText(cells.end.text)} is not an end time`);
     const end = endCell && !start.dateOnly ? readEnd(endCell, start, midnight, zone) : undefined;
-    return succeed({ start, end, day: clock.clockMs === 0 ? placeTime(midnight, {}, zone) : start });
+    return succeed({ start, end, day: clock.clockMs === 0 ? resolveTime(midnight, {}, zone) : start });
   };
 }

@@ -1,30 +1,34 @@
 import { limits } from '../../source/limits';
-import { Refusal } from '../../source/refusal';
+import { UserFacingError } from '../../source/errors';
 import { parseQuantity } from '../cells/quantity';
-import { looksLikeDate } from '../cells/writtenTime';
-import { readHeading, termNamed } from '../vocabulary/readHeading';
-import { fold } from '../vocabulary/spelling';
-import { unitNamed } from '../vocabulary/units';
+import { isDateText } from '../cells/dateTimeParts';
+import { readHeading, findTerm } from '../vocabulary/readHeading';
+import { foldText } from '../vocabulary/spelling';
+import { parseUnit } from '../vocabulary/units';
 import { afterNoonWords, isBlank } from '../vocabulary/words';
 import type { Row, TableHead, TablePart } from './table';
 
 const isData = (cell: string): boolean =>
-  /\d/.test(cell) && (parseQuantity(cell) !== undefined || looksLikeDate(cell));
+  /\d/.test(cell) && (parseQuantity(cell) !== undefined || isDateText(cell));
 
-const filled = (cells: readonly string[]): string[] => cells.filter((cell) => !isBlank(cell));
+const removeBlankCells = (cells: readonly string[]): string[] => cells.filter((cell) => !isBlank(cell));
 
 export const countHeadings = (cells: readonly string[]): number =>
   cells.some(isData) ? 0 : cells.filter((cell) => readHeading(cell).terms.length > 0).length;
 
-const namesDate = (cell: string): boolean => ['date', 'time', 'start'].includes(termNamed(cell)?.role ?? '');
+const isDateHeading = (cell: string): boolean =>
+  ['date', 'time', 'start'].includes(findTerm(cell)?.role ?? '');
 
 function isHeader({ cells }: Row): boolean {
-  const known = countHeadings(cells);
-  return known >= 2 || (known === 1 && filled(cells).length >= 2 && cells.some(namesDate));
+  const headingCount = countHeadings(cells);
+  return (
+    headingCount >= 2 ||
+    (headingCount === 1 && removeBlankCells(cells).length >= 2 && cells.some(isDateHeading))
+  );
 }
 
-/** With no known heading, the table starts at the first row with two figures, under the row above it if that is text. */
-function unknownHead(rows: readonly Row[]): { headings: string[]; firstRow: number } | undefined {
+/** Starts the table at the first row with two numeric cells, and takes headings from the last text row above. */
+function inferTableHead(rows: readonly Row[]): { headings: string[]; firstRow: number } | undefined {
   const start = rows.findIndex(({ cells }) => cells.filter((cell) => /\d/.test(cell)).length >= 2);
   const first = rows[start];
   if (!first) return undefined;
@@ -34,12 +38,12 @@ function unknownHead(rows: readonly Row[]): { headings: string[]; firstRow: numb
   return { headings: Array.from({ length }, (_, i) => headings[i] ?? ''), firstRow: first.number };
 }
 
-/** A second row of headings holds units, or names the parts of the groups in the first. */
+/** Merges two header rows. `lower` contains either units or the subheadings of the groups in `upper`. */
 function joinHeadings(upper: readonly string[], lower: readonly string[]): string[] {
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, i) => {
     const [above = '', below = ''] = [upper[i], lower[i]];
     if (isBlank(below)) return above;
-    return above && (unitNamed(below) || readHeading(below).terms.length === 0)
+    return above && (parseUnit(below) || readHeading(below).terms.length === 0)
       ? `${above} (${below})`
       : below;
   });
@@ -49,11 +53,11 @@ function joinHeadings(upper: readonly string[], lower: readonly string[]): strin
 const qualifyTimeHeadings = (headings: readonly string[], cellsAbove: readonly string[]): string[] =>
   headings.map((heading, index) => {
     const groupHeading = cellsAbove[index] ?? '';
-    const isAfterNoon = afterNoonWords.has(fold(groupHeading)) && termNamed(heading)?.role === 'time';
+    const isAfterNoon = afterNoonWords.has(foldText(groupHeading)) && findTerm(heading)?.role === 'time';
     return isAfterNoon ? `${groupHeading} ${heading}` : heading;
   });
 
-/** Finds the tables among titles, personal details and other sections. */
+/** Splits `batches` into tables at each header row. Rows before the first header become the preamble. */
 export async function* splitTables(
   file: string,
   batches: AsyncIterable<Row[]>,
@@ -65,12 +69,12 @@ export async function* splitTables(
 
   for await (const batch of batches) {
     if (batch.some(({ cells }) => cells.length > limits.columns))
-      throw new Refusal(`${file} has more than ${limits.columns} columns.`);
+      throw new UserFacingError(`${file} has more than ${limits.columns} columns.`);
     if (!head && batch.length > 0 && !batch.some(isHeader)) {
-      const unknown = unknownHead(batch);
-      if (!unknown) throw new Refusal(`${file} holds no table of dates and values.`);
-      head = { headings: unknown.headings, preamble, ...cellFormat };
-      firstRow = unknown.firstRow;
+      const inferredHead = inferTableHead(batch);
+      if (!inferredHead) throw new UserFacingError(`${file} holds no table of dates and values.`);
+      head = { headings: inferredHead.headings, preamble, ...cellFormat };
+      firstRow = inferredHead.firstRow;
     }
     let rows: Row[] = [];
     for (const [rowIndex, row] of batch.entries()) {
@@ -79,8 +83,8 @@ export async function* splitTables(
       const continuesHead =
         number === firstRow &&
         !cells.some(isData) &&
-        !cells.some(namesDate) &&
-        (cells.some(unitNamed) || isHeader(row));
+        !cells.some(isDateHeading) &&
+        (cells.some(parseUnit) || isHeader(row));
       if (continuesHead || isHeader(row)) {
         if (head && rows.length > 0) yield { head, rows };
         const headings = head && continuesHead ? joinHeadings(head.headings, cells) : cells;

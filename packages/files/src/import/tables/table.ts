@@ -1,5 +1,5 @@
 export interface Row {
-  /** Counted from 1, as a spreadsheet would show it. */
+  /** 1-based, as in a spreadsheet. */
   number: number;
   /** Trimmed. */
   cells: string[];
@@ -9,14 +9,14 @@ export interface TableHead {
   headings: string[];
   /** Lines above the headings, which may state a unit. */
   preamble: string[];
-  /** Where the kind of file settles it. */
+  /** Set if the file format determines the decimal mark. */
   decimalMark?: string;
   /** Days to add to a serial date, for a workbook in the 1904 date system. */
   serialDayOffset?: number;
   json?: boolean;
 }
 
-/** Some rows of a table. Each part of one table has the same `head` object. */
+/** A batch of rows. All parts of one table share the same `head` object. */
 export interface TablePart {
   head: TableHead;
   rows: Row[];

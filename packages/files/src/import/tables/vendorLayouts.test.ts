@@ -1,12 +1,12 @@
-import { readWhole } from '@health/dev/transfer/readWhole';
+import { readAllRecords } from '@health/dev/transfer/readAllRecords';
 import { strToU8 } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { fileOfBytes } from '../../source/sourceFile';
+import { createMemoryFile } from '../../source/sourceFile';
 
 const readLines = (lines, { name = 'table.csv', ...answers } = {}) =>
-  readWhole(fileOfBytes(name, strToU8(lines.join('\n'))), answers);
+  readAllRecords(createMemoryFile(name, strToU8(lines.join('\n'))), answers);
 
-const readRecords = async (lines, options?) => (await readLines(lines, options)).found;
+const readRecords = async (lines, options?) => (await readLines(lines, options)).records;
 
 const readJsonRecord = (record, options?) => readRecords([JSON.stringify([record])], options);
 

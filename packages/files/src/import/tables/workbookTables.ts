@@ -1,5 +1,5 @@
 import { limits } from '../../source/limits';
-import { Refusal } from '../../source/refusal';
+import { UserFacingError } from '../../source/errors';
 import type { Content } from '../../source/sourceFile';
 import { type Attributes, walkXml } from '../../source/xml';
 import { splitTables } from './splitTables';
@@ -15,16 +15,16 @@ const DAYS_FROM_1900_TO_1904_EPOCH = 1462;
 export const isWorkbook = (members: readonly Content[]): boolean =>
   members.some(({ name }) => name === WORKBOOK);
 
-/** The text of each `element`, leaving out formulas and phonetic guides. */
-async function* textsOf(
+/** Yields the text and attributes of each `element`, excluding formulas and phonetic runs. */
+async function* streamElementTexts(
   part: Content,
   root: string,
   element: string,
 ): AsyncGenerator<[string, Attributes][]> {
-  const ready: [string, Attributes][] = [];
+  const completedElements: [string, Attributes][] = [];
   const path: string[] = [];
   let current: [string, Attributes] = ['', {}];
-  const pieces = walkXml(part, root, {
+  const xmlWalker = walkXml(part, root, {
     open(name, attributes) {
       path.push(name);
       if (name === element) current = ['', attributes];
@@ -32,25 +32,26 @@ async function* textsOf(
     text(text) {
       if ((path.at(-1) === 't' || path.at(-1) === 'v') && path.at(-2) !== 'rPh') current[0] += text;
     },
-    close: () => void (path.pop() === element && ready.push(current)),
+    close: () => void (path.pop() === element && completedElements.push(current)),
   });
-  while (!(await pieces.next()).done) yield ready.splice(0);
+  while (!(await xmlWalker.next()).done) yield completedElements.splice(0);
 }
 
-async function allTextsOf(
+async function readElementTexts(
   part: Content | undefined,
   root: string,
   element: string,
 ): Promise<[string, Attributes][]> {
-  if (part && part.size > limits.innerArchiveBytes) throw new Refusal('The workbook holds too much text.');
+  if (part && part.size > limits.innerArchiveBytes)
+    throw new UserFacingError('The workbook holds too much text.');
   const batches = [];
-  if (part) for await (const batch of textsOf(part, root, element)) batches.push(batch);
+  if (part) for await (const batch of streamElementTexts(part, root, element)) batches.push(batch);
   return batches.flat();
 }
 
-async function* sheetRows(sheet: Content, strings: readonly string[]): AsyncGenerator<Row[]> {
+async function* readSheetRows(sheet: Content, strings: readonly string[]): AsyncGenerator<Row[]> {
   const rows: Row[] = [];
-  for await (const cells of textsOf(sheet, 'worksheet', 'c')) {
+  for await (const cells of streamElementTexts(sheet, 'worksheet', 'c')) {
     for (const [text, { r: address = '', t: type = 'n' }] of cells) {
       const [, letters = '', digits] = /^([A-Z]{1,3})(\d+)$/.exec(address) ?? [];
       if (!text || !digits) continue;
@@ -58,28 +59,28 @@ async function* sheetRows(sheet: Content, strings: readonly string[]): AsyncGene
       let row = rows.at(-1);
       if (row?.number !== Number(digits)) rows.push((row = { number: Number(digits), cells: [] }));
       while (row.cells.length < column - 1) row.cells.push('');
-      const shown = type === 'n' ? String(Number(text)) : text;
-      row.cells.push((type === 's' ? (strings[Number(text)] ?? '') : shown).trim());
+      const cellText = type === 'n' ? String(Number(text)) : text;
+      row.cells.push((type === 's' ? (strings[Number(text)] ?? '') : cellText).trim());
     }
-    // The last row may go on in the next piece.
+    // The last row may continue in the next chunk.
     yield rows.splice(0, rows.length - 1);
   }
   yield rows;
 }
 
-/** A way to read each sheet. Dates come as the serial numbers that Excel stores. */
+/** Returns each sheet with its table parser. Dates remain Excel serial numbers. */
 export async function openSheets(
   file: string,
   members: readonly Content[],
-): Promise<{ sheet: Content; tablesOf: (sheet: Content) => AsyncIterable<TablePart> }[]> {
+): Promise<{ sheet: Content; parseTables: (sheet: Content) => AsyncIterable<TablePart> }[]> {
   const part = (path: string): Content | undefined => members.find(({ name }) => name === path);
-  const [settings] = await allTextsOf(part(WORKBOOK), 'workbook', 'workbookPr');
+  const [settings] = await readElementTexts(part(WORKBOOK), 'workbook', 'workbookPr');
   const uses1904Dates = ['1', 'true'].includes(settings?.[1].date1904 ?? '');
   const cellFormat = { decimalMark: '.', serialDayOffset: uses1904Dates ? DAYS_FROM_1900_TO_1904_EPOCH : 0 };
-  const strings = (await allTextsOf(part(SHARED_STRINGS), 'sst', 'si')).map(([text]) => text);
+  const strings = (await readElementTexts(part(SHARED_STRINGS), 'sst', 'si')).map(([text]) => text);
   const sheets = members.filter(({ name }) => SHEET.test(name));
   return sheets.map((sheet, i) => ({
     sheet: { ...sheet, name: sheets.length > 1 ? `${file}, sheet ${i + 1}` : file },
-    tablesOf: (content) => splitTables(content.name, sheetRows(content, strings), cellFormat),
+    parseTables: (content) => splitTables(content.name, readSheetRows(content, strings), cellFormat),
   }));
 }

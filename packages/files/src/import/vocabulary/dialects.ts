@@ -1,7 +1,7 @@
-import type { DateOrder } from '../cells/writtenTime';
+import type { DateOrder } from '../cells/dateTimeParts';
 import type { Term } from './headings';
 import type { Role } from './roles';
-import { wordsOf } from './spelling';
+import { splitWords } from './spelling';
 import type { FileUnit } from './units';
 
 export type ColumnOverride = Pick<Term, 'role' | 'unit'>;
@@ -87,7 +87,7 @@ export const stripKeyPath = (heading: string): string => heading.replace(/^(?:[a
 
 /** Ignores case, separators, a key path and a bracketed suffix. */
 const normalizeHeading = (heading: string): string =>
-  wordsOf(stripKeyPath(heading).replace(/\(.*/, '')).join('');
+  splitWords(stripKeyPath(heading).replace(/\(.*/, '')).join('');
 
 export function detectDialect(headings: readonly string[], isJson: boolean): Dialect {
   const normalizedHeadings = new Set(headings.map(normalizeHeading));

@@ -3,18 +3,18 @@ import type { FileUnit } from './units';
 
 export interface Term {
   role: Role;
-  /** Applies where the file states none. `mass` is whichever unit the weight is in. */
+  /** The default unit if the file states none. `mass` means the unit of the weight column. */
   unit?: FileUnit | 'mass';
-  /** The heading means this only in a table that also has one of these. */
-  beside?: readonly Role[];
+  /** The term applies only if another column has one of these roles. */
+  requiresAnyOf?: readonly Role[];
   names: string;
 }
 
-const diary = ['food', 'meal', 'carbsG'] as const;
+const foodDiaryRoles = ['food', 'meal', 'carbsG'] as const;
 
 /**
- * Every heading that the importer knows. Case, accents, spacing, units and filler words do not matter.
- * Where a name is listed twice, the first term that fits the unit and the table wins.
+ * The heading vocabulary. Matching ignores case, accents, spacing, units and filler words. For a name that is
+ * listed twice, the first term that matches the unit and the table is used.
  */
 export const terms: readonly Term[] = [
   {
@@ -34,8 +34,8 @@ export const terms: readonly Term[] = [
     names: `time|time day|clock|uhrzeit|zeit|heure|temps|hora|tiempo|ora|orario|horário|tempo|tijd|tijdstip|tid
       klockslag|tidspunkt|aika|godzina|czas|čas|idő|időpont|saat|время|ώρα|時刻|時間|測定時刻|时间|시간`,
   },
-  { role: 'year', beside: ['date'], names: 'year|jahr|année|año|anno|jaar|år|rok|год|年' },
-  { role: 'month', beside: ['year'], names: 'month|monat|mois|mes|mese|maand|månad|miesiąc|месяц|月' },
+  { role: 'year', requiresAnyOf: ['date'], names: 'year|jahr|année|año|anno|jaar|år|rok|год|年' },
+  { role: 'month', requiresAnyOf: ['year'], names: 'month|monat|mois|mes|mese|maand|månad|miesiąc|месяц|月' },
   {
     role: 'start',
     names: `start|from|start time|start date|begin|bedtime|bedtime start|sleep start|von|beginn|startzeit|début|de
@@ -56,11 +56,11 @@ export const terms: readonly Term[] = [
     names: `sys|syst|systolic|systole|sbp|upper|top|systolisch|systolischer|systolique|pas|tas|sistólica|sistolico|sis
       bovendruk|systolische|systolisk|systoliskt|systolinen|yläpaine|skurczowe|systolický|szisztolés|sistolik
       систолическое|верхнее|сад|最高血圧|収縮期血圧|収縮期|最高|收缩压|收縮壓|高压|수축기|수축기 혈압|최고 혈압`,
-    beside: ['diastolic'],
+    requiresAnyOf: ['diastolic'],
   },
   { role: 'systolic', names: 'sys|systolic' },
-  { role: 'systolic', beside: ['pulse'], names: 'high|alta|máxima|massima|oberer|oben' },
-  { role: 'diastolic', beside: ['pulse'], names: 'low|baja|mínima|unterer|unten' },
+  { role: 'systolic', requiresAnyOf: ['pulse'], names: 'high|alta|máxima|massima|oberer|oben' },
+  { role: 'diastolic', requiresAnyOf: ['pulse'], names: 'low|baja|mínima|unterer|unten' },
   // Pulse pressure is systolic minus diastolic. Without this term it would match `pulse`.
   { role: 'ignored', names: 'pulse pressure|puls druck|presión pulso|pressão pulso|pressione polso' },
   {
@@ -94,7 +94,7 @@ export const terms: readonly Term[] = [
       pulse resting|heart rate resting|hr resting|average resting heart rate`,
   },
   { role: 'hrRecovery', names: 'heart rate recovery|heart rate recovery one minute' },
-  { role: 'grams', beside: ['food'], names: 'amount|amount eaten|weight|menge|quantité|cantidad' },
+  { role: 'grams', requiresAnyOf: ['food'], names: 'amount|amount eaten|weight|menge|quantité|cantidad' },
   {
     role: 'weight',
     names: `weight|body weight|body mass|wt|weigh|weight recorded|actual weight|scale weight|average weight|gewicht
@@ -103,7 +103,7 @@ export const terms: readonly Term[] = [
   },
   {
     role: 'fatG',
-    beside: diary,
+    requiresAnyOf: foodDiaryRoles,
     names: 'fat|fats|total fat|fat in food|fett|lipides|grasa|grasas|grassi|vet|脂質',
   },
   {
@@ -113,7 +113,7 @@ export const terms: readonly Term[] = [
       lichaamsvet|vetpercentage|kroppsfett|kropsfedt|rasva|tłuszcz|tkanka tłuszczowa|жир|体脂肪|体脂肪率|體脂肪
       體脂肪率|体脂率|脂肪率|체지방|체지방률|gras`,
   },
-  // French, Italian and Portuguese apps use these for a share as well, so they imply no unit.
+  // French, Italian and Portuguese apps also use these for a percentage, so they have no default unit.
   { role: 'fat', names: 'masse grasse|masse graisseuse|massa grassa|massa gorda' },
   {
     role: 'fat',
@@ -183,39 +183,43 @@ export const terms: readonly Term[] = [
     names: 'awakenings|wake up|wake ups|times woken|aufwachen|réveils|réveillé|risvegli|despertares',
   },
   { role: 'food', names: 'food|food name|food item|lebensmittel|aliment|alimento|食品名' },
-  { role: 'food', beside: ['meal', 'carbsG'], names: 'name|item|product|description' },
+  { role: 'food', requiresAnyOf: ['meal', 'carbsG'], names: 'name|item|product|description' },
   { role: 'meal', names: 'meal|meal type|mahlzeit|repas|comida|pasto|refeição|maaltijd|måltid' },
-  { role: 'meal', beside: ['food', 'carbsG'], names: 'group|type' },
+  { role: 'meal', requiresAnyOf: ['food', 'carbsG'], names: 'group|type' },
   { role: 'eaten', names: 'calories eaten|calories in|calories consumed|intake|dietary energy consumed' },
   {
     role: 'eaten',
-    beside: diary,
+    requiresAnyOf: foodDiaryRoles,
     names: 'calories|energy|kalorien|energie|calorías|energía|calorie|calorieën',
   },
   {
     role: 'proteinG',
-    beside: diary,
+    requiresAnyOf: foodDiaryRoles,
     names: 'protein|proteins|eiweiß|eiweiss|protéines|proteínas|proteine|eiwit',
   },
   {
     role: 'carbsG',
     names: 'carbs|carbohydrate|carbohydrates|kohlenhydrate|glucides|carbohidratos|carboidrati|koolhydraten',
   },
-  { role: 'saturatedFatG', beside: diary, names: 'saturated|saturated fat|gesättigte fettsäuren' },
-  { role: 'fibreG', beside: diary, names: 'fibre|fiber|ballaststoffe|fibres|fibra' },
-  { role: 'sugarG', beside: diary, names: 'sugar|sugars|zucker|sucres|azúcar' },
-  { role: 'sodiumMg', beside: diary, names: 'sodium|natrium|sodio' },
-  { role: 'potassiumMg', beside: diary, names: 'potassium|kalium|potasio' },
+  {
+    role: 'saturatedFatG',
+    requiresAnyOf: foodDiaryRoles,
+    names: 'saturated|saturated fat|gesättigte fettsäuren',
+  },
+  { role: 'fibreG', requiresAnyOf: foodDiaryRoles, names: 'fibre|fiber|ballaststoffe|fibres|fibra' },
+  { role: 'sugarG', requiresAnyOf: foodDiaryRoles, names: 'sugar|sugars|zucker|sucres|azúcar' },
+  { role: 'sodiumMg', requiresAnyOf: foodDiaryRoles, names: 'sodium|natrium|sodio' },
+  { role: 'potassiumMg', requiresAnyOf: foodDiaryRoles, names: 'potassium|kalium|potasio' },
   {
     role: 'activity',
-    beside: ['duration', 'distance', 'end'],
+    requiresAnyOf: ['duration', 'distance', 'end'],
     names:
       "activity|activity type|activity name|workout type|sport|aktivitätstyp|type d'activité|tipo actividad",
   },
-  { role: 'duration', beside: ['activity'], names: 'duration|moving time|dauer|durée|duración' },
-  { role: 'distance', beside: ['activity'], names: 'distance|distanz|distancia' },
-  { role: 'burned', beside: ['activity'], names: 'calories|calories burned|kalorien|calorías' },
-  { role: 'avgHr', beside: ['activity'], names: 'average heart rate|avg hr' },
+  { role: 'duration', requiresAnyOf: ['activity'], names: 'duration|moving time|dauer|durée|duración' },
+  { role: 'distance', requiresAnyOf: ['activity'], names: 'distance|distanz|distancia' },
+  { role: 'burned', requiresAnyOf: ['activity'], names: 'calories|calories burned|kalorien|calorías' },
+  { role: 'avgHr', requiresAnyOf: ['activity'], names: 'average heart rate|avg hr' },
   { role: 'marker', names: 'marker' },
   {
     role: 'note',
@@ -252,20 +256,24 @@ export const terms: readonly Term[] = [
     names: `person|user|user name|user id|name|nickname|member|family member|family members|profile|who|patient
       benutzer|nutzer|utilisateur|nom|usuario|nombre|utente|nome|gebruiker|naam|имя|名前|姓名|이름`,
   },
-  { role: 'height', beside: ['weight'], names: 'height|größe|körpergröße|altura|altezza|lengte|身長|身高' },
+  {
+    role: 'height',
+    requiresAnyOf: ['weight'],
+    names: 'height|größe|körpergröße|altura|altezza|lengte|身長|身高',
+  },
   { role: 'source', names: 'source|data source|source name|device|gerät|dispositivo|apparaat|appareil|機種' },
   { role: 'deleted', names: 'deleted|is deleted' },
   {
     role: 'metric',
-    beside: ['value'],
+    requiresAnyOf: ['value'],
     names: 'metric|type|measurement|measure|parameter|biometric|typ|tipo',
   },
   { role: 'value', names: 'value|amount|reading|result|actual|wert|messwert|valeur|valor|valore|waarde|値' },
   { role: 'unit', names: 'unit|units|weight unit|distance unit|einheit|unité|unidad|unità|eenheid|単位' },
 ];
 
-/** What a column is when its heading, or each of its cells, gives only a unit. */
-export const roleOfUnit: Partial<Record<FileUnit, Role>> = {
+/** The role of a column whose heading or cells contain only a unit. */
+export const roleByUnit: Partial<Record<FileUnit, Role>> = {
   kg: 'weight',
   lb: 'weight',
   st: 'weight',

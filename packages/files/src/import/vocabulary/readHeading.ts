@@ -1,16 +1,16 @@
 import { groupBy } from '@health/domain/lists';
 import { stripKeyPath } from './dialects';
-import { roleOfUnit, type Term, terms } from './headings';
-import { type Role, takesUnit } from './roles';
-import { spellingsIn, wordsOf } from './spelling';
-import { type FileUnit, unitNamed } from './units';
-import { derivedWords, fillerWords, pressureWords, sittingWords } from './words';
+import { roleByUnit, type Term, terms } from './headings';
+import { type Role, acceptsUnit } from './roles';
+import { splitSpellings, splitWords } from './spelling';
+import { type FileUnit, parseUnit } from './units';
+import { derivedWords, fillerWords, pressureWords, readingLabelWords } from './words';
 
-export interface HeadingMeaning {
-  /** What it may mean, likeliest first. */
+export interface HeadingMatch {
+  /** The matching terms, in priority order. */
   terms: Term[];
   unit: FileUnit | undefined;
-  /** It matched only once its brackets were dropped, so a plainer heading beats it. */
+  /** True if bracketed text was removed before matching. An exact match takes precedence. */
   loose: boolean;
 }
 
@@ -32,36 +32,37 @@ const MAX_HEADING_LENGTH = 120;
 
 let termsByName: Map<string, { term: Term }[]> | undefined;
 
-function termsNamed(words: readonly string[]): Term[] {
+function lookUpTerms(words: readonly string[]): Term[] {
   termsByName ??= groupBy(
-    terms.flatMap((term) => spellingsIn(term.names).map((name) => ({ term, name }))),
-    ({ name }) => wordsOf(name).join(''),
+    terms.flatMap((term) => splitSpellings(term.names).map((name) => ({ term, name }))),
+    ({ name }) => splitWords(name).join(''),
   );
   return termsByName.get(words.join(''))?.map(({ term }) => term) ?? [];
 }
 
-const without = (words: readonly string[], dropped: ReadonlySet<string>): string[] =>
-  words.filter((word) => !dropped.has(word));
+const removeWords = (words: readonly string[], excludedWords: ReadonlySet<string>): string[] =>
+  words.filter((word) => !excludedWords.has(word));
 
-/** The whole of a heading must match, so "Target weight" and "Visceral fat" are neither weight nor fat. */
-function termsFor(words: readonly string[], unit: FileUnit | undefined): Term[] {
-  const named = words.filter((word) => !unitNamed(word));
-  const plain = without(named, fillerWords);
-  const unitRole = unit && roleOfUnit[unit];
-  // A lone C or F is likelier a column's letter than a temperature.
-  if (named.length === 0) return unitRole && words.join('').length > 1 ? [{ role: unitRole, names: '' }] : [];
-  const once = without(plain, sittingWords);
+/** Requires a full match, so "Target weight" and "Visceral fat" match neither `weight` nor `fat`. */
+function matchTerms(words: readonly string[], unit: FileUnit | undefined): Term[] {
+  const nameWords = words.filter((word) => !parseUnit(word));
+  const significantWords = removeWords(nameWords, fillerWords);
+  const unitRole = unit && roleByUnit[unit];
+  // A single C or F is more likely a column letter than a temperature unit.
+  if (nameWords.length === 0)
+    return unitRole && words.join('').length > 1 ? [{ role: unitRole, names: '' }] : [];
+  const baseWords = removeWords(significantWords, readingLabelWords);
   const attempts = [
-    termsNamed(named),
-    termsNamed(plain),
-    [...termsNamed(once), ...termsNamed(without(once, pressureWords))].filter(({ role }) =>
+    lookUpTerms(nameWords),
+    lookUpTerms(significantWords),
+    [...lookUpTerms(baseWords), ...lookUpTerms(removeWords(baseWords, pressureWords))].filter(({ role }) =>
       repeatableRoles.includes(role),
     ),
   ];
-  return (attempts.find((found) => found.length > 0) ?? []).filter(({ role }) => takesUnit(role, unit));
+  return (attempts.find((matches) => matches.length > 0) ?? []).filter(({ role }) => acceptsUnit(role, unit));
 }
 
-export function readHeading(heading: string): HeadingMeaning {
+export function readHeading(heading: string): HeadingMatch {
   const text = stripKeyPath(
     heading
       .slice(0, MAX_HEADING_LENGTH)
@@ -71,14 +72,14 @@ export function readHeading(heading: string): HeadingMeaning {
     .replace(APPLE_PREFIX, '')
     .replace(/(?:deg|°)([CF])\b/, (_, scale: string) => ` deg${scale.toLowerCase()}`)
     .replace(PER_MINUTE, '$1 bpm');
-  const words = wordsOf(text);
-  const unit = words.map(unitNamed).find(Boolean);
-  const exact = termsFor(words, unit);
+  const words = splitWords(text);
+  const unit = words.map(parseUnit).find(Boolean);
+  const exact = matchTerms(words, unit);
   if (exact.length > 0 || words.some((word) => derivedWords.has(word)))
     return { terms: exact, unit, loose: false };
-  return { terms: termsFor(wordsOf(text.replace(BRACKETS, ' ')), unit), unit, loose: true };
+  return { terms: matchTerms(splitWords(text.replace(BRACKETS, ' ')), unit), unit, loose: true };
 }
 
-/** For a name that stands alone, such as a row's metric or a file's name. */
-export const termNamed = (name: string): Term | undefined =>
-  readHeading(name).terms.find(({ beside }) => !beside);
+/** Matches a name without table context, such as a row's metric or a file name. */
+export const findTerm = (name: string): Term | undefined =>
+  readHeading(name).terms.find(({ requiresAnyOf }) => !requiresAnyOf);

@@ -2,7 +2,7 @@ import type { FileUnit } from './units';
 
 interface RoleSpec {
   label: string;
-  /** Present where the column holds figures: the units that they can be in. */
+  /** The accepted units. Defined only for numeric roles. */
   units?: readonly FileUnit[];
 }
 
@@ -78,12 +78,12 @@ const specs = {
   unit: { label: 'Unit' },
 } satisfies Record<string, RoleSpec>;
 
-/** What a column can mean. */
+/** The kind of data in a column. */
 export type Role = keyof typeof specs;
 
 export const roles: Record<Role, RoleSpec> = specs;
 
 export const sleepStageRoles = ['lightSleep', 'deepSleep', 'remSleep'] as const;
 
-export const takesUnit = (role: Role, unit: FileUnit | undefined): boolean =>
+export const acceptsUnit = (role: Role, unit: FileUnit | undefined): boolean =>
   unit === undefined || (roles[role].units?.includes(unit) ?? true);

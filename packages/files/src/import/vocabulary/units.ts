@@ -1,17 +1,17 @@
 import { tableConverter } from '@health/domain/units/converter';
-import { dictionaryOf } from './spelling';
+import { createLookup } from './spelling';
 
-export const POUNDS_A_STONE = 14;
+export const POUNDS_PER_STONE = 14;
 
 const POUND_KG = tableConverter.convert(1, 'lb', 'kg');
 
-/** Each unit's size, relative to the others of its quantity. */
-const sizes = {
+/** The factor from each unit to the base unit of its quantity. */
+const conversionFactors = {
   kg: 1,
   g: 1e-3,
   mg: 1e-6,
   lb: POUND_KG,
-  st: POUNDS_A_STONE * POUND_KG,
+  st: POUNDS_PER_STONE * POUND_KG,
   '%': 1,
   mmHg: 1,
   kPa: 760 / 101.325,
@@ -31,9 +31,9 @@ const sizes = {
   mi: tableConverter.convert(1, 'mi', 'm'),
 };
 
-export type FileUnit = keyof typeof sizes;
+export type FileUnit = keyof typeof conversionFactors;
 
-export const unitNamed = dictionaryOf<FileUnit>({
+export const parseUnit = createLookup<FileUnit>({
   kg: 'kg|kgs|kilo|kilos|kilogram|kilograms|kilogramm|кг|公斤|千克',
   g: 'g|gr|gram|grams|gramm|grammes',
   mg: 'mg',
@@ -58,7 +58,9 @@ export const unitNamed = dictionaryOf<FileUnit>({
   mi: 'mi|mile|miles',
 });
 
-export function convert(value: number, from: FileUnit, to: FileUnit): number {
+export function convertUnit(value: number, from: FileUnit, to: FileUnit): number {
   if (from === to) return value;
-  return from === 'degF' ? tableConverter.convert(value, from, 'degC') : (value * sizes[from]) / sizes[to];
+  return from === 'degF'
+    ? tableConverter.convert(value, from, 'degC')
+    : (value * conversionFactors[from]) / conversionFactors[to];
 }

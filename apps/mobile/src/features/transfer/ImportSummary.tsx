@@ -3,7 +3,7 @@ import { figureText } from '@health/domain/format/quantityFormats';
 import { dayTaken } from '@health/domain/readings/measurement';
 import type { Reading } from '@health/domain/readings/reading';
 import type { LocalDay } from '@health/domain/time/localDay';
-import { type Category, categoryLabels } from '@health/files/import/plan/tally';
+import { type Category, categoryLabels } from '@health/files/import/plan/importStats';
 import type { ReactNode } from 'react';
 import type { ImportPreview, ImportRequest } from '../../services/transfer/previewImport';
 import type { IconName } from '../../ui/Icon';
@@ -19,14 +19,14 @@ import { HomeZoneRow } from './HomeZoneRow';
 import { QuestionCard } from './QuestionCard';
 import { SkippedList } from './SkippedList';
 import { TableList } from './TableList';
-import { counted } from './wording';
+import { formatCount } from './wording';
 
 interface Props {
   preview: ImportPreview;
   onChange: (changes: Partial<ImportRequest>) => void;
 }
 
-function lookOf(category: Category): { icon: IconName; color?: ColorName } {
+function getCategoryAppearance(category: Category): { icon: IconName; color?: ColorName } {
   if (category === 'marker') return { icon: 'flag-outline' };
   if (category === 'sleep') return appearanceOf['asleepMin'];
   if (category === 'session') return appearanceOf['activeMin'];
@@ -44,13 +44,13 @@ function formatCountDetails(
     const value = figureText(formats.figure(newest.kind, newest.values));
     lines.push(`Latest ${value}, ${formats.relativeDay(dayTaken(newest), today)}`);
   }
-  if (duplicateCount > 0) lines.push(`${counted(formats, duplicateCount, 'duplicate')} left out`);
+  if (duplicateCount > 0) lines.push(`${formatCount(formats, duplicateCount, 'duplicate')} left out`);
   return lines.join('\n');
 }
 
-function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {
+function Counts({ preview: { stats } }: Pick<Props, 'preview'>): ReactNode {
   const { formats, today } = useUser();
-  if (tally.counts.length === 0)
+  if (stats.counts.length === 0)
     return (
       <Notice
         kind="warning"
@@ -60,17 +60,17 @@ function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {
     );
   return (
     <>
-      {tally.added === 0 && (
+      {stats.added === 0 && (
         <Notice title="Nothing new" message="Everything that was found is in the app already." />
       )}
       <ListGroup>
-        {tally.counts.map(({ category, added, duplicates }) => (
+        {stats.counts.map(({ category, added, duplicates }) => (
           <ListRow
             key={category}
-            icon={lookOf(category).icon}
-            iconColor={lookOf(category).color}
+            icon={getCategoryAppearance(category).icon}
+            iconColor={getCategoryAppearance(category).color}
             title={categoryLabels[category]}
-            subtitle={formatCountDetails(tally.newestReadings.get(category), duplicates, formats, today)}
+            subtitle={formatCountDetails(stats.newestReadings.get(category), duplicates, formats, today)}
             value={`${formats.number(added)} new`}
           />
         ))}
@@ -79,11 +79,11 @@ function Counts({ preview: { tally } }: Pick<Props, 'preview'>): ReactNode {
   );
 }
 
-/** What an import would do, and every way to correct it. */
-export function ImportFindings({ preview, onChange }: Props): ReactNode {
+/** Renders `preview` with the controls that change its answers, home zone and column roles. */
+export function ImportSummary({ preview, onChange }: Props): ReactNode {
   const { formats } = useUser();
-  const { name, request, report, tally } = preview;
-  const settled = report.openQuestions.length === 0;
+  const { name, request, report, stats } = preview;
+  const isFullyAnswered = report.openQuestions.length === 0;
   return (
     <>
       <Stack gap="xs">
@@ -91,7 +91,7 @@ export function ImportFindings({ preview, onChange }: Props): ReactNode {
           {name}
         </Text>
         <Text color="muted">
-          {tally.range ? formats.dayRange(tally.range) : 'Nothing has been saved yet'}
+          {stats.range ? formats.dayRange(stats.range) : 'Nothing has been saved yet'}
         </Text>
       </Stack>
       {[...report.questions.values()].map((question) => (
@@ -102,15 +102,15 @@ export function ImportFindings({ preview, onChange }: Props): ReactNode {
           onAnswer={(answer) => onChange({ answers: { ...request.answers, [question.id]: answer } })}
         />
       ))}
-      {settled && <Counts preview={preview} />}
-      {settled && tally.added > 0 && report.usedHomeZone && (
+      {isFullyAnswered && <Counts preview={preview} />}
+      {isFullyAnswered && stats.added > 0 && report.usedHomeZone && (
         <HomeZoneRow zone={request.homeZone} onChange={(homeZone) => onChange({ homeZone })} />
       )}
       <TableList
         tables={[...report.tables.values()]}
         onAssign={(roles) => onChange({ roles: { ...request.roles, ...roles } })}
       />
-      {settled && <SkippedList skipped={[...report.skipped.values()]} />}
+      {isFullyAnswered && <SkippedList skipped={[...report.skipped.values()]} />}
     </>
   );
 }

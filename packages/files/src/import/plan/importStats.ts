@@ -26,15 +26,15 @@ export interface CategoryCount {
   duplicates: number;
 }
 
-/** What an import found, in the user's terms. */
-export class Tally {
+/** Counts of new and duplicate entries by category, and their date range. */
+export class ImportStats {
   /** Shown in the preview, where a wrong unit or date order is easy to spot. */
   readonly newestReadings = new Map<Category, Reading>();
   private readonly byCategory = new Map<Category, CategoryCount>();
   private earliest = Infinity;
   private latest = -Infinity;
 
-  count(category: Category, moment: Moment, isNew: boolean): void {
+  countRecord(category: Category, moment: Moment, isNew: boolean): void {
     const counts = this.byCategory.get(category) ?? { category, added: 0, duplicates: 0 };
     this.byCategory.set(category, counts);
     counts[isNew ? 'added' : 'duplicates'] += 1;

@@ -1,17 +1,17 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@health/domain/time/durations';
 import type { WallTime } from '@health/domain/time/moment';
-import { fold } from '../vocabulary/spelling';
-import { monthNamed } from '../vocabulary/words';
+import { foldText } from '../vocabulary/spelling';
+import { parseMonthName } from '../vocabulary/words';
 
 export const dateOrders = ['DMY', 'MDY'] as const;
 
 export type DateOrder = (typeof dateOrders)[number];
 
-/** A date, a time of day or both, exactly as far as a cell gives them. */
-export interface WrittenTime {
-  /** Midnight of the date, read in each order in which it exists. */
+/** The date and time components that are present in a cell. */
+export interface DateTimeParts {
+  /** Midnight of the date in each `DateOrder`, or undefined where that order is invalid. */
   day?: Record<DateOrder, WallTime | undefined>;
-  /** Written as 03.02.2025, which is day first wherever it is the custom. */
+  /** True for a date such as 03.02.2025, a format that is conventionally day first. */
   dotted?: boolean;
   clockMs?: number;
   offsetMin?: number;
@@ -33,61 +33,64 @@ export function parseOffset(text: string): number | undefined {
   return match[1] === '-' ? 0 - minutes : minutes;
 }
 
-function midnight(yearText: string, month: number, day: number): WallTime | undefined {
+function getMidnight(yearText: string, month: number, day: number): WallTime | undefined {
   if (yearText.length !== 2 && yearText.length !== 4) return undefined;
   const century = Number(yearText) < 70 ? 2000 : 1900;
   const time = Date.UTC(Number(yearText) + (yearText.length === 2 ? century : 0), month - 1, day);
   return month >= 1 && month <= 12 && new Date(time).getUTCDate() === day ? time : undefined;
 }
 
-const certain = (day: WallTime | undefined): WrittenTime | undefined =>
+const createUnambiguousDate = (day: WallTime | undefined): DateTimeParts | undefined =>
   day === undefined ? undefined : { day: { DMY: day, MDY: day } };
 
-function parseDate(text: string): WrittenTime | undefined {
-  const [first, second, third, ...more] = text.match(/\d+/g) ?? [];
-  if (!first || !second || more.length > 0) return undefined;
+function parseDate(text: string): DateTimeParts | undefined {
+  const [first, second, third, ...extraNumbers] = text.match(/\d+/g) ?? [];
+  if (!first || !second || extraNumbers.length > 0) return undefined;
   const yearFirst = first.length === 4 || /^\d\d[年년]/.test(text);
   if (!third) {
-    // The last one, because the Spanish for Tuesday is also "mar".
+    // Uses the last match, because "mar" also abbreviates Tuesday in Spanish.
     const month = text
       .match(/[a-zıа-я]+/g)
-      ?.map(monthNamed)
+      ?.map(parseMonthName)
       .filter(Boolean)
       .at(-1);
-    return certain(month && midnight(yearFirst ? first : second, month, Number(yearFirst ? second : first)));
+    return createUnambiguousDate(
+      month && getMidnight(yearFirst ? first : second, month, Number(yearFirst ? second : first)),
+    );
   }
-  if (yearFirst) return certain(midnight(first, Number(second), Number(third)));
+  if (yearFirst) return createUnambiguousDate(getMidnight(first, Number(second), Number(third)));
   const day = {
-    DMY: midnight(third, Number(second), Number(first)),
-    MDY: midnight(third, Number(first), Number(second)),
+    DMY: getMidnight(third, Number(second), Number(first)),
+    MDY: getMidnight(third, Number(first), Number(second)),
   };
   return (day.DMY ?? day.MDY) === undefined ? undefined : { day, dotted: /\d\. ?\d+\./.test(text) };
 }
 
-function split(time: WallTime, offsetMin?: number): WrittenTime {
+function splitWallTime(time: WallTime, offsetMin?: number): DateTimeParts {
   const clockMs = time % DAY_MS;
-  return { ...certain(time - clockMs), clockMs: clockMs - (clockMs % SECOND_MS), offsetMin };
+  return { ...createUnambiguousDate(time - clockMs), clockMs: clockMs - (clockMs % SECOND_MS), offsetMin };
 }
 
-/** Told apart by their digits: a spreadsheet's serial day, 20240131, and seconds or milliseconds since 1970. */
-function parseCount(whole: string, fraction: string | undefined): WrittenTime | undefined {
+/** Selects the format by digit count: a spreadsheet serial day, 20240131, or Unix seconds or milliseconds. */
+function parseNumericTime(whole: string, fraction: string | undefined): DateTimeParts | undefined {
   const count = Number(`${whole}.${fraction ?? 0}`);
   const serialMs = Math.round((count * DAY_MS) / SECOND_MS) * SECOND_MS;
   if (count < 1) return { clockMs: Math.min(serialMs, DAY_MS - SECOND_MS) };
-  if (whole.length === 5) return (fraction ? split : certain)(SPREADSHEET_DAY_ZERO + serialMs);
+  if (whole.length === 5)
+    return (fraction ? splitWallTime : createUnambiguousDate)(SPREADSHEET_DAY_ZERO + serialMs);
   if (whole.length === 8) return parseDate(whole.replace(/(....)(..)/, '$1-$2-'));
-  if (whole.length === 9 || whole.length === 10) return split(Number(whole) * SECOND_MS, 0);
+  if (whole.length === 9 || whole.length === 10) return splitWallTime(Number(whole) * SECOND_MS, 0);
   if (/^20(\d{10}|\d{12})$/.test(whole))
-    return parseWrittenTime(whole.padEnd(14, '0').replace(/(....)(..)(..)(..)(..)/, '$1-$2-$3 $4:$5:'));
-  return whole.length === 12 || whole.length === 13 ? split(Number(whole), 0) : undefined;
+    return parseDateTime(whole.padEnd(14, '0').replace(/(....)(..)(..)(..)(..)/, '$1-$2-$3 $4:$5:'));
+  return whole.length === 12 || whole.length === 13 ? splitWallTime(Number(whole), 0) : undefined;
 }
 
-/** Fractions of a second are cut, since rounding could change the day. */
-export function parseWrittenTime(cell: string): WrittenTime | undefined {
+/** Truncates fractional seconds, since rounding could change the day. */
+export function parseDateTime(cell: string): DateTimeParts | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
-  let text = fold(cell).replace(LEADING_MERIDIEM, '$2 $1').replace(BASIC_ISO_TIME, '$1-$2-$3 $4:$5:$6');
+  let text = foldText(cell).replace(LEADING_MERIDIEM, '$2 $1').replace(BASIC_ISO_TIME, '$1-$2-$3 $4:$5:$6');
   const [, whole, fraction] = /^(\d+)(?:[.,](\d+))?$/.exec(text) ?? [];
-  if (whole) return parseCount(whole, fraction);
+  if (whole) return parseNumericTime(whole, fraction);
   if (!text.includes(':'))
     text = text
       .replace(
@@ -98,10 +101,10 @@ export function parseWrittenTime(cell: string): WrittenTime | undefined {
 
   const clock = CLOCK.exec(text);
   if (!clock) return parseDate(text);
-  const [written, hours, minutes, seconds = 0, half, zone] = clock;
-  const rest = text.replace(written, ' ');
-  const afternoon = half === 'p' || /午後|下午|晚上|오후/.test(rest);
-  const twelveHour = afternoon || half === 'a' || /午前|上午|오전/.test(rest);
+  const [clockText, hours, minutes, seconds = 0, meridiem, zone] = clock;
+  const rest = text.replace(clockText, ' ');
+  const afternoon = meridiem === 'p' || /午後|下午|晚上|오후/.test(rest);
+  const twelveHour = afternoon || meridiem === 'a' || /午前|上午|오전/.test(rest);
   const hour =
     twelveHour && Number(hours) <= 12 ? (Number(hours) % 12) + (afternoon ? 12 : 0) : Number(hours);
   const date = /\d/.test(rest) ? parseDate(rest) : {};
@@ -112,14 +115,14 @@ export function parseWrittenTime(cell: string): WrittenTime | undefined {
   return { day: date.day, dotted: date.dotted, clockMs, offsetMin };
 }
 
-/** Beside a date column, 7.30 and 0730 can only be times of day. */
-export const parseTimeOfDay = (cell: string): WrittenTime | undefined =>
-  parseWrittenTime(
+/** Also accepts 7.30 and 0730, which are unambiguous in a table with a separate date column. */
+export const parseTimeOfDay = (cell: string): DateTimeParts | undefined =>
+  parseDateTime(
     cell
       .replace(/^(\d\d|[1-9])[.,]?(\d\d)(?= ?[a-z]*$)/i, '$1:$2')
       .replace(/^(\d\d?)\.(\d\d)\.(\d\d)$/, '$1:$2:$3'),
   );
 
-/** Bare numbers are left out: 11204 may be a date, but only under a heading that says so. */
-export const looksLikeDate = (cell: string): boolean =>
-  !/^\d*[.,]?\d*$/.test(cell) && parseWrittenTime(cell)?.day !== undefined;
+/** False for a bare number: 11204 is a serial date only in a date column. */
+export const isDateText = (cell: string): boolean =>
+  !/^\d*[.,]?\d*$/.test(cell) && parseDateTime(cell)?.day !== undefined;
