@@ -13,13 +13,14 @@ export interface Behaviour {
   serial: string;
   channels: readonly Channel[];
   /**
-   * `demanded`: it stays silent, and hangs up after five seconds, unless given the time before the subscription.
-   * `announced`: it takes the time only after announcing its own. `hidden`: it stamps readings but offers no clock.
+   * `demanded`: disconnects after five seconds unless the time is written before the subscription.
+   * `announced`: accepts a time write only after notifying its own time. `hidden`: timestamps readings but
+   * has no clock characteristic.
    */
   clock: 'settable' | 'demanded' | 'announced' | 'readOnly' | 'hidden' | 'none';
-  /** `none` keeps a reading only for as long as it advertises. */
+  /** With `none`, a reading is retained only while the device advertises. */
   memory: 'erases' | 'resends' | 'none';
-  /** What it waits for, beyond the subscription, before it sends its memory. */
+  /** The request that is required, after the subscription, before stored records are sent. */
   gate?: 'recordAccess' | 'consent';
   vendorService?: VendorService;
   /** The delay between the last packet and the disconnection. */

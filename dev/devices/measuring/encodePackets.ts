@@ -8,10 +8,10 @@ export interface Packet {
   bytes: Uint8Array;
 }
 
-/** One use of a device. It becomes packets once the device has stamped it. */
+/** One measurement. `encode` returns its packets for the device's timestamp. */
 export interface SimulatedMeasurement {
   slot?: number;
-  encode(stamp: WallTime | undefined): Packet[];
+  encode(timestamp: WallTime | undefined): Packet[];
 }
 
 const SFLOAT_NAN = 0x07ff;
@@ -19,11 +19,11 @@ const SFLOAT_NAN = 0x07ff;
 const encodeU16 = (value: number): number[] => u16Bytes(Math.round(value));
 const encodeSfloat = (value: number): number[] =>
   encodeU16(Number.isNaN(value) ? SFLOAT_NAN : Math.round(value) & 0x0fff);
-const encodeTime = (stamp: WallTime | undefined): number[] =>
-  stamp === undefined ? [] : [...encodeDateTime(stamp)];
+const encodeTime = (timestamp: WallTime | undefined): number[] =>
+  timestamp === undefined ? [] : [...encodeDateTime(timestamp)];
 const encodeSlot = (slot: number | undefined): number[] => (slot === undefined ? [] : [slot]);
-const packBits = (...set: unknown[]): number =>
-  set.reduce<number>((all, on, bit) => all | (on ? 1 << bit : 0), 0);
+const packBits = (...bits: unknown[]): number =>
+  bits.reduce<number>((packed, isSet, bit) => packed | (isSet ? 1 << bit : 0), 0);
 const createPacket = (channel: Channel, ...fields: number[][]): Packet => ({
   channel,
   bytes: Uint8Array.from(fields.flat()),
@@ -51,21 +51,27 @@ export function createPressureMeasurement(
     layout === 'standard'
       ? [encodeSfloat(pulse), encodeSlot(slot), status]
       : [encodeSfloat(pulse).reverse(), [slot ?? 0], status.reverse()];
-  const getFlags = (stamped: boolean): number =>
-    layout === 'standard' ? packBits(false, stamped, true, slot !== undefined, true) : 0x56;
+  const getFlags = (hasTimestamp: boolean): number =>
+    layout === 'standard' ? packBits(false, hasTimestamp, true, slot !== undefined, true) : 0x56;
   return {
     slot,
-    encode: (stamp) => [
-      createPacket('bloodPressure', [getFlags(stamp !== undefined)], pressures, encodeTime(stamp), ...tail),
+    encode: (timestamp) => [
+      createPacket(
+        'bloodPressure',
+        [getFlags(timestamp !== undefined)],
+        pressures,
+        encodeTime(timestamp),
+        ...tail,
+      ),
     ],
   };
 }
 
-export interface Weighing {
+export interface WeightValues {
   weight: number;
   inPounds?: boolean;
   slot?: number;
-  /** With it, a composition packet follows in Beurer's layout. Zero gives their filler. */
+  /** If set, adds a body composition packet in Beurer's layout. 0 gives Beurer's placeholder packet. */
   bodyFatPct?: number;
 }
 
@@ -74,7 +80,7 @@ export function createWeightMeasurement({
   inPounds,
   slot,
   bodyFatPct,
-}: Weighing): SimulatedMeasurement {
+}: WeightValues): SimulatedMeasurement {
   const encodeMass = (value: number): number[] => encodeU16(value * (inPounds ? 100 : 200));
   const fatFreeShare = bodyFatPct ? 1 - bodyFatPct / 100 : 0;
   const composition = createPacket(
@@ -89,12 +95,12 @@ export function createWeightMeasurement({
   );
   return {
     slot,
-    encode: (stamp) => [
+    encode: (timestamp) => [
       createPacket(
         'weight',
-        [packBits(inPounds, stamp !== undefined, slot !== undefined)],
+        [packBits(inPounds, timestamp !== undefined, slot !== undefined)],
         encodeMass(weight),
-        encodeTime(stamp),
+        encodeTime(timestamp),
         encodeSlot(slot),
       ),
       ...(bodyFatPct === undefined ? [] : [composition]),
@@ -106,13 +112,13 @@ const EAR_DRUM = 9;
 const HUNDREDTHS = 0xfe;
 
 export const createTemperatureMeasurement = (tempC: number): SimulatedMeasurement => ({
-  encode: (stamp) => [
+  encode: (timestamp) => [
     createPacket(
       'temperature',
-      [packBits(false, stamp !== undefined, true)],
+      [packBits(false, timestamp !== undefined, true)],
       encodeU16(tempC * 100),
       [0, HUNDREDTHS],
-      encodeTime(stamp),
+      encodeTime(timestamp),
       [EAR_DRUM],
     ),
   ],

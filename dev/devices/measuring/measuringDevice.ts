@@ -11,16 +11,16 @@ import type { SimulatedMeasurement } from './encodePackets';
 import { type Hardware, serveMemory } from './serveMemory';
 import type { ScaleState } from './userDataService';
 
-const ADVERTISES_FOR_MS = MINUTE_MS;
+const ADVERTISING_DURATION_MS = MINUTE_MS;
 
-/** A cuff, scale or thermometer. It sleeps except for a minute after a measurement or a press of its button. */
+/** A cuff, scale or thermometer. It advertises for one minute after `measure` or `wake`. */
 export interface MeasuringDevice extends SimulatedPeripheral, Hardware {
   inRange: IObservableValue<boolean>;
-  /** It advertises without end until it is paired. */
+  /** While true, the device advertises with no timeout. */
   inPairingMode: boolean;
-  measure(use: SimulatedMeasurement): void;
+  measure(measurement: SimulatedMeasurement): void;
   wake(): void;
-  /** The clock starts again from 1970, and a scale forgets its users. */
+  /** Resets the clock to the Unix epoch and clears the scale's users. */
   removeBatteries(): void;
 }
 
@@ -31,7 +31,7 @@ export function createMeasuringDevice(
 ): MeasuringDevice {
   const { name, serial, batteryPct, manufacturerData } = behaviour;
   const services = behaviour.channels.map((channel) => attributes[channel].service);
-  let aheadMs = wallTimeOf(currentMoment(clock)) - clock.now();
+  let clockOffsetMs = wallTimeOf(currentMoment(clock)) - clock.now();
   let sleepTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Checks `bondFailure` on each operation, because bonding can complete during a connection. */
@@ -54,21 +54,21 @@ export function createMeasuringDevice(
     scale,
     memory: new Set(),
     deviceClock: {
-      getTime: () => clock.now() + aheadMs,
-      setTime: (wallTime) => void (aheadMs = wallTime - clock.now()),
+      getTime: () => clock.now() + clockOffsetMs,
+      setTime: (wallTime) => void (clockOffsetMs = wallTime - clock.now()),
     },
     inRange: observable.box(true),
     inPairingMode: false,
     bondFailure: undefined,
 
-    measure(use) {
-      const stamp = behaviour.clock === 'none' ? undefined : device.deviceClock.getTime();
-      device.memory.add({ slot: use.slot, packets: use.encode(stamp) });
+    measure(measurement) {
+      const timestamp = behaviour.clock === 'none' ? undefined : device.deviceClock.getTime();
+      device.memory.add({ slot: measurement.slot, packets: measurement.encode(timestamp) });
       device.wake();
     },
     wake() {
       clearTimeout(sleepTimer);
-      sleepTimer = setTimeout(device.sleep, ADVERTISES_FOR_MS);
+      sleepTimer = setTimeout(device.sleep, ADVERTISING_DURATION_MS);
     },
     sleep() {
       clearTimeout(sleepTimer);
@@ -85,11 +85,11 @@ export function createMeasuringDevice(
         ? { name, services, manufacturerData }
         : undefined,
     accept(connection) {
-      const served = serveMemory(device, connection);
+      const characteristics = serveMemory(device, connection);
       return [
         ...deviceInformation({ model: name, serial, firmware: '1.0.4' }),
         ...(batteryPct === undefined ? [] : [batteryLevel(batteryPct)]),
-        ...served.map(requireBond),
+        ...characteristics.map(requireBond),
       ];
     },
   };

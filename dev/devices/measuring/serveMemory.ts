@@ -26,7 +26,7 @@ export interface Hardware {
   sleep(): void;
 }
 
-/** One connection of a simulated device: once its conditions are met, it sends its memory packet by packet. */
+/** Serves one `connection`. Sends the stored records packet by packet once all `preconditions` are true. */
 export function serveMemory(hardware: Hardware, connection: PeripheralConnection): SimulatedCharacteristic[] {
   const { behaviour, memory } = hardware;
   const preconditions = {
@@ -35,13 +35,13 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
     gate: behaviour.gate === undefined,
   };
   const sent = new Set<StoredRecord>();
-  let onlySlot: number | undefined;
-  let sending: { record: StoredRecord; unsent: Packet[] } | undefined;
+  let consentedSlot: number | undefined;
+  let currentTransfer: { record: StoredRecord; unsent: Packet[] } | undefined;
   let idleMs = 0;
 
   const listUnsentRecords = (): StoredRecord[] =>
     [...memory].filter(
-      (record) => !sent.has(record) && (record.slot ?? onlySlot) === (onlySlot ?? record.slot),
+      (record) => !sent.has(record) && (record.slot ?? consentedSlot) === (consentedSlot ?? record.slot),
     );
 
   function advanceIdleTimer(timeoutMs: number): void {
@@ -57,24 +57,24 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
     if (!preconditions.subscription)
       return advanceIdleTimer(behaviour.clock === 'demanded' ? TIME_DEADLINE_MS : Infinity);
     if (!preconditions.gate) return;
-    if (!sending?.unsent.length) {
-      // Erased only if the link outlived it, so the record that ends one batch can open the next.
-      if (sending && behaviour.memory === 'erases') memory.delete(sending.record);
+    if (!currentTransfer?.unsent.length) {
+      // Erased one interval after its last packet, so a disconnection in between causes a resend.
+      if (currentTransfer && behaviour.memory === 'erases') memory.delete(currentTransfer.record);
       const [record] = listUnsentRecords();
-      sending = record && { record, unsent: [...record.packets] };
+      currentTransfer = record && { record, unsent: [...record.packets] };
     }
-    const packet = sending?.unsent.shift();
-    if (!sending || !packet) return advanceIdleTimer(behaviour.idleTimeoutMs);
+    const packet = currentTransfer?.unsent.shift();
+    if (!currentTransfer || !packet) return advanceIdleTimer(behaviour.idleTimeoutMs);
     idleMs = 0;
-    sent.add(sending.record);
-    if (behaviour.memory === 'none') memory.delete(sending.record);
+    sent.add(currentTransfer.record);
+    if (behaviour.memory === 'none') memory.delete(currentTransfer.record);
     connection.send(attributes[packet.channel], packet.bytes);
   }
 
   const sendTimer = setInterval(sendNextPacket, PACKET_INTERVAL_MS);
   connection.onClose(() => clearInterval(sendTimer));
 
-  function accessRecords([opcode]: Uint8Array): void {
+  function handleRecordAccess([opcode]: Uint8Array): void {
     if (opcode === 0x01) preconditions.gate = true;
     if (opcode === 0x02) memory.clear();
     if (opcode === 0x04)
@@ -82,7 +82,7 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
   }
 
   function grantConsent(slot: number): void {
-    onlySlot = slot;
+    consentedSlot = slot;
     preconditions.gate = true;
   }
 
@@ -100,7 +100,9 @@ export function serveMemory(hardware: Hardware, connection: PeripheralConnection
       connection,
       () => (preconditions.time = true),
     ),
-    ...(behaviour.gate === 'recordAccess' ? [{ attribute: omronRecordAccess, write: accessRecords }] : []),
+    ...(behaviour.gate === 'recordAccess'
+      ? [{ attribute: omronRecordAccess, write: handleRecordAccess }]
+      : []),
     ...(behaviour.gate === 'consent'
       ? createUserDataService(hardware.scale, behaviour.vendorService, connection, grantConsent)
       : []),

@@ -11,14 +11,14 @@ const profileFields = ['birthDate', 'sex', 'height', 'changeCounter'] as const;
 export type ScaleUser = { code: number } & Partial<Record<(typeof profileFields)[number], number[]>>;
 
 export interface ScaleState {
-  /** Slot 1 is the first. */
+  /** Slot 1 is at index 0. */
   users: ScaleUser[];
-  /** The slot that gets the next weighing, whoever steps on. */
+  /** The slot to which the next measurement is assigned. */
   weighsNextAs?: number;
   displayedCode?: number;
 }
 
-/** The User Data service, and the two vendor characteristics that Beurer puts beside it. */
+/** Creates the User Data service, with Beurer's two vendor characteristics if `vendorService` is set. */
 export function createUserDataService(
   scale: ScaleState,
   vendorService: VendorService | undefined,

@@ -2,14 +2,14 @@ import { attributeAt, attributes } from '@health/bluetooth/gatt/uuids';
 import { batteryLevel } from '../radio/deviceInformation';
 import type { SimulatedPeripheral } from '../radio/peripheral';
 
-/** It offers the standard characteristic, but counts in other units, so it would give a tenth of the weight. */
+/** Has the standard characteristic with a non-standard resolution, which would decode as a tenth of the weight. */
 export const renphoScale: SimulatedPeripheral = {
   bleId: 'simulated:renpho',
   advert: () => ({ name: 'Renpho-Scale', services: [attributes.weight.service] }),
   accept: () => [{ attribute: attributes.weight }],
 };
 
-/** It advertises the standard service, and turns out not to have it. */
+/** Advertises the Blood Pressure service but does not implement it. */
 export const vendorOnlyCuff: SimulatedPeripheral = {
   bleId: 'simulated:vendor-cuff',
   advert: () => ({ name: 'HEM-7361T', services: [attributes.bloodPressure.service] }),

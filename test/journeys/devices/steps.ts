@@ -1,8 +1,8 @@
 import { expect } from '../support/journey';
 import type { Phone } from '../support/phone';
 
-/** Each simulated device by its bench panel: the kind to choose in the app, and the name that it is listed under. */
-const createBenchDevices = {
+/** The device kind and scan result name of each simulated device, keyed by bench panel title. */
+const benchDevices = {
   'Upper arm cuff': ['Upper arm blood pressure monitor', /^A&D UA-651BLE/],
   'Two-user cuff': ['Upper arm blood pressure monitor', /^Beurer BM85/],
   'Wrist cuff': ['Wrist blood pressure monitor', /^Omron/],
@@ -11,7 +11,7 @@ const createBenchDevices = {
   Thermometer: ['Ear thermometer', /^Pyle/],
 } as const;
 
-type BenchDevice = keyof typeof createBenchDevices;
+type BenchDevice = keyof typeof benchDevices;
 
 export async function startPairing(phone: Phone, kind: string, name: RegExp) {
   await phone.openTab('Devices');
@@ -26,20 +26,20 @@ export async function finishPairing(phone: Phone) {
   await phone.tap('Done');
 }
 
-/** For a device that asks no questions. */
+/** Pairs a device that needs no user input. */
 export async function pairDevice(phone: Phone, kind: string, name: RegExp) {
   await startPairing(phone, kind, name);
   await finishPairing(phone);
 }
 
 export async function pairBenchDevice(phone: Phone, device: BenchDevice) {
-  const [kind, name] = createBenchDevices[device];
+  const [kind, name] = benchDevices[device];
   await startPairing(phone, kind, name);
   if (device === 'Scale') await phone.tap('Add me as a new user');
   await finishPairing(phone);
 }
 
-/** Numbers and switches go by their labels in the bench, such as `{ Systolic: 128, Movement: true }`. */
+/** `values` is keyed by bench control label, such as `{ Systolic: 128, Movement: true }`. */
 export async function takeMeasurement(
   phone: Phone,
   device: BenchDevice,

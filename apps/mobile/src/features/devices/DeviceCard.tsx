@@ -34,7 +34,7 @@ export const DeviceCard = observer(function DeviceCard({ device, address, summar
   const { id, name, type, lastSyncAt = 0 } = device;
   const { phase, progress, failure } = devices.statusOf(id);
   const { icon, color } = deviceAppearance[type];
-  // The advice to wake it stays until the next sync.
+  // The wake advice is shown until `lastSyncAt` changes.
   const [lastSyncAtWhenAsleep, setLastSyncAtWhenAsleep] = useState<number>();
 
   async function syncNow(): Promise<void> {

@@ -36,23 +36,26 @@ export function DeviceFacts({ device, summary, activity }: Props): ReactNode {
   const { formats, today } = useUser();
   const { batteryPct, lastSyncAt } = device;
   const now = clock.now();
-  const silentDays = Math.floor((now - lastContactAt(device)) / DAY_MS);
+  const daysSinceContact = Math.floor((now - lastContactAt(device)) / DAY_MS);
   const lastSync =
     lastSyncAt === undefined
       ? 'Not synced yet'
       : `Last sync: ${formats.relativeMoment(momentAt(lastSyncAt, clock), today)}`;
-  const low = batteryPct !== undefined && batteryPct <= LOW_BATTERY_PCT;
+  const isBatteryLow = batteryPct !== undefined && batteryPct <= LOW_BATTERY_PCT;
   return (
     <Stack gap="none">
       <Fact icon="clock-outline" text={lastSync}>
         {activity && <Badge label={activity} tone="low" />}
         {!activity && now >= (syncStaleAt(device) ?? Infinity) && (
-          <Badge label={`Not synced for ${silentDays} days`} tone="elevated" />
+          <Badge label={`Not synced for ${daysSinceContact} days`} tone="elevated" />
         )}
       </Fact>
       {batteryPct !== undefined && (
-        <Fact icon={low ? 'battery-low' : 'battery-high'} text={`Battery ${formats.number(batteryPct)}%`}>
-          {low && <Badge label="Low" tone="elevated" />}
+        <Fact
+          icon={isBatteryLow ? 'battery-low' : 'battery-high'}
+          text={`Battery ${formats.number(batteryPct)}%`}
+        >
+          {isBatteryLow && <Badge label="Low" tone="elevated" />}
         </Fact>
       )}
       {summary && summary.saved > 0 && (

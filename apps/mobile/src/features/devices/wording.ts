@@ -3,7 +3,7 @@ import type { DeviceFailure, FailureReason } from '@health/bluetooth/gatt/failur
 export interface FailureText {
   title: string;
   message: string;
-  /** What the user can do beyond trying again. */
+  /** The recovery action offered in addition to a retry. */
   recovery?: 'bluetoothSettings' | 'pairAgain' | 'addByHand';
 }
 

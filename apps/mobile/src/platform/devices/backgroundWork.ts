@@ -10,11 +10,11 @@ const TASK_NAME = 'background-sync';
 const MINIMUM_INTERVAL_MIN = 15;
 const ACCOUNT_OPEN_TIMEOUT_MS = 8 * SECOND_MS;
 
-/** iOS needs nothing here: it wakes the app for a pending connection. */
+/** No-op on iOS, which wakes the app for a pending connection. */
 async function keepListening(on: boolean): Promise<void> {
   if (Platform.OS !== 'android' || on === foregroundService.isRunning()) return;
   if (!on) return foregroundService.stop();
-  // The service has no work of its own. It keeps the app's process and timers running until it is stopped.
+  // The task never resolves. The service only keeps the app's process and timers running until it is stopped.
   await foregroundService.start(() => new Promise(() => undefined), {
     taskName: 'listen-for-devices',
     taskTitle: 'Listening for your devices',

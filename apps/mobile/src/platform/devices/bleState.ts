@@ -3,9 +3,9 @@ import { action, observable, reaction } from 'mobx';
 import type { BleManager, State } from 'react-native-ble-plx';
 import type { CorePorts } from '../../services/account/corePorts';
 
-/** What the radio needs from the phone besides the library. */
+/** The operating system functions that the radio needs and react-native-ble-plx does not provide. */
 export interface BleSystem extends Pick<CorePorts, 'inForeground' | 'reportError'> {
-  /** Absent on iOS, which asks for permission by itself and reports a refusal as a state. */
+  /** Undefined on iOS, which requests permission automatically and reports a denial as an adapter state. */
   androidApiLevel: number | undefined;
   isGranted(permission: AndroidPermission): Promise<boolean>;
   request(permissions: AndroidPermission[]): Promise<unknown>;
@@ -61,7 +61,7 @@ export function watchBleState(manager: BleManager, system: BleSystem): BleState 
     (await Promise.all(permissions.map(system.isGranted))).every(Boolean);
 
   manager.onStateChange((power) => updateInputs({ power: radioStateByPower[power] }), true);
-  // The user may come back from the system's settings having changed either.
+  // Permissions and location services may have changed while the app was in the background.
   reaction(
     () => system.inForeground.get(),
     () =>
