@@ -1,7 +1,7 @@
 import { startApp } from './src/app/startApp';
 import { activityPorts } from './src/platform/activities/activityPorts';
 import { corePorts } from './src/platform/core/corePorts';
-import { devicePorts } from './src/platform/devices/devicePorts';
+import { createDevicePorts } from './src/platform/devices/devicePorts';
 import { doctorPorts } from './src/platform/doctor/doctorPorts';
 import { notificationPorts } from './src/platform/notifications/notificationPorts';
 import { syncPorts } from './src/platform/sync/syncPorts';
@@ -13,7 +13,7 @@ const core = corePorts();
 startApp({
   ...core,
   ...syncPorts(),
-  ...devicePorts(core),
+  ...createDevicePorts(core),
   ...activityPorts(core),
   ...notificationPorts(core),
   ...doctorPorts(core),

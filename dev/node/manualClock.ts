@@ -8,7 +8,7 @@ export interface ManualClock extends Clock {
   moveTo(timeZone: string): void;
 }
 
-export function manualClock(time: string | number, timeZone = 'UTC'): ManualClock {
+export function createManualClock(time: string | number, timeZone = 'UTC'): ManualClock {
   let now = new Date(time).getTime();
   let zone = createIntlZone(timeZone);
   return {

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { manualClock } from '@health/dev/node/manualClock';
+import { createManualClock } from '@health/dev/node/manualClock';
 import { nodePorts } from '@health/dev/node/nodePorts';
 import { addSampleHistory } from '@health/dev/sample/sampleHistory';
 import { createWeight } from '@health/dev/sync/sampleRecords';
@@ -85,7 +85,7 @@ function writeFixture(format: string, name: string, sql: string) {
 async function main() {
   const database = await createTestDatabase();
   const phoneDirectory = mkdtempSync(join(tmpdir(), 'health-fixture-'));
-  const ports = nodePorts(phoneDirectory, manualClock(FIXTURE_TIME, 'Europe/London'));
+  const ports = nodePorts(phoneDirectory, createManualClock(FIXTURE_TIME, 'Europe/London'));
   const server = await startServer({
     databaseUrl: database.url,
     host: '127.0.0.1',

@@ -1,4 +1,4 @@
-import { manualClock } from '@health/dev/node/manualClock';
+import { createManualClock } from '@health/dev/node/manualClock';
 import { onTestFinished, vi } from 'vitest';
 
 const SIMULATED_TIMEOUT_MS = 10 * 60_000;
@@ -10,7 +10,7 @@ export function startSimulatedTime(time = '2026-06-10T09:00:00Z', timeZone = 'Eu
     toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
   });
   onTestFinished(() => void vi.useRealTimers());
-  const { utcOffsetMinAt, moveTo } = manualClock(time, timeZone);
+  const { utcOffsetMinAt, moveTo } = createManualClock(time, timeZone);
   return {
     now: () => Date.now(),
     utcOffsetMinAt,

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { manualClock } from '@health/dev/node/manualClock';
+import { createManualClock } from '@health/dev/node/manualClock';
 import { nodePorts } from '@health/dev/node/nodePorts';
 import { openAccountContext } from '@health/mobile/src/services/account/context';
 import type { CorePorts } from '@health/mobile/src/services/account/corePorts';
@@ -23,7 +23,7 @@ export const adultAnswers = {
 export function testPorts(time = '2026-06-10T09:00:00Z', timeZone = 'Europe/London') {
   const folder = mkdtempSync(join(tmpdir(), 'health-test-'));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return nodePorts(folder, manualClock(time, timeZone));
+  return nodePorts(folder, createManualClock(time, timeZone));
 }
 
 /** Opening again on the same ports is a restart of the app. */

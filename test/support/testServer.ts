@@ -1,5 +1,5 @@
 import { Writable } from 'node:stream';
-import { manualClock } from '@health/dev/node/manualClock';
+import { createManualClock } from '@health/dev/node/manualClock';
 import { createMailbox } from '@health/dev/sync/mailbox';
 import { startServer, type StartOptions } from '@health/server/startServer';
 import { afterAll, expect } from 'vitest';
@@ -18,7 +18,7 @@ export async function readResetCode(mailbox, email: string, mailCount = 1) {
 /** Starts the real server on a new database until the test file ends. Call it at module level. */
 export async function startTestServer(options: Partial<StartOptions> = {}) {
   const database = await createTestDatabase();
-  const clock = manualClock('2026-06-10T09:00:00Z');
+  const clock = createManualClock('2026-06-10T09:00:00Z');
   const mailbox = createMailbox();
   const logLines: string[] = [];
   const logStream = new Writable({

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createSimulatedGps } from '@health/dev/activities/simulatedGps';
 import { simulatedRadio } from '@health/dev/devices/radio/simulatedRadio';
 import { simulatedBackgroundWork } from '@health/dev/devices/simulatedBackgroundWork';
-import { manualClock } from '@health/dev/node/manualClock';
+import { createManualClock } from '@health/dev/node/manualClock';
 import { nodePorts } from '@health/dev/node/nodePorts';
 import { benchNotifier } from '@health/dev/notifications/benchNotifier';
 import { createMemoryStorage } from '@health/dev/sync/memoryStorage';
@@ -15,7 +15,7 @@ import { onTestFinished } from 'vitest';
 /** The app's session and all of its services on SQLite files, connected to a test server. */
 export function createTestApp(server) {
   const databaseDirectory = mkdtempSync(join(tmpdir(), 'health-test-'));
-  const corePorts = nodePorts(databaseDirectory, manualClock(server.clock.now(), 'Europe/London'));
+  const corePorts = nodePorts(databaseDirectory, createManualClock(server.clock.now(), 'Europe/London'));
   const secureStorage = createMemoryStorage();
   const temporaryFiles = new Set<string>();
   const ports = {

@@ -21,7 +21,7 @@ const joinLines = (values: readonly (string | number)[]): string => values.join(
 
 const splitLinesSql = (parameter: string): string => `string_to_array(${parameter}, chr(10))`;
 
-const ledgerOf = (query: Query, uid: string, head: Head, now: number): Ledger => ({
+const createLedger = (query: Query, uid: string, head: Head, now: number): Ledger => ({
   head,
   hasWrite: async ({ seq, mark }) =>
     (await query('select true from writes where user_id = $1 and seq = $2 and mark = $3', [uid, seq, mark]))
@@ -84,7 +84,7 @@ export function withLedger<Value>(
       [uid],
     );
     if (!head) throw new ApiError('accountErased');
-    return work(ledgerOf(query, uid, head, now()));
+    return work(createLedger(query, uid, head, now()));
   }
 
   // A write that waited for the row lock instead would hold a pooled connection.

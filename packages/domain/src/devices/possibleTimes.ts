@@ -1,6 +1,6 @@
 import type { Zone } from '../time/clock';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time/durations';
-import { dayOfWallTime } from '../time/localDay';
+import { getWallTimeDay } from '../time/localDay';
 import { type Moment, momentAt, momentOfWallTime, type WallTime } from '../time/moment';
 import { agree, CLOCK_TOLERANCE_MS, type ClockCheck, localAheadMs } from './clockChecks';
 
@@ -31,7 +31,7 @@ function aheadAfter(check: ClockCheck, next: ClockCheck): number | undefined {
 function beforeFirstCheck(stamp: WallTime, check: ClockCheck, zone: Zone): Instant[] {
   const asShown = momentOfWallTime(stamp, zone).at;
   const ageMs = check.at - asShown;
-  const trusted = ageMs < (dayOfWallTime(stamp).endsWith('-01-01') ? DAY_MS : MAX_UNCHECKED_AGE_MS);
+  const trusted = ageMs < (getWallTimeDay(stamp).endsWith('-01-01') ? DAY_MS : MAX_UNCHECKED_AGE_MS);
   const { aheadMs } = check;
   if (aheadMs === undefined || agree(aheadMs, localAheadMs(check))) return [{ at: asShown, trusted }];
   if (wasEverSet(aheadMs, check)) return [{ at: stamp - aheadMs, trusted }];

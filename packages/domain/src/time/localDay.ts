@@ -16,7 +16,7 @@ export const ALL_DAYS: DayRange = { from: '1900-01-01', until: '2201-01-01' };
 const daysByNumber = new Map<number, LocalDay>();
 
 /** Memoised by day, because formatting a Date is slow and every write converts each of its records. */
-export function dayOfWallTime(wallTime: WallTime): LocalDay {
+export function getWallTimeDay(wallTime: WallTime): LocalDay {
   const dayNumber = Math.floor(wallTime / DAY_MS);
   let day = daysByNumber.get(dayNumber);
   if (day === undefined) {
@@ -28,7 +28,7 @@ export function dayOfWallTime(wallTime: WallTime): LocalDay {
 
 export const midnightOf = (day: LocalDay): WallTime => Date.parse(day);
 
-export const localDayOf = (moment: Moment): LocalDay => dayOfWallTime(wallTimeOf(moment));
+export const localDayOf = (moment: Moment): LocalDay => getWallTimeDay(wallTimeOf(moment));
 
 export const currentDay = (clock: Clock): LocalDay => localDayOf(currentMoment(clock));
 
@@ -36,7 +36,7 @@ export const momentOnDay = (day: LocalDay, minute: number, zone: Zone): Moment =
   momentOfWallTime(midnightOf(day) + minute * MINUTE_MS, zone);
 
 export const addDays = (day: LocalDay, count: number): LocalDay =>
-  dayOfWallTime(midnightOf(day) + count * DAY_MS);
+  getWallTimeDay(midnightOf(day) + count * DAY_MS);
 
 export const daysBetween = (from: LocalDay, until: LocalDay): number =>
   (midnightOf(until) - midnightOf(from)) / DAY_MS;
@@ -54,5 +54,5 @@ export const isInRange = (day: LocalDay, { from, until }: DayRange): boolean => 
 
 export function isLocalDay(text: string): boolean {
   const midnight = midnightOf(text);
-  return !Number.isNaN(midnight) && dayOfWallTime(midnight) === text;
+  return !Number.isNaN(midnight) && getWallTimeDay(midnight) === text;
 }

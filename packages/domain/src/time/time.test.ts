@@ -1,11 +1,11 @@
-import { manualClock } from '@health/dev/node/manualClock';
+import { createManualClock } from '@health/dev/node/manualClock';
 import { assert, constantFrom, integer, property } from 'fast-check';
 import { expect, test } from 'vitest';
 import { createDateFormats } from '../format/dateFormats';
 import { readPastMoment, toTypedMoment } from '../input/momentInput';
 import { momentOfWallTime, momentsShowing, wallTimeOf } from './moment';
 
-const berlin = manualClock('2026-11-01T12:00Z', 'Europe/Berlin');
+const berlin = createManualClock('2026-11-01T12:00Z', 'Europe/Berlin');
 
 test('the hour that repeats has two moments and the skipped hour has none', () => {
   expect(
@@ -24,14 +24,14 @@ test('every wall time reads the same after being placed in a zone', () => {
   assert(
     property(integer({ min: 0, max: 17_520 }), zones, (halfHours, zone) => {
       const wallTime = Date.UTC(2026, 0, 1) + halfHours * 1_800_000;
-      expect(wallTimeOf(momentOfWallTime(wallTime, manualClock(0, zone)))).toBe(wallTime);
+      expect(wallTimeOf(momentOfWallTime(wallTime, createManualClock(0, zone)))).toBe(wallTime);
     }),
   );
 });
 
 test('a reading taken in London keeps its time and zone when edited in Los Angeles', () => {
   const taken = { at: Date.parse('2026-01-12T07:00:42Z'), utcOffsetMin: 0 };
-  const losAngeles = manualClock('2026-01-20T00:00Z', 'America/Los_Angeles');
+  const losAngeles = createManualClock('2026-01-20T00:00Z', 'America/Los_Angeles');
   expect(createDateFormats('en-GB').relativeMoment(taken, '2026-01-19')).toMatch(/^Mon,? 12 Jan, 0?7:00$/);
   expect(readPastMoment(toTypedMoment(taken), losAngeles).value).toEqual(taken);
   expect(readPastMoment({ ...toTypedMoment(taken), time: '07:30' }, losAngeles).value).toEqual({

@@ -1,6 +1,6 @@
 import { groupBy } from '../lists';
 import type { Bounds } from '../metrics/catalogue';
-import { dayOfWallTime, localDayOf, midnightOf } from '../time/localDay';
+import { getWallTimeDay, localDayOf, midnightOf } from '../time/localDay';
 import {
   type Sample,
   type SampleOrigin,
@@ -50,7 +50,7 @@ function packStream(
   samples: readonly Sample[],
 ): SampleChunk[] {
   const runsByUtcDay = groupBy(splitIntoRuns(normalizeSamples(stream, samples)), ([{ at }]) =>
-    dayOfWallTime(at),
+    getWallTimeDay(at),
   );
   return [...runsByUtcDay].map(([utcDay, runs]) => {
     const localDays = runs.map(([first]) => localDayOf(first)).sort();

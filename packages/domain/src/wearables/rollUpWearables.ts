@@ -15,7 +15,7 @@ import type { LocalDay } from '../time/localDay';
 import { bodyOn, shareElapsed, wholeDayRestingKcal } from './dayEnergy';
 import type { SampleChunk } from './sampleChunk';
 import { unpackHeartRate, unpackSamples } from './unpackSamples';
-import { byLocalDay, touchesDay } from './wornDays';
+import { groupByLocalDay, touchesDay } from './wornDays';
 import { listSteppedMinutes, type WornMinute } from './wornMinutes';
 
 export const wearableMetrics: readonly MetricId[] = [
@@ -89,7 +89,10 @@ export function rollUpWearables(
 ): WearableDay[] {
   const chunks = records.chunks.filter((chunk) => days.some((day) => touchesDay(chunk, day)));
   const heartRate = unpackHeartRate(chunks, records.measurements);
-  const [stepsOn, heartRateOn] = [byLocalDay(unpackSamples(chunks, 'steps')), byLocalDay(heartRate)];
+  const [stepsOn, heartRateOn] = [
+    groupByLocalDay(unpackSamples(chunks, 'steps')),
+    groupByLocalDay(heartRate),
+  ];
   const measured = groupBy(
     [...records.measurements].sort((a, b) => a.takenAt - b.takenAt),
     dayTaken,

@@ -5,7 +5,7 @@ import { packSamples } from './packSamples';
 import { sampleChunks, samplesIn } from './sampleChunk';
 import { countEncodedSamples, decodeSamples } from './sampleCodec';
 import { unpackSamples } from './unpackSamples';
-import { byLocalDay } from './wornDays';
+import { groupByLocalDay } from './wornDays';
 
 const MIDNIGHT_AT = Date.parse('2026-06-10T00:00Z');
 const DAY_S = 86_400;
@@ -59,7 +59,7 @@ test('byLocalDay groups each sample by its own UTC offset', () => {
   fc.assert(
     fc.property(createSamplesArbitrary(3 * DAY_S).map(sortByTime), (samples) => {
       const expectedSamples = samples.filter((sample) => localDayOf(sample) === '2026-06-11');
-      expect(byLocalDay(samples)('2026-06-11')).toEqual(expectedSamples);
+      expect(groupByLocalDay(samples)('2026-06-11')).toEqual(expectedSamples);
     }),
   );
 });

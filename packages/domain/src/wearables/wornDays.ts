@@ -11,7 +11,7 @@ export const touchesDay = ({ firstDay, lastDay }: SampleChunk, day: LocalDay): b
   firstDay <= day && day <= lastDay;
 
 /** Takes sorted `samples` and returns a lookup by the local day on which each was recorded. */
-export function byLocalDay(samples: readonly Sample[]): (day: LocalDay) => Sample[] {
+export function groupByLocalDay(samples: readonly Sample[]): (day: LocalDay) => Sample[] {
   const runsByDay = groupBy(splitIntoRuns(samples), ([first]) => localDayOf(first));
   return (day) => concatSamples(runsByDay.get(day) ?? []);
 }

@@ -4,7 +4,7 @@ import { type AppSchema, Database, Model } from '@nozbe/watermelondb';
 import { migrate, type OpenFailure } from './migrate';
 import { createReader } from './reader';
 import { migrations, toAppSchema } from './schema';
-import { type SerialSql, serialSql } from './serialSql';
+import { type SerialSql, createSerialSql } from './serialSql';
 import type { Databases, SqlStatement } from './sql';
 import type { Store } from './store';
 import { beginTransaction } from './transaction';
@@ -32,7 +32,7 @@ async function connect(
   let sql: SerialSql | undefined;
   try {
     const connection = await databases.open(name);
-    sql = serialSql(connection);
+    sql = createSerialSql(connection);
     await connection.exec('pragma journal_mode = wal; pragma synchronous = full');
     const migrated = await migrate(sql, schema, migrations);
     if (migrated.ok) return succeed(sql);

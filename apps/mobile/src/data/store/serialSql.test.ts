@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { testPorts } from '../../../../../test/support/testPhone';
-import { serialSql } from './serialSql';
+import { createSerialSql } from './serialSql';
 
 async function openTestSql() {
-  const sql = serialSql(await testPorts().databases.open('test.db'));
+  const sql = createSerialSql(await testPorts().databases.open('test.db'));
   onTestFinished(() => sql.close());
   await sql.transaction(['create table items (id)']);
   const countRows = async () => (await sql.all(['select id from items', []])).length;

@@ -8,7 +8,7 @@ export interface SerialSql {
 }
 
 /** A readers-writer lock on `connection`: reads overlap each other, but never a transaction. */
-export function serialSql(connection: SqlConnection): SerialSql {
+export function createSerialSql(connection: SqlConnection): SerialSql {
   const pendingReads = new Set<Promise<unknown>>();
   let lastExclusiveTask: Promise<unknown> = Promise.resolve();
 

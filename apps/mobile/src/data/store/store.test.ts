@@ -9,7 +9,7 @@ import { migrate } from './migrate';
 import { observe } from './observe';
 import { openStore } from './openStore';
 import { migrations, SCHEMA_VERSION, toAppSchema } from './schema';
-import { serialSql } from './serialSql';
+import { createSerialSql } from './serialSql';
 import { syncQueue, systemTables } from './systemTables';
 
 const NAME = 'phone.db';
@@ -141,7 +141,7 @@ test('a database from a newer version is refused and kept', async () => {
 
 test('a database without a migration path is refused and kept', async () => {
   await saveWeights([createWeight('a')]);
-  expect((await migrate(serialSql(connection), nextSchema, migrations)).failure).toBe('noMigration');
+  expect((await migrate(createSerialSql(connection), nextSchema, migrations)).failure).toBe('noMigration');
   expect(await listStoredIds()).toEqual(['a']);
 });
 
@@ -151,7 +151,7 @@ test('a migration changes the schema and keeps the records', async () => {
     addColumns({ table: 'measurements', columns: [{ name: 'added', type: 'string', isOptional: true }] }),
   ];
   await migrate(
-    serialSql(connection),
+    createSerialSql(connection),
     nextSchema,
     schemaMigrations({ migrations: [{ toVersion: nextSchema.version, steps }] }),
   );

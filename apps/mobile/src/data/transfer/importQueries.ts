@@ -7,7 +7,7 @@ import { rollupId } from '@health/domain/metrics/rollup';
 import { dayTaken, measurements } from '@health/domain/readings/measurement';
 import { sleepNights } from '@health/domain/sleep/sleepNight';
 import { DAY_MS, MINUTE_MS } from '@health/domain/time/durations';
-import { dayOfWallTime, type LocalDay, localDayOf } from '@health/domain/time/localDay';
+import { getWallTimeDay, type LocalDay, localDayOf } from '@health/domain/time/localDay';
 import { wallTimeOf } from '@health/domain/time/moment';
 import { getImportedIdRange, type PastImport, pastImports } from '@health/domain/transfer/pastImport';
 import { joinSpans, type Sample, type Stream } from '@health/domain/wearables/sample';
@@ -52,7 +52,7 @@ export async function getExistingRecords(
       if (kinds.includes(item.is))
         for (const shift of [-1, 0, 1]) days.add(Math.floor(wallTimeOf(item) / DAY_MS) + shift);
     return days.size > 0
-      ? listOnDays([...days].map((day) => dayOfWallTime(day * DAY_MS)))
+      ? listOnDays([...days].map((day) => getWallTimeDay(day * DAY_MS)))
       : Promise.resolve([]);
   }
 

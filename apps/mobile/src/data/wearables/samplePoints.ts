@@ -16,7 +16,7 @@ import {
 } from '@health/domain/wearables/hourlyTotals';
 import { HR_PART_MS } from '@health/domain/wearables/rollUpWearables';
 import { unpackHeartRate, unpackSamples } from '@health/domain/wearables/unpackSamples';
-import { byLocalDay } from '@health/domain/wearables/wornDays';
+import { groupByLocalDay } from '@health/domain/wearables/wornDays';
 import { listSteppedMinutes } from '@health/domain/wearables/wornMinutes';
 import type { Reader } from '../store/store';
 import { getMetricMeans } from './metricMeans';
@@ -49,7 +49,7 @@ export async function listSamplePoints(
   if (!sampledMetrics.includes(metric)) return [];
   const range = daysEnding(day, 1);
   const { chunks, measurements, sessions, profile } = await getWearableRecords(reader, range);
-  const heartRate = byLocalDay(unpackHeartRate(chunks, measurements))(day);
+  const heartRate = groupByLocalDay(unpackHeartRate(chunks, measurements))(day);
   if (metric === 'hr') return bucketHeartRate(heartRate, HR_PART_MS);
   if (metric === 'hrRecovery')
     return listRecoveries(heartRate, sessions).map((recovery) => ({
@@ -58,7 +58,7 @@ export async function listSamplePoints(
       spanMs: 0,
     }));
 
-  const steps = byLocalDay(unpackSamples(chunks, 'steps'))(day);
+  const steps = groupByLocalDay(unpackSamples(chunks, 'steps'))(day);
   const totals = await getMetricMeans(reader, ['steps', 'activeKcal', 'totalKcal'], { grain: 'day', range });
   if (metric === 'steps') {
     const hourlySteps = groupByHour(steps).map((samples) => sum(samples.map(({ value }) => value)));

@@ -1,6 +1,6 @@
 import type { Span } from '@health/domain/activities/span';
 import { DAY_MS } from '@health/domain/time/durations';
-import { dayOfWallTime } from '@health/domain/time/localDay';
+import { getWallTimeDay } from '@health/domain/time/localDay';
 import { type MotionEpoch, motionStreams, unpackEpochs } from '@health/domain/wearables/motionEpoch';
 import { type Sample, type Stream, within } from '@health/domain/wearables/sample';
 import { type SampleChunk, sampleChunks } from '@health/domain/wearables/sampleChunk';
@@ -17,7 +17,7 @@ export const listChunks = (
   reader.list(
     sampleChunks,
     Q.where('stream', Q.oneOf([...streams])),
-    inRange('utcDay', { from: dayOfWallTime(startAt), until: dayOfWallTime(endAt - 1 + DAY_MS) }),
+    inRange('utcDay', { from: getWallTimeDay(startAt), until: getWallTimeDay(endAt - 1 + DAY_MS) }),
   );
 
 /** Oldest first, each minute from the one source that wins it. */

@@ -5,7 +5,7 @@ import { combineSummaries, meanOf, type Rollup, type Summary } from '@health/dom
 import type { TimePoint } from '@health/domain/metrics/timeSeries';
 import { readingKindOf } from '@health/domain/readings/readingKind';
 import { DAY_MS } from '@health/domain/time/durations';
-import { dayOfWallTime, type LocalDay } from '@health/domain/time/localDay';
+import { getWallTimeDay, type LocalDay } from '@health/domain/time/localDay';
 import type { MetricPeriod } from '../../data/metrics/metricPeriod';
 
 /** A chart, or the point under the finger, in words. */
@@ -30,10 +30,10 @@ function describe(
 }
 
 function whenOf({ from, spanMs }: TimePoint, formats: Formats): string {
-  const day = dayOfWallTime(from);
+  const day = getWallTimeDay(from);
   return spanMs < DAY_MS
     ? `${formats.day(day, 'weekdayDayMonth')}, ${formats.wallTime(from, 'time')}`
-    : formats.dayRange({ from: day, until: dayOfWallTime(from + spanMs) });
+    : formats.dayRange({ from: day, until: getWallTimeDay(from + spanMs) });
 }
 
 export function readoutAt(

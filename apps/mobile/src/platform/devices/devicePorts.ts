@@ -17,7 +17,7 @@ function openSettings(page: SettingsPage): Promise<void> {
   return intent ? Linking.sendIntent(intent) : Linking.openSettings();
 }
 
-export function devicePorts({ inForeground, reportError }: CorePorts): DevicePorts {
+export function createDevicePorts({ inForeground, reportError }: CorePorts): DevicePorts {
   // With these options iOS relaunches the app for a pending connection. `restoreStateFunction` has no work to do:
   // the services connect to each paired device at start-up, which reuses a restored connection.
   const manager = new BleManager({

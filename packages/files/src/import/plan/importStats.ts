@@ -1,6 +1,6 @@
 import { sum } from '@health/domain/lists';
 import type { Reading } from '@health/domain/readings/reading';
-import { addDays, dayOfWallTime, type DayRange } from '@health/domain/time/localDay';
+import { addDays, getWallTimeDay, type DayRange } from '@health/domain/time/localDay';
 import { type Moment, wallTimeOf } from '@health/domain/time/moment';
 
 export const categoryLabels = {
@@ -62,6 +62,6 @@ export class ImportStats {
 
   get range(): DayRange | undefined {
     if (this.earliest > this.latest) return undefined;
-    return { from: dayOfWallTime(this.earliest), until: addDays(dayOfWallTime(this.latest), 1) };
+    return { from: getWallTimeDay(this.earliest), until: addDays(getWallTimeDay(this.latest), 1) };
   }
 }
