@@ -55,7 +55,7 @@ test('a chunk lists the local day of each of its samples', () => {
   );
 });
 
-test('byLocalDay groups each sample by its own UTC offset', () => {
+test('groupByLocalDay groups each sample by its own UTC offset', () => {
   fc.assert(
     fc.property(createSamplesArbitrary(3 * DAY_S).map(sortByTime), (samples) => {
       const expectedSamples = samples.filter((sample) => localDayOf(sample) === '2026-06-11');

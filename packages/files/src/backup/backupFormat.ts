@@ -3,8 +3,8 @@ import { idField } from '@health/domain/entities/fields';
 import { entitiesByName } from '@health/domain/entities/registry';
 import type { Moment } from '@health/domain/time/moment';
 import CRC32 from 'crc-32';
-import { limits } from '../source/limits';
 import { UserFacingError } from '../source/errors';
+import { limits } from '../source/limits';
 import { type Content, readFirstItem, decodeText } from '../source/sourceFile';
 
 const FORMAT = 'connected-health-tracker-backup';

@@ -1,7 +1,7 @@
 import { sum } from '@health/domain/lists';
 import { isBackup } from '../backup/backupFormat';
-import { GB, limits, MB } from '../source/limits';
 import { FatalImportError, UserFacingError } from '../source/errors';
+import { GB, limits, MB } from '../source/limits';
 import {
   type Content,
   toContent,

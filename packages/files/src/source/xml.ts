@@ -1,6 +1,6 @@
 import { SaxesParser } from 'saxes';
-import { limits } from './limits';
 import { FatalImportError } from './errors';
+import { limits } from './limits';
 import { type Content, decodeText } from './sourceFile';
 
 export type Attributes = Partial<Record<string, string>>;

@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
-import { limits, MB } from './limits';
 import { FatalImportError } from './errors';
+import { limits, MB } from './limits';
 import { type Content, readChunks, type SourceFile } from './sourceFile';
 
 // The layout follows PKWARE's APPNOTE.TXT, section 4.3. The central directory gives every size before extraction,

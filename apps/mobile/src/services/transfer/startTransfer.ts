@@ -11,6 +11,14 @@ import { listFixes } from '../../data/activities/sessionQueries';
 import { getPullFraction } from '../../data/sync/syncQueries';
 import type { AccountContext } from '../account/context';
 import { generateBackupPages, previewRestore, type RestorePreview } from './backups';
+import {
+  clearStagingTables,
+  resumeInterruptedJob,
+  type CommitCounts,
+  commitImport,
+  commitRestore,
+  undoImport,
+} from './commitStaged';
 import { generateRecordLines, generateSampleLines } from './csvExports';
 import {
   AccountClosingError,
@@ -20,14 +28,6 @@ import {
   startJobs,
   type JobOptions,
 } from './jobs';
-import {
-  clearStagingTables,
-  resumeInterruptedJob,
-  type CommitCounts,
-  commitImport,
-  commitRestore,
-  undoImport,
-} from './commitStaged';
 import type { OutgoingFile, TransferPorts } from './ports';
 import { type ImportPreview, type ImportRequest, previewImport } from './previewImport';
 

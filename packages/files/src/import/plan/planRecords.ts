@@ -13,8 +13,9 @@ import type { Sample } from '@health/domain/wearables/sample';
 import { sampleChunks } from '@health/domain/wearables/sampleChunk';
 import { type ParsedRecord, type ParsedFood, filterByKind } from '../parsedRecord';
 import * as comparisons from './comparisons';
-import { selectNewHeartRates, selectNewSteps } from './planSamples';
 import type { Category, ImportStats } from './importStats';
+import { selectNewHeartRates, selectNewSteps } from './planSamples';
+import { type Comparison, removeDuplicates } from './removeDuplicates';
 import {
   createFoodEntry,
   createMeasurements,
@@ -22,7 +23,6 @@ import {
   createSleepNight,
   createSession,
 } from './toRecords';
-import { type Comparison, removeDuplicates } from './removeDuplicates';
 
 /** The account's stored records on and adjacent to the imported days. */
 export interface ExistingRecords {

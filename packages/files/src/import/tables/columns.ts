@@ -1,5 +1,5 @@
-import { parseQuantity } from '../cells/quantity';
 import { isDateText, parseDateTime } from '../cells/dateTimeParts';
+import { parseQuantity } from '../cells/quantity';
 import type { ColumnOverride } from '../vocabulary/dialects';
 import { roleByUnit, type Term } from '../vocabulary/headings';
 import { readHeading, repeatableRoles } from '../vocabulary/readHeading';

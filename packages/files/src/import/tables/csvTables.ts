@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { limits } from '../../source/limits';
 import { UserFacingError } from '../../source/errors';
+import { limits } from '../../source/limits';
 import { type Content, readFirstItem, decodeText } from '../../source/sourceFile';
 import { isDateText } from '../cells/dateTimeParts';
 import { expandSeries } from './expandSeries';

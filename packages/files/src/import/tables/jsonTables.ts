@@ -1,6 +1,6 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import { limits } from '../../source/limits';
 import { FatalImportError, UserFacingError } from '../../source/errors';
+import { limits } from '../../source/limits';
 import { type Content, decodeText } from '../../source/sourceFile';
 import type { TableHead, TablePart } from './table';
 

@@ -1,7 +1,7 @@
 import { readAllRecords } from '@health/dev/transfer/readAllRecords';
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createMemoryFile } from '../../source/sourceFile';
 import { parseDateTime } from '../cells/dateTimeParts';
 import { terms } from '../vocabulary/headings';

@@ -2,18 +2,18 @@ import { HOUR_MS } from '@health/domain/time/durations';
 import { localDayOf } from '@health/domain/time/localDay';
 import { UserFacingError } from '../../source/errors';
 import { describeEncodingError, hasDecodingError } from '../../source/sourceFile';
-import { type Cells, ValueReader } from '../cells/valueReader';
 import { isDateText } from '../cells/dateTimeParts';
+import { type Cells, ValueReader } from '../cells/valueReader';
 import type { ParsedRecord } from '../parsedRecord';
 import { parseRow } from '../records/parseRow';
 import { EVERYONE, type ReadContext } from '../report';
 import { roles } from '../vocabulary/roles';
 import { parseFlagState } from '../vocabulary/words';
 import { splitIntoBlocks, filterByRole } from './columns';
+import { scanFile, needsFileScan, findPersonColumn, readPerson, type FileScan } from './fileScan';
 import { type Layout, createLayout, type TableSource } from './layout';
 import { selectCells, createMetricCell, groupColumnsByReading } from './rowCells';
 import { createTimeReader, type TimeReader } from './rowTimes';
-import { scanFile, needsFileScan, findPersonColumn, readPerson, type FileScan } from './fileScan';
 import type { Row, TableHead } from './table';
 
 interface RowResult {

@@ -2,8 +2,6 @@ import { fail, type Result, succeed } from '@health/domain/result';
 import type { Zone } from '@health/domain/time/clock';
 import { DAY_MS, SECOND_MS } from '@health/domain/time/durations';
 import type { Moment, WallTime } from '@health/domain/time/moment';
-import { type Cells, quoteText } from '../cells/valueReader';
-import { isPlausibleTime, resolveTime, IMPLAUSIBLE_DATE_MESSAGE } from '../cells/resolveTime';
 import {
   type DateOrder,
   dateOrders,
@@ -12,14 +10,16 @@ import {
   parseDateTime,
   type DateTimeParts,
 } from '../cells/dateTimeParts';
+import { isPlausibleTime, resolveTime, IMPLAUSIBLE_DATE_MESSAGE } from '../cells/resolveTime';
+import { type Cells, quoteText } from '../cells/valueReader';
 import { findZone } from '../cells/zones';
 import type { RowContext } from '../records/parseRow';
 import type { ReadContext } from '../report';
 import { foldText } from '../vocabulary/spelling';
 import { readingLabelWords } from '../vocabulary/words';
 import { type Column, filterByRole } from './columns';
-import type { Layout } from './layout';
 import type { FileScan } from './fileScan';
+import type { Layout } from './layout';
 
 export type TimeReader = (cells: Cells) => Result<Pick<RowContext, 'start' | 'end' | 'day'>, string>;
 

@@ -1,7 +1,7 @@
-import { limits } from '../../source/limits';
 import { UserFacingError } from '../../source/errors';
-import { parseQuantity } from '../cells/quantity';
+import { limits } from '../../source/limits';
 import { isDateText } from '../cells/dateTimeParts';
+import { parseQuantity } from '../cells/quantity';
 import { readHeading, findTerm } from '../vocabulary/readHeading';
 import { foldText } from '../vocabulary/spelling';
 import { parseUnit } from '../vocabulary/units';

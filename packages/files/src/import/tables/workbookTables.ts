@@ -1,5 +1,5 @@
-import { limits } from '../../source/limits';
 import { UserFacingError } from '../../source/errors';
+import { limits } from '../../source/limits';
 import type { Content } from '../../source/sourceFile';
 import { type Attributes, walkXml } from '../../source/xml';
 import { splitTables } from './splitTables';
