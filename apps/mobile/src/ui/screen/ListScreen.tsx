@@ -37,7 +37,7 @@ export function ListScreen<Item extends { id: string }>({
         ListHeaderComponent={header ? <Stack style={{ marginBottom: space.m }}>{header}</Stack> : null}
         ListEmptyComponent={<View>{empty}</View>}
         onEndReached={onEndReached}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ padding: space.l }}
       />
