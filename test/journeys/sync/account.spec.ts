@@ -4,16 +4,16 @@ import { onServer, setOffline } from './steps';
 
 const NEW_PASSWORD = 'a different long phrase';
 
-/** The SQLite files in the browser's storage that hold the text. */
-const filesHolding = (phone, text) =>
-  phone.page.evaluate(async (wanted) => {
-    async function count(handle) {
-      if (handle.kind === 'file') return Number((await (await handle.getFile()).text()).includes(wanted));
-      let total = 0;
-      for await (const child of handle.values()) total += await count(child);
-      return total;
+/** Rejects if SQLite writes to a file while it is being read, so callers retry with `toPass`. */
+const countFilesContaining = (phone, text) =>
+  phone.page.evaluate(async (searchText) => {
+    async function countMatches(handle) {
+      if (handle.kind === 'file') return Number((await (await handle.getFile()).text()).includes(searchText));
+      let matchCount = 0;
+      for await (const child of handle.values()) matchCount += await countMatches(child);
+      return matchCount;
     }
-    return count(await navigator.storage.getDirectory());
+    return countMatches(await navigator.storage.getDirectory());
   }, text);
 
 async function reconnect(phone) {
@@ -32,7 +32,9 @@ test('acceptance 12: deleting the account signs out, reaches a second phone and 
   const second = await newPhone();
   await second.signIn(email);
   await expect(second.button(/^Weight/)).toContainText('82.4');
-  expect(await filesHolding(second, '"value":82.4')).toBeGreaterThan(0);
+  await expect(async () => {
+    expect(await countFilesContaining(second, '"value":82.4')).toBeGreaterThan(0);
+  }).toPass();
 
   await phone.openSettings();
   await phone.tap('Delete account');
@@ -47,7 +49,9 @@ test('acceptance 12: deleting the account signs out, reaches a second phone and 
 
   await reconnect(second);
   await expect(second.text('Your account was deleted')).toBeVisible();
-  for (const each of [phone, second]) expect(await filesHolding(each, '"value":82.4')).toBe(0);
+  await expect(async () => {
+    for (const each of [phone, second]) expect(await countFilesContaining(each, '"value":82.4')).toBe(0);
+  }).toPass();
 
   await phone.signIn(email);
   await expect(phone.text(/choose Create account to start a new one/)).toBeVisible();
