@@ -2,7 +2,7 @@ import { startApp } from './src/app/startApp';
 import { activityPorts } from './src/platform/activities/activityPorts';
 import { corePorts } from './src/platform/core/corePorts';
 import { createDevicePorts } from './src/platform/devices/devicePorts';
-import { doctorPorts } from './src/platform/doctor/doctorPorts';
+import { createDoctorPorts } from './src/platform/doctor/doctorPorts';
 import { notificationPorts } from './src/platform/notifications/notificationPorts';
 import { syncPorts } from './src/platform/sync/syncPorts';
 import { createTransferPorts } from './src/platform/transfer/transferPorts';
@@ -16,6 +16,6 @@ startApp({
   ...createDevicePorts(core),
   ...activityPorts(core),
   ...notificationPorts(core),
-  ...doctorPorts(core),
+  ...createDoctorPorts(core),
   ...createTransferPorts(core),
 });

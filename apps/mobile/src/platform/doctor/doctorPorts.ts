@@ -1,18 +1,13 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 import type { CorePorts } from '../../services/account/corePorts';
 import type { DoctorPorts } from '../../services/doctor/ports';
+import { acquireWakeLock } from '../core/wakeLock';
 import { expoReportPrinter } from './expoReportPrinter';
 
-const AWAKE_TAG = 'rest-timer';
-
-export const doctorPorts = ({ reportError }: CorePorts): DoctorPorts => ({
+export const createDoctorPorts = ({ reportError }: CorePorts): DoctorPorts => ({
   reportPrinter: expoReportPrinter,
   restAids: {
-    keepScreenOn() {
-      activateKeepAwakeAsync(AWAKE_TAG).catch(reportError);
-      return () => void deactivateKeepAwake(AWAKE_TAG).catch(reportError);
-    },
+    keepScreenOn: () => acquireWakeLock('rest-timer', reportError),
     vibrate: () => Vibration.vibrate(),
   },
 });
